@@ -1,0 +1,38 @@
+import type { Logger } from 'pino';
+import type { Clock } from '@/shared/clock';
+import { createDatabase, type Database } from './database';
+import type { FileStore } from './file-store';
+import type { Mailer } from './mailer';
+import type { PushGateway } from './push-gateway';
+import type { Settings } from './settings';
+import { createWorkerPool, type WorkerPool } from './worker-pool';
+
+/** What an entry point passes to the server. */
+export interface Dependencies {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  /** Without a gateway, notifications are sent by e-mail. */
+  pushGateway: PushGateway | null;
+  fileStore: FileStore;
+  workerPath: string;
+}
+
+/** The first argument of every operation and task. */
+export interface Context extends Dependencies {
+  db: Database;
+  workerPool: WorkerPool;
+}
+
+export function createContext(dependencies: Dependencies): Context {
+  return {
+    ...dependencies,
+    db: createDatabase(dependencies.settings.DATABASE_URL, dependencies.logger),
+    workerPool: createWorkerPool(dependencies.workerPath),
+  };
+}
+
+export async function closeContext({ db, workerPool }: Context): Promise<void> {
+  await Promise.all([db.$client.end(), workerPool.close()]);
+}

@@ -1,0 +1,91 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** The database or a transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+const MIGRATION_LOCK_KEY = 1;
+// Two levels below the project root both as source (server/core) and as a bundle (dist/server).
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle/migrations', import.meta.url));
+
+export function createPool(databaseUrl: string, logger: Logger, maxSize: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a dropped connection is an uncaught exception.
+  const logError = (err: Error): void => logger.warn({ err }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  return drizzle(createPool(databaseUrl, logger, 10), { casing: 'snake_case' });
+}
+
+/** Opens one connection, or throws an error that names DATABASE_URL. */
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
+  try {
+    await client.connect();
+    return client;
+  } catch (cause) {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${String(cause)}). Start it, or set DATABASE_URL.`,
+      { cause },
+    );
+  }
+}
+
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = await connectClient(databaseUrl);
+  try {
+    // Instances that start together migrate in turn. Closing the connection releases the lock.
+    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runMigrations({
+      connectionString: databaseUrl,
+      logger: new WorkerLogger(() => () => {}),
+    });
+  } finally {
+    await client.end();
+  }
+}
+
+/** The row of a statement that returns exactly one. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('expected 1 row, received 0');
+  return row;
+}
+
+/** Whether `error` is a violation of the constraint. Drizzle wraps the driver's error. */
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof Error &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.constraint === constraintName
+  );
+}
+
+/** Builds a Drizzle `.prepare()` statement once per database. */
+export function definePreparedQuery<Query>(
+  buildQuery: (db: Database) => Query,
+): (db: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return (db) => {
+    const query = queries.get(db) ?? buildQuery(db);
+    queries.set(db, query);
+    return query;
+  };
+}

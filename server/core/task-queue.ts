@@ -1,0 +1,76 @@
+import { sql } from 'drizzle-orm';
+import { Logger as WorkerLogger, run } from 'graphile-worker';
+import type { Context } from './context';
+import { createPool, type Queryable } from './database';
+
+/**
+ * A task finds its work in the tables and takes no payload. It is idempotent, safe on several
+ * instances at once, and catches up after downtime.
+ */
+export type Task = (context: Context) => Promise<void>;
+
+/** Tasks by name, in execution order. */
+export type TaskMap = Record<string, Task>;
+
+export interface TaskRunner {
+  stop(): Promise<void>;
+}
+
+const RUNNER_CONCURRENCY = 3;
+
+/** Starts a task when the caller's transaction commits, ahead of its per-minute run. */
+export async function enqueueTask(
+  tx: Queryable,
+  name: 'createMatchAlerts' | 'deliverNotifications',
+): Promise<void> {
+  await tx.execute(sql`SELECT graphile_worker.add_job(${name}, max_attempts => 1)`);
+}
+
+/** Runs the tasks in order. A failure is logged, and the next scheduled run retries the work. */
+export async function runTasks(
+  context: Context,
+  tasks: TaskMap,
+): Promise<{ failedTaskNames: string[] }> {
+  const failedTaskNames: string[] = [];
+  for (const [name, task] of Object.entries(tasks)) {
+    try {
+      await task(context);
+    } catch (error) {
+      context.logger.error({ err: error, task: name }, 'task failed');
+      failedTaskNames.push(name);
+    }
+  }
+  return { failedTaskNames };
+}
+
+/** Starts graphile-worker for `tasks`, with its own connections and concurrency. */
+export async function startTaskRunner(
+  context: Context,
+  tasks: TaskMap,
+  crontab?: string,
+): Promise<TaskRunner> {
+  const pgPool = createPool(context.settings.DATABASE_URL, context.logger, RUNNER_CONCURRENCY);
+  const runner = await run({
+    pgPool,
+    concurrency: RUNNER_CONCURRENCY,
+    noHandleSignals: true,
+    ...(crontab ? { crontab } : { parsedCronItems: [] }),
+    logger: new WorkerLogger(() => (level: string, message: string) => {
+      if (level === 'error') context.logger.error(message);
+    }),
+    taskList: Object.fromEntries(
+      Object.entries(tasks).map(([name, task]) => [
+        name,
+        async (): Promise<void> => {
+          await runTasks(context, { [name]: task });
+        },
+      ]),
+    ),
+  });
+  return {
+    async stop() {
+      await runner.stop();
+      await pgPool.end();
+    },
+  };
+}

@@ -1,0 +1,66 @@
+// The only module that converts between instants and local times. It uses moment-timezone's
+// bundled rules: those in Node, PostgreSQL and phones are outdated for western Canada.
+import moment from 'moment-timezone';
+import { addDays, getEndDate } from '@/shared/rules/calendar';
+import { ValidationError } from './errors';
+
+interface LocalTimeRange {
+  date: string;
+  startTime: string;
+  endTime: string;
+}
+
+export interface TimeRange {
+  startsAt: Date;
+  endsAt: Date;
+}
+
+/** "2027-01-15T08:00:00-07:00" */
+export function formatTimestamp(instant: Date, timezone: string): string {
+  return moment.tz(instant, timezone).format('YYYY-MM-DDTHH:mm:ssZ');
+}
+
+export function getDateInZone(instant: Date, timezone: string): string {
+  return moment.tz(instant, timezone).format('YYYY-MM-DD');
+}
+
+/**
+ * A local time that occurs twice resolves to its first occurrence.
+ * One that does not exist throws a ValidationError on `field`.
+ */
+export function resolveLocalTime(
+  date: string,
+  time: string,
+  timezone: string,
+  field: string,
+): Date {
+  const localTime = moment.tz(`${date}T${time}`, timezone);
+  if (localTime.format('HH:mm') !== time) {
+    throw new ValidationError({
+      [field]: {
+        code: 'nonexistent_time',
+        message: `${field} (${time}) does not exist on ${date} in ${timezone}`,
+        params: { date, time },
+      },
+    });
+  }
+  return localTime.toDate();
+}
+
+export function resolveTimeRange(
+  { date, startTime, endTime }: LocalTimeRange,
+  timezone: string,
+): TimeRange {
+  return {
+    startsAt: resolveLocalTime(date, startTime, timezone, 'startTime'),
+    endsAt: resolveLocalTime(getEndDate(date, startTime, endTime), endTime, timezone, 'endTime'),
+  };
+}
+
+/** From the start of `startDate` to the end of `endDate`. `endsAt` is exclusive. */
+export function resolveDateRange(startDate: string, endDate: string, timezone: string): TimeRange {
+  return {
+    startsAt: moment.tz(startDate, timezone).toDate(),
+    endsAt: moment.tz(addDays(endDate, 1), timezone).toDate(),
+  };
+}

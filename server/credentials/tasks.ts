@@ -1,0 +1,3 @@
+import type { TaskMap } from '@/server/core/task-queue';
+
+export const credentialTasks: TaskMap = {};

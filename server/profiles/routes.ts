@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { Context } from '@/server/core/context';
+
+export function createProfileRouter(_context: Context): Router {
+  return Router();
+}

@@ -1,0 +1,1 @@
+export type ClockErrorCode = never;

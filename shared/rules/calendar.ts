@@ -1,0 +1,61 @@
+// Arithmetic on local dates ("2027-01-15") and times ("08:00"). Nothing here uses time zone data.
+import { DAY_MS, MINUTE_MS, addMilliseconds, type Instant } from './time';
+
+export function addDays(date: string, dayCount: number): string {
+  return getLocalDate(addMilliseconds(date, dayCount * DAY_MS).toISOString());
+}
+
+/** The first day of the month that is `monthOffset` months from the month of `date`. */
+export function getMonthStart(date: string, monthOffset = 0): string {
+  const monthStart = new Date(date);
+  monthStart.setUTCMonth(monthStart.getUTCMonth() + monthOffset, 1);
+  return getLocalDate(monthStart.toISOString());
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+/** The Monday of the week that contains `date`. */
+export function getWeekStart(date: string): string {
+  return addDays(date, 1 - getIsoWeekday(date));
+}
+
+export function listDates(startDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
+/** The date part of `timestamp`, in the timestamp's own offset. */
+export function getLocalDate(timestamp: string): string {
+  return timestamp.slice(0, 10);
+}
+
+/** The "HH:mm" part of `timestamp`, in the timestamp's own offset. */
+export function getLocalTime(timestamp: string): string {
+  return timestamp.slice(11, 16);
+}
+
+export function getMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** The date on which a time range ends: an `endTime` before `startTime` means the next day. */
+export function getEndDate(date: string, startTime: string, endTime: string): string {
+  return endTime < startTime ? addDays(date, 1) : date;
+}
+
+/** Writes `instant` with the offset of `referenceTimestamp`, which ends in "±HH:mm". */
+export function applyOffsetOf(referenceTimestamp: string, instant: Instant): string {
+  const offset = referenceTimestamp.slice(-6);
+  const offsetMinutes = getMinuteOfDay(offset.slice(1)) * (offset.startsWith('-') ? -1 : 1);
+  return (
+    addMilliseconds(instant, offsetMinutes * MINUTE_MS)
+      .toISOString()
+      .slice(0, 19) + offset
+  );
+}

@@ -1,0 +1,23 @@
+import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { createNamedDatabase, dropDatabase, getDatabaseUrl } from '@/dev/server/databases';
+import { bundleServer } from '@/scripts/bundle-server';
+import { migrateDatabase } from '@/server/core/database';
+import { exitWithError } from '@/server/core/exit-with-error';
+
+/** Creates the migrated template database and the worker bundle that every test server uses. */
+export default async function setUpTestRun() {
+  const runName = `cuspday_test_${randomBytes(4).toString('hex')}`;
+  const runDirectory = path.resolve('.tmp', runName);
+  await createNamedDatabase(runName).catch(exitWithError);
+  await migrateDatabase(getDatabaseUrl(runName));
+  await bundleServer(runDirectory, ['worker']);
+  process.env.TEST_TEMPLATE_DATABASE = runName;
+  process.env.TEST_RUN_DIRECTORY = runDirectory;
+
+  return async () => {
+    await dropDatabase(runName);
+    await rm(runDirectory, { recursive: true });
+  };
+}
