@@ -1,14 +1,15 @@
 import type { Router } from 'express';
 import { createAuthRouter } from './auth/routes';
 import { createAvailabilityRouter } from './availability/routes';
+import { createBadgeRouter } from './badges/routes';
 import { createBlockRouter } from './blocks/routes';
 import { createBookingRouter } from './bookings/routes';
-import { createCandidateRouter } from './candidates/routes';
 import { createClockRouter } from './clock/routes';
 import { createCoordinatorRouter } from './coordinator/routes';
 import type { Context } from './core/context';
 import { createCredentialRouter } from './credentials/routes';
 import { createEarningsRouter } from './earnings/routes';
+import { createFavoriteRouter } from './favorites/routes';
 import { createFeedRouter } from './feed/routes';
 import { createGeoRouter } from './geo/routes';
 import { createHealthRouter } from './health/routes';
@@ -19,6 +20,7 @@ import { createOfferRouter } from './offers/routes';
 import { createPageRouter } from './pages/routes';
 import { createPrivacyRouter } from './privacy/routes';
 import { createProfileRouter } from './profiles/routes';
+import { createReliabilityRouter } from './reliability/routes';
 import { createShiftRouter } from './shifts/routes';
 import { createSupportRouter } from './support/routes';
 import { createTimesheetRouter } from './timesheets/routes';
@@ -28,6 +30,7 @@ export function createRouters(context: Context): Router[] {
   return [
     createHealthRouter(context),
     createAuthRouter(context),
+    createBadgeRouter(context),
     createFeedRouter(context),
     createGeoRouter(context),
     createProfileRouter(context),
@@ -39,8 +42,9 @@ export function createRouters(context: Context): Router[] {
     createEarningsRouter(context),
     createAvailabilityRouter(context),
     createOfferRouter(context),
-    createCandidateRouter(context),
+    createFavoriteRouter(context),
     createBlockRouter(context),
+    createReliabilityRouter(context),
     createShiftRouter(context),
     createJobRouter(context),
     createMessageRouter(context),

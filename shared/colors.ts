@@ -16,6 +16,10 @@ export const LIGHT_COLORS = {
   brandAccent: '#5EE0C0',
   /** Tracks, dividers and avatars on `brand`. */
   brandOverlay: 'rgba(255, 255, 255, 0.18)',
+  /** The pressed state on `brand`. Visible on both navy and white. */
+  brandRipple: 'rgba(132, 148, 167, 0.3)',
+  selectedBorder: '#0A2F45',
+  placeholder: '#64748B',
   primary: '#1F5FE0',
   onPrimary: '#FFFFFF',
   info: '#1A4FBC',
@@ -42,6 +46,8 @@ export const DARK_COLORS: Colors = {
   onSurface: '#EAF0F7',
   onSurfaceVariant: '#A7B6C6',
   brand: '#124563',
+  selectedBorder: '#7FAAFF',
+  placeholder: '#8A9BAE',
   primary: '#7FAAFF',
   onPrimary: '#08182B',
   info: '#A9C6FF',

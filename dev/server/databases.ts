@@ -1,5 +1,5 @@
-import pg from 'pg';
 import { connectClient } from '@/server/core/database';
+import pg from 'pg';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/cuspday_dev';

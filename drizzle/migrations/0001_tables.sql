@@ -117,6 +117,16 @@ CREATE TABLE "jobs" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"sender_user_id" uuid NOT NULL,
+	"recipient_user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -308,6 +318,9 @@ ALTER TABLE "shift_skips" ADD CONSTRAINT "shift_skips_shift_id_shifts_id_fk" FOR
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_user_id_users_id_fk" FOREIGN KEY ("sender_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_user_id_users_id_fk" FOREIGN KEY ("recipient_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "candidate_profiles" ADD CONSTRAINT "candidate_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -340,6 +353,10 @@ CREATE UNIQUE INDEX "applications_job_candidate_index" ON "applications" USING b
 CREATE INDEX "applications_candidate_index" ON "applications" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("profession","created_at","id","lat","lng") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "jobs_office_index" ON "jobs" USING btree ("office_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_booking_index" ON "messages" USING btree ("booking_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_user_id");--> statement-breakpoint
+CREATE INDEX "messages_recipient_index" ON "messages" USING btree ("recipient_user_id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_user_id","booking_id") WHERE read_at IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_index" ON "notifications" USING btree ("deduplication_key","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unattempted_index" ON "notifications" USING btree ("created_at") WHERE attempted_at IS NULL;--> statement-breakpoint

@@ -53,6 +53,9 @@ export const timestampSchema = z.iso
   .regex(SUPPORTED_YEAR_PATTERN, { abort: true });
 export const reasonSchema = createRequiredTextSchema(500);
 
+export const reasonBodySchema = z.object({ reason: reasonSchema });
+export type ReasonBody = z.output<typeof reasonBodySchema>;
+
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),

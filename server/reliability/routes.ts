@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import type { Context } from '@/server/core/context';
 
-export function createCandidateRouter(_context: Context): Router {
+export function createReliabilityRouter(_context: Context): Router {
   return Router();
 }

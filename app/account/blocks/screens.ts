@@ -1,0 +1,5 @@
+import { BlockListScreen } from './BlockListScreen';
+
+export const blockScreens = {
+  BlockList: BlockListScreen,
+};

@@ -1,0 +1,6 @@
+import { LINK_PATHS } from '@/shared/links';
+import { InboxScreen } from './InboxScreen';
+
+export const inboxScreens = {
+  Inbox: { screen: InboxScreen, linking: LINK_PATHS.Inbox },
+};

@@ -1,0 +1,5 @@
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+
+export const privacyScreens = {
+  DeleteAccount: DeleteAccountScreen,
+};

@@ -1,0 +1,5 @@
+import { EarningsScreen } from './EarningsScreen';
+
+export const earningsScreens = {
+  Earnings: EarningsScreen,
+};

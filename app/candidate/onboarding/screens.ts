@@ -1,0 +1,5 @@
+import { CandidateOnboardingScreen } from './CandidateOnboardingScreen';
+
+export const candidateOnboardingScreens = {
+  CandidateOnboarding: CandidateOnboardingScreen,
+};

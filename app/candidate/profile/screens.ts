@@ -1,0 +1,5 @@
+import { TravelRadiusScreen } from './TravelRadiusScreen';
+
+export const profileScreens = {
+  TravelRadius: TravelRadiusScreen,
+};

@@ -1,0 +1,5 @@
+import { UserDetailScreen } from './UserDetailScreen';
+
+export const consoleScreens = {
+  UserDetail: UserDetailScreen,
+};

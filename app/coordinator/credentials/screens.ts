@@ -1,0 +1,5 @@
+import { CredentialReviewScreen } from './CredentialReviewScreen';
+
+export const credentialReviewScreens = {
+  CredentialReview: CredentialReviewScreen,
+};

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+export function DisputeScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { DisputeScreen } from './DisputeScreen';
+
+export const disputeScreens = {
+  Dispute: DisputeScreen,
+};

@@ -1,0 +1,5 @@
+import { FavoritesScreen } from './FavoritesScreen';
+
+export const candidateSearchScreens = {
+  Favorites: FavoritesScreen,
+};

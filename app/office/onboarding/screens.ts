@@ -1,0 +1,5 @@
+import { OfficeOnboardingScreen } from './OfficeOnboardingScreen';
+
+export const officeOnboardingScreens = {
+  OfficeOnboarding: OfficeOnboardingScreen,
+};

@@ -1,0 +1,5 @@
+import { OfficeCoordinatesScreen } from './OfficeCoordinatesScreen';
+
+export const officeSettingsScreens = {
+  OfficeCoordinates: OfficeCoordinatesScreen,
+};

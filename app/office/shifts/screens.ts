@@ -1,0 +1,8 @@
+import { LINK_PATHS } from '@/shared/links';
+import { OfficeShiftScreen } from './OfficeShiftScreen';
+import { PostShiftScreen } from './PostShiftScreen';
+
+export const officeShiftScreens = {
+  OfficeShift: { screen: OfficeShiftScreen, linking: LINK_PATHS.OfficeShift },
+  PostShift: PostShiftScreen,
+};

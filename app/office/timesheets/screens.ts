@@ -1,0 +1,6 @@
+import { LINK_PATHS } from '@/shared/links';
+import { TimesheetScreen } from './TimesheetScreen';
+
+export const timesheetScreens = {
+  Timesheet: { screen: TimesheetScreen, linking: LINK_PATHS.Timesheet },
+};

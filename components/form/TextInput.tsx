@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextInputProps as NativeProps } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
+import { radii, sizes, spacing, typography } from '@/lib/theme/tokens';
+import { useColors } from '@/lib/theme/use-colors';
+
+export interface InputOptions extends Pick<
+  NativeProps,
+  | 'placeholder'
+  | 'inputMode'
+  | 'autoComplete'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'multiline'
+  | 'returnKeyType'
+  | 'onSubmitEditing'
+> {
+  /** A unit at the right edge. */
+  suffix?: string;
+}
+
+interface TextInputProps extends InputOptions, Pick<NativeProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  hasError?: boolean;
+}
+
+/** A text box without a visible label. Forms use TextField. */
+export function TextInput({ label, suffix, hasError, ...props }: TextInputProps): ReactNode {
+  const colors = useColors();
+  return (
+    <PaperTextInput
+      {...props}
+      mode="outlined"
+      aria-label={label}
+      error={hasError}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.placeholder}
+      right={suffix ? <PaperTextInput.Affix text={suffix} /> : undefined}
+      outlineStyle={styles.outline}
+      contentStyle={props.multiline ? styles.multilineContent : undefined}
+      style={[
+        styles.input,
+        !props.multiline && styles.singleLine,
+        { backgroundColor: colors.surface },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontSize: typography.input.fontSize },
+  singleLine: { height: sizes.largeControl },
+  multilineContent: {
+    minHeight: 2 * sizes.largeControl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  outline: { borderRadius: radii.control },
+});

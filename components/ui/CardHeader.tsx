@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface CardHeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A badge or an amount. It moves under the title when both do not fit on a line. */
+  trailing?: ReactNode;
+}
+
+export function CardHeader({ title, subtitle, leading, trailing }: CardHeaderProps): ReactNode {
+  return (
+    <Row gap="md">
+      {leading}
+      <Column fill>
+        <Row wrap gap="xs" align="flex-start">
+          <Text variant="cardTitle" style={styles.title}>
+            {title}
+          </Text>
+          {trailing}
+        </Row>
+        {Boolean(subtitle) && <Text isMuted>{subtitle}</Text>}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: '50%' } });

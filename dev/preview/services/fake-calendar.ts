@@ -1,0 +1,3 @@
+import type { CalendarService } from '@/lib/device/calendar';
+
+export const fakeCalendar: CalendarService = {};

@@ -1,0 +1,3 @@
+import type { DocumentService } from '@/lib/device/documents';
+
+export const fakeDocuments: DocumentService = {};

@@ -1,0 +1,3 @@
+import type { PushService } from '@/lib/device/push';
+
+export const fakePushService: PushService = {};

@@ -1,0 +1,6 @@
+import type { BadgeCounts } from '@/shared/schemas/badges';
+import { useApiQuery } from './api-query';
+
+export function useBadgeCounts(): BadgeCounts {
+  return useApiQuery<BadgeCounts>('/me/badges').data ?? {};
+}

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './app/App';
+import { createDeviceServices } from './lib/device/device-services';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

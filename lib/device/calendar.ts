@@ -1,0 +1,3 @@
+export interface CalendarService {}
+
+export const deviceCalendar: CalendarService = {};

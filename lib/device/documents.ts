@@ -1,0 +1,3 @@
+export interface DocumentService {}
+
+export const deviceDocuments: DocumentService = {};

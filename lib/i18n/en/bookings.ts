@@ -1,0 +1,5 @@
+import type { BookingErrorCode } from '@/shared/error-codes/bookings';
+
+export const bookings = {};
+
+export const bookingErrors: Record<BookingErrorCode, string> = {};

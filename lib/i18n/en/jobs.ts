@@ -1,0 +1,5 @@
+import type { JobErrorCode } from '@/shared/error-codes/jobs';
+
+export const jobs = {};
+
+export const jobErrors: Record<JobErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type { MessageErrorCode } from '@/shared/error-codes/messages';
+
+export const messages = {};
+
+export const messageErrors: Record<MessageErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type { PrivacyErrorCode } from '@/shared/error-codes/privacy';
+
+export const privacy = {};
+
+export const privacyErrors: Record<PrivacyErrorCode, string> = {};

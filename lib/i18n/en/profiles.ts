@@ -1,0 +1,5 @@
+import type { ProfileErrorCode } from '@/shared/error-codes/profiles';
+
+export const profiles = {};
+
+export const profileErrors: Record<ProfileErrorCode, string> = {};

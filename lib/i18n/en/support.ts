@@ -1,0 +1,5 @@
+import type { SupportErrorCode } from '@/shared/error-codes/support';
+
+export const support = {};
+
+export const supportErrors: Record<SupportErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type * as en from '../en/feed';
+
+export const feed: typeof en.feed = {};
+
+export const feedErrors: typeof en.feedErrors = {};

@@ -1,0 +1,5 @@
+import type * as en from '../en/messages';
+
+export const messages: typeof en.messages = {};
+
+export const messageErrors: typeof en.messageErrors = {};

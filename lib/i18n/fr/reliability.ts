@@ -1,0 +1,3 @@
+import type * as en from '../en/reliability';
+
+export const reliability: typeof en.reliability = {};
