@@ -68,6 +68,13 @@ CREATE TABLE "bookings" (
 	"end_reason" "booking_end_reason"
 );
 --> statement-breakpoint
+CREATE TABLE "credential_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"credential_id" uuid,
+	"upload_hash" text NOT NULL,
+	"reserved_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"candidate_id" uuid NOT NULL,
@@ -82,7 +89,8 @@ CREATE TABLE "credentials" (
 	"status" "credential_status" DEFAULT 'pending' NOT NULL,
 	"reject_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"reviewed_at" timestamp (3) with time zone
+	"reviewed_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "shift_skips" (
@@ -312,6 +320,7 @@ ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_office_id_offices_id_fk" F
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credential_files" ADD CONSTRAINT "credential_files_credential_id_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."credentials"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_skips" ADD CONSTRAINT "shift_skips_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_skips" ADD CONSTRAINT "shift_skips_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -346,8 +355,10 @@ CREATE UNIQUE INDEX "bookings_active_index" ON "bookings" USING btree ("shift_id
 CREATE INDEX "bookings_shift_index" ON "bookings" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "bookings_candidate_index" ON "bookings" USING btree ("candidate_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_office_index" ON "bookings" USING btree ("office_id","candidate_id");--> statement-breakpoint
+CREATE INDEX "credential_files_credential_index" ON "credential_files" USING btree ("credential_id");--> statement-breakpoint
 CREATE INDEX "credentials_candidate_index" ON "credentials" USING btree ("candidate_id");--> statement-breakpoint
-CREATE INDEX "credentials_pending_index" ON "credentials" USING btree ("created_at","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "credentials_queue_index" ON "credentials" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "credentials_reminder_index" ON "credentials" USING btree ("expires_on") WHERE status = 'verified' AND reminded_at IS NULL;--> statement-breakpoint
 CREATE INDEX "credentials_expiry_index" ON "credentials" USING btree ("status","expires_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_job_candidate_index" ON "applications" USING btree ("job_id","candidate_id");--> statement-breakpoint
 CREATE INDEX "applications_candidate_index" ON "applications" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
