@@ -239,6 +239,8 @@ CREATE TABLE "support_tickets" (
 	"booking_id" uuid,
 	"subject_type" "report_subject_type",
 	"subject_id" uuid,
+	"subject_user_id" uuid,
+	"subject_shift_id" uuid,
 	"answer" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone
@@ -340,6 +342,8 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_offered_to_id_candidate_profiles_use
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_declined_by_id_candidate_profiles_user_id_fk" FOREIGN KEY ("declined_by_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_subject_shift_id_shifts_id_fk" FOREIGN KEY ("subject_shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -348,6 +352,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "audit_events_time_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_index" ON "audit_events" USING btree ("subject_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_actor_index" ON "audit_events" USING btree ("actor_user_id");--> statement-breakpoint
+CREATE INDEX "audit_events_record_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "availability_blocks_search_index" ON "availability_blocks" USING btree ("profession","starts_at","id","lat","lng") WHERE broadcast;--> statement-breakpoint
 CREATE INDEX "availability_blocks_candidate_index" ON "availability_blocks" USING btree ("candidate_id","starts_at");--> statement-breakpoint
 CREATE INDEX "user_blocks_office_index" ON "user_blocks" USING btree ("office_id");--> statement-breakpoint
@@ -370,7 +375,7 @@ CREATE INDEX "messages_recipient_index" ON "messages" USING btree ("recipient_us
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_user_id","booking_id") WHERE read_at IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_index" ON "notifications" USING btree ("deduplication_key","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_unattempted_index" ON "notifications" USING btree ("created_at") WHERE attempted_at IS NULL;--> statement-breakpoint
+CREATE INDEX "notifications_unattempted_index" ON "notifications" USING btree ((type = 'match_alert'),"created_at") WHERE attempted_at IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_user_id") WHERE subject_user_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "candidate_profiles_travel_area_index" ON "candidate_profiles" USING gist ("travel_area","profession") WHERE alerts_on AND is_active;--> statement-breakpoint
 CREATE INDEX "shifts_feed_index" ON "shifts" USING btree ("profession","starts_at","id","lat","lng") WHERE status = 'open';--> statement-breakpoint
@@ -383,8 +388,9 @@ CREATE INDEX "shifts_candidate_index" ON "shifts" USING btree ("candidate_id","s
 CREATE INDEX "shifts_offered_index" ON "shifts" USING btree ("offered_to_id") WHERE offered_to_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "shifts_declined_index" ON "shifts" USING btree ("declined_by_id") WHERE declined_by_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "support_tickets_open_index" ON "support_tickets" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
-CREATE INDEX "support_tickets_user_index" ON "support_tickets" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "support_tickets_user_index" ON "support_tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_booking_index" ON "support_tickets" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "support_tickets_subject_index" ON "support_tickets" USING btree ("subject_user_id");--> statement-breakpoint
 CREATE INDEX "time_entries_office_index" ON "time_entries" USING btree ("office_id","shift_starts_at","id");--> statement-breakpoint
 CREATE INDEX "time_entries_office_status_index" ON "time_entries" USING btree ("office_id","status","shift_starts_at","id");--> statement-breakpoint
 CREATE INDEX "time_entries_candidate_index" ON "time_entries" USING btree ("candidate_id","shift_starts_at","id");--> statement-breakpoint
@@ -393,4 +399,6 @@ CREATE INDEX "time_entries_open_index" ON "time_entries" USING btree ("shift_sta
 CREATE INDEX "time_entries_disputed_index" ON "time_entries" USING btree ("disputed_at","id") WHERE status = 'disputed';--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_creation_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_email_search_index" ON "users" USING gin ("email" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_deletion_index" ON "users" USING btree ("deletion_requested_at","id") WHERE deletion_requested_at IS NOT NULL;

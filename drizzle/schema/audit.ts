@@ -12,7 +12,7 @@ export const auditEvents = pgTable(
     /** Null for a scheduled task, or after the actor's deletion. */
     actorUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     subjectUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    /** The id of the credential, time entry or support ticket. */
+    /** The id of the credential, time entry, support ticket or deleted user. */
     recordId: uuid(),
     note: text(),
     createdAt: timestamp(INSTANT).notNull(),
@@ -21,5 +21,6 @@ export const auditEvents = pgTable(
     index('audit_events_time_index').on(table.createdAt, table.id),
     index('audit_events_subject_index').on(table.subjectUserId, table.createdAt, table.id),
     index('audit_events_actor_index').on(table.actorUserId),
+    index('audit_events_record_index').on(table.recordId),
   ],
 );

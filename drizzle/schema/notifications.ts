@@ -7,6 +7,9 @@ import { users } from './users';
 /** Stored in every language, so that the inbox follows a change of the user's language. */
 export type NotificationText = Record<Language, { title: string; body: string }>;
 
+/** The first sort key of the delivery order. */
+export const isMatchAlert = sql`(type = 'match_alert')`;
+
 export const notifications = pgTable(
   'notifications',
   {
@@ -31,7 +34,7 @@ export const notifications = pgTable(
     uniqueIndex('notifications_deduplication_index').on(table.deduplicationKey, table.userId),
     index('notifications_inbox_index').on(table.userId, table.createdAt, table.id),
     index('notifications_unattempted_index')
-      .on(table.createdAt)
+      .on(isMatchAlert, table.createdAt)
       .where(sql`attempted_at IS NULL`),
     index('notifications_subject_index')
       .on(table.subjectUserId)

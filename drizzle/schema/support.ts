@@ -7,6 +7,7 @@ import {
 } from '@/shared/enums';
 import { bookings } from './bookings';
 import { INSTANT } from './columns';
+import { shifts } from './shifts';
 import { users } from './users';
 
 export const supportTicketTypeEnum = pgEnum('support_ticket_type', SUPPORT_TICKET_TYPES);
@@ -28,6 +29,10 @@ export const supportTickets = pgTable(
     /** Set for a report. */
     subjectType: reportSubjectTypeEnum(),
     subjectId: uuid(),
+    /** The reported user. The text may name them, so their deletion deletes the report. */
+    subjectUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** The reported shift, or the shift of the reported conversation. */
+    subjectShiftId: uuid().references(() => shifts.id),
     answer: text(),
     createdAt: timestamp(INSTANT).notNull(),
     closedAt: timestamp(INSTANT),
@@ -36,8 +41,9 @@ export const supportTickets = pgTable(
     index('support_tickets_open_index')
       .on(table.createdAt, table.id)
       .where(sql`status = 'open'`),
-    index('support_tickets_user_index').on(table.userId),
+    index('support_tickets_user_index').on(table.userId, table.createdAt, table.id),
     index('support_tickets_booking_index').on(table.bookingId),
+    index('support_tickets_subject_index').on(table.subjectUserId),
   ],
 );
 

@@ -21,6 +21,8 @@ export const users = pgTable(
     deletionRequestedAt: timestamp(INSTANT),
   },
   (table) => [
+    index('users_creation_index').on(table.createdAt, table.id),
+    index('users_email_search_index').using('gin', table.email.op('gin_trgm_ops')),
     index('users_deletion_index')
       .on(table.deletionRequestedAt, table.id)
       .where(sql`deletion_requested_at IS NOT NULL`),
