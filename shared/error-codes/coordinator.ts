@@ -1,1 +1,1 @@
-export type CoordinatorErrorCode = never;
+export type CoordinatorErrorCode = 'coordinator_not_suspendable';

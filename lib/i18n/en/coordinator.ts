@@ -1,5 +1,86 @@
 import type { CoordinatorErrorCode } from '@/shared/error-codes/coordinator';
 
-export const coordinator = {};
+export const coordinator = {
+  roles: { candidate: 'Candidate', office: 'Office', coordinator: 'Coordinator' },
+  waiting: {
+    minutes: 'Waiting {{count}}\u00a0min',
+    hours: 'Waiting {{count}}\u00a0h',
+    days: 'Waiting {{count}}\u00a0days',
+  },
+  queueCount: '{{count}} waiting',
+  queueEmpty: 'All clear',
+  account: { queues: 'Queues', tools: 'Tools', settings: 'Settings' },
+  search: {
+    title: 'Find a user',
+    subtitle: 'Look up, suspend or restore an account',
+    placeholder: 'Name, practice or e-mail',
+    newest: 'Newest accounts',
+    results: 'Results',
+    emptyTitle: 'No one found',
+    emptyBody: 'Check the spelling, or try part of the e-mail address.',
+  },
+  user: {
+    title: 'User',
+    suspended: 'Suspended',
+    suspendedOn: 'Suspended on {{suspendedAt, date}}.',
+    deletionPending: 'Deletion requested',
+    noProfile: 'No profile yet',
+    joined: 'Joined',
+    upcomingShifts: 'Upcoming shifts',
+    reports: 'Reports',
+    contact: 'Contact',
+    languages: { en: 'Prefers English', fr: 'Prefers French' },
+    credentials: 'Credentials',
+    noCredentials: 'No license or CPR card uploaded yet.',
+    credentialSubtitle: '{{region}} · Expires {{expiresOn, date}}',
+    manage: 'Account',
+    history: 'History',
+    historySubtitle: 'Decisions and file reads',
+  },
+  suspend: {
+    action: 'Suspend account',
+    title: 'Suspend {{name}}?',
+    body: 'They’re signed out at once and can’t sign in. Their upcoming shifts are released or cancelled, and the other side is told.',
+    submit: 'Suspend',
+    done: 'Account suspended',
+    suggestions: {
+      noShows: 'Repeated no-shows',
+      falseInformation: 'False information',
+      abuse: 'Abusive behavior',
+    },
+  },
+  restore: {
+    action: 'Restore account',
+    title: 'Restore {{name}}?',
+    body: 'They can sign in again. Shifts that were released or cancelled don’t come back.',
+    submit: 'Restore',
+    done: 'Account restored',
+  },
+  audit: {
+    title: 'Audit log',
+    subtitle: 'Coordinator actions and file reads',
+    byActor: 'By {{name}}',
+    automatic: 'Automatic',
+    deletedUser: 'Deleted account',
+    byDeletedUser: 'By a deleted account',
+    emptyTitle: 'Nothing recorded yet',
+    emptyBody: 'Every coordinator decision and every opened credential file is listed here.',
+    actions: {
+      credential_file_read: 'File opened',
+      credential_verified: 'Credential verified',
+      credential_rejected: 'Credential rejected',
+      credential_revoked: 'Credential revoked',
+      dispute_resolved: 'Dispute resolved',
+      ticket_answered: 'Request answered',
+      cancellation_released: 'Booking released',
+      cancellation_declined: 'Cancellation declined',
+      user_suspended: 'Account suspended',
+      user_restored: 'Account restored',
+      deletion_completed: 'Deletion completed',
+    },
+  },
+};
 
-export const coordinatorErrors: Record<CoordinatorErrorCode, string> = {};
+export const coordinatorErrors: Record<CoordinatorErrorCode, string> = {
+  coordinator_not_suspendable: 'A coordinator’s account can’t be suspended.',
+};

@@ -1,5 +1,57 @@
 import type { PrivacyErrorCode } from '@/shared/error-codes/privacy';
 
-export const privacy = {};
+export const privacy = {
+  download: { title: 'Download my data', subtitle: 'Everything in your account, in one file' },
+  pendingTitle: 'Your account will be deleted by {{dueAt, date}}.',
+  pendingBody: 'You can still withdraw the request.',
+  title: 'Delete my data',
+  dueOverline: 'If you ask today',
+  requestedOverline: 'Requested on {{requestedAt, date}}',
+  dueTitle: 'Deleted by {{dueAt, date}}',
+  dueBody: 'It may happen sooner. Until it does, you can change your mind.',
+  stages: { immediate: 'Right away', removed: 'Removed for good', kept: 'What we keep' },
+  candidate: {
+    immediate:
+      'Alerts stop and offices no longer find you. Your upcoming shifts are released, and those offices are told.',
+    removed:
+      'Your profile, e-mail address, licenses and CPR cards with their files, availability, applications, messages and notifications.',
+    kept: 'The times and pay of shifts you worked, for offices’ pay records. Your name, locations and comments are removed from them.',
+  },
+  office: {
+    immediate:
+      'Candidates no longer find you. Your upcoming shifts are cancelled and your jobs are closed. Booked candidates are told.',
+    removed:
+      'Your e-mail address, street address, phone number, pin, jobs, shift notes, favorites, messages and notifications.',
+    kept: 'Your practice name, city and time zone, with the times and pay of worked shifts, so that candidates keep their hours.',
+  },
+  policy: 'Privacy policy',
+  request: 'Request deletion',
+  confirmTitle: 'Delete your account?',
+  confirm: 'Delete my account',
+  keepAccount: 'Keep my account',
+  requested: 'Deletion requested',
+  withdraw: 'Withdraw the request',
+  withdrawHint: 'Shifts that were released or cancelled don’t come back.',
+  withdrawn: 'Request withdrawn. Your account stays.',
+  queue: {
+    dueOn: 'Due {{dueAt, date}}',
+    disputes_one: '{{count}} open dispute.',
+    disputes_other: '{{count}} open disputes.',
+    resolveFirst: 'Resolve before completing.',
+    complete: 'Complete',
+    confirmTitle: 'Delete {{name}}?',
+    confirmBody:
+      'Their profile, files and messages are removed for good. Anonymous pay records are kept. This can’t be undone.',
+    confirm: 'Delete for good',
+    completed: 'Account deleted',
+    automaticHint: 'A request still here on its due date is completed automatically.',
+    emptyTitle: 'No deletions waiting',
+    emptyBody: 'When someone asks to delete their data, the request shows here with its due date.',
+  },
+};
 
-export const privacyErrors: Record<PrivacyErrorCode, string> = {};
+export const privacyErrors: Record<PrivacyErrorCode, string> = {
+  deletion_not_requested: 'This request was withdrawn.',
+  deletion_has_disputes: 'Resolve this account’s open disputes first.',
+  deletion_has_running_shift: 'This account has a shift under way. Try again once it’s over.',
+};

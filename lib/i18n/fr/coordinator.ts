@@ -1,5 +1,86 @@
 import type * as en from '../en/coordinator';
 
-export const coordinator: typeof en.coordinator = {};
+export const coordinator: typeof en.coordinator = {
+  roles: { candidate: 'Candidat(e)', office: 'Clinique', coordinator: 'Coordination' },
+  waiting: {
+    minutes: 'Depuis {{count}}\u00a0min',
+    hours: 'Depuis {{count}}\u00a0h',
+    days: 'Depuis {{count}}\u00a0jours',
+  },
+  queueCount: '{{count}} en attente',
+  queueEmpty: 'Tout est traité',
+  account: { queues: 'Files d’attente', tools: 'Outils', settings: 'Réglages' },
+  search: {
+    title: 'Trouver un compte',
+    subtitle: 'Consulter, suspendre ou rétablir un compte',
+    placeholder: 'Nom, clinique ou courriel',
+    newest: 'Comptes récents',
+    results: 'Résultats',
+    emptyTitle: 'Aucun compte trouvé',
+    emptyBody: 'Vérifiez l’orthographe ou essayez une partie du courriel.',
+  },
+  user: {
+    title: 'Compte',
+    suspended: 'Suspendu',
+    suspendedOn: 'Suspendu le {{suspendedAt, date}}.',
+    deletionPending: 'Suppression demandée',
+    noProfile: 'Aucun profil',
+    joined: 'Inscription',
+    upcomingShifts: 'Quarts à venir',
+    reports: 'Signalements',
+    contact: 'Coordonnées',
+    languages: { en: 'Préfère l’anglais', fr: 'Préfère le français' },
+    credentials: 'Documents',
+    noCredentials: 'Aucun permis ni carte de RCR pour le moment.',
+    credentialSubtitle: '{{region}} · Expire le {{expiresOn, date}}',
+    manage: 'Gestion',
+    history: 'Historique',
+    historySubtitle: 'Décisions et fichiers consultés',
+  },
+  suspend: {
+    action: 'Suspendre le compte',
+    title: 'Suspendre {{name}}?',
+    body: 'Ses sessions sont fermées et la connexion est bloquée. Ses quarts à venir sont libérés ou annulés, et l’autre partie en est avisée.',
+    submit: 'Suspendre',
+    done: 'Compte suspendu',
+    suggestions: {
+      noShows: 'Absences répétées',
+      falseInformation: 'Faux renseignements',
+      abuse: 'Comportement abusif',
+    },
+  },
+  restore: {
+    action: 'Rétablir le compte',
+    title: 'Rétablir {{name}}?',
+    body: 'La connexion redevient possible. Les quarts libérés ou annulés ne sont pas rétablis.',
+    submit: 'Rétablir',
+    done: 'Compte rétabli',
+  },
+  audit: {
+    title: 'Journal d’audit',
+    subtitle: 'Décisions et fichiers consultés',
+    byActor: 'Par {{name}}',
+    automatic: 'Automatique',
+    deletedUser: 'Compte supprimé',
+    byDeletedUser: 'Par un compte supprimé',
+    emptyTitle: 'Rien au journal',
+    emptyBody: 'Chaque décision de la coordination et chaque fichier consulté s’affichent ici.',
+    actions: {
+      credential_file_read: 'Fichier consulté',
+      credential_verified: 'Document vérifié',
+      credential_rejected: 'Document refusé',
+      credential_revoked: 'Document révoqué',
+      dispute_resolved: 'Litige réglé',
+      ticket_answered: 'Réponse envoyée',
+      cancellation_released: 'Réservation libérée',
+      cancellation_declined: 'Annulation refusée',
+      user_suspended: 'Compte suspendu',
+      user_restored: 'Compte rétabli',
+      deletion_completed: 'Suppression effectuée',
+    },
+  },
+};
 
-export const coordinatorErrors: typeof en.coordinatorErrors = {};
+export const coordinatorErrors: typeof en.coordinatorErrors = {
+  coordinator_not_suspendable: 'Un compte de la coordination ne peut pas être suspendu.',
+};

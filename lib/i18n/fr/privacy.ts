@@ -1,5 +1,57 @@
 import type * as en from '../en/privacy';
 
-export const privacy: typeof en.privacy = {};
+export const privacy: typeof en.privacy = {
+  download: { title: 'Télécharger mes données', subtitle: 'Tout votre compte, en un seul fichier' },
+  pendingTitle: 'Votre compte sera supprimé d’ici le {{dueAt, date}}.',
+  pendingBody: 'Vous pouvez encore retirer la demande.',
+  title: 'Supprimer mes données',
+  dueOverline: 'Si vous le demandez aujourd’hui',
+  requestedOverline: 'Demandée le {{requestedAt, date}}',
+  dueTitle: 'Suppression d’ici le {{dueAt, date}}',
+  dueBody: 'Elle peut avoir lieu plus tôt. D’ici là, vous pouvez changer d’avis.',
+  stages: { immediate: 'Immédiatement', removed: 'Supprimé pour de bon', kept: 'Ce qui reste' },
+  candidate: {
+    immediate:
+      'Les alertes cessent et les cliniques ne vous trouvent plus. Vos quarts à venir sont libérés, et ces cliniques en sont avisées.',
+    removed:
+      'Votre profil, votre courriel, vos permis et cartes de RCR avec leurs fichiers, vos disponibilités, candidatures, messages et notifications.',
+    kept: 'Les heures et la paie de vos quarts travaillés, pour les registres des cliniques. Votre nom, vos positions et vos commentaires en sont retirés.',
+  },
+  office: {
+    immediate:
+      'Les candidats ne vous trouvent plus. Vos quarts à venir sont annulés et vos offres d’emploi, fermées. Les personnes réservées en sont avisées.',
+    removed:
+      'Votre courriel, votre adresse, votre téléphone, votre repère, vos offres d’emploi, notes de quart, favoris, messages et notifications.',
+    kept: 'Le nom, la ville et le fuseau horaire de la clinique, avec les heures et la paie des quarts travaillés, pour que les candidats gardent leurs relevés.',
+  },
+  policy: 'Politique de confidentialité',
+  request: 'Demander la suppression',
+  confirmTitle: 'Supprimer votre compte?',
+  confirm: 'Supprimer mon compte',
+  keepAccount: 'Garder mon compte',
+  requested: 'Suppression demandée',
+  withdraw: 'Retirer la demande',
+  withdrawHint: 'Les quarts libérés ou annulés ne sont pas rétablis.',
+  withdrawn: 'Demande retirée. Votre compte est conservé.',
+  queue: {
+    dueOn: 'Échéance\u00a0: {{dueAt, date}}',
+    disputes_one: '{{count}} litige ouvert.',
+    disputes_other: '{{count}} litiges ouverts.',
+    resolveFirst: 'À régler avant la suppression.',
+    complete: 'Effectuer la suppression',
+    confirmTitle: 'Supprimer {{name}}?',
+    confirmBody:
+      'Son profil, ses fichiers et ses messages seront supprimés. Les registres de paie anonymes sont conservés. Cette action est irréversible.',
+    confirm: 'Supprimer pour de bon',
+    completed: 'Compte supprimé',
+    automaticHint: 'Une demande encore ici à son échéance est traitée automatiquement.',
+    emptyTitle: 'Aucune suppression en attente',
+    emptyBody: 'Les demandes de suppression de données s’affichent ici avec leur échéance.',
+  },
+};
 
-export const privacyErrors: typeof en.privacyErrors = {};
+export const privacyErrors: typeof en.privacyErrors = {
+  deletion_not_requested: 'Cette demande a été retirée.',
+  deletion_has_disputes: 'Réglez d’abord les litiges ouverts de ce compte.',
+  deletion_has_running_shift: 'Ce compte a un quart en cours. Réessayez une fois le quart terminé.',
+};
