@@ -44,6 +44,7 @@ CREATE TABLE "availability_blocks" (
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"note" text,
 	"broadcast" boolean NOT NULL,
+	"series_id" uuid,
 	"profession" "profession" NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL
@@ -91,6 +92,13 @@ CREATE TABLE "credentials" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"reviewed_at" timestamp (3) with time zone,
 	"reminded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "favorites" (
+	"office_id" uuid NOT NULL,
+	"candidate_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favorites_office_id_candidate_id_pk" PRIMARY KEY("office_id","candidate_id")
 );
 --> statement-breakpoint
 CREATE TABLE "shift_skips" (
@@ -324,6 +332,8 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_candidate_id_candidate_profiles_
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credential_files" ADD CONSTRAINT "credential_files_credential_id_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."credentials"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_skips" ADD CONSTRAINT "shift_skips_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_skips" ADD CONSTRAINT "shift_skips_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -353,8 +363,9 @@ CREATE INDEX "audit_events_time_index" ON "audit_events" USING btree ("created_a
 CREATE INDEX "audit_events_subject_index" ON "audit_events" USING btree ("subject_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_actor_index" ON "audit_events" USING btree ("actor_user_id");--> statement-breakpoint
 CREATE INDEX "audit_events_record_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
-CREATE INDEX "availability_blocks_search_index" ON "availability_blocks" USING btree ("profession","starts_at","id","lat","lng") WHERE broadcast;--> statement-breakpoint
+CREATE INDEX "availability_blocks_search_index" ON "availability_blocks" USING btree ("profession","starts_at","id","lat","lng","ends_at") WHERE broadcast;--> statement-breakpoint
 CREATE INDEX "availability_blocks_candidate_index" ON "availability_blocks" USING btree ("candidate_id","starts_at");--> statement-breakpoint
+CREATE INDEX "availability_blocks_end_index" ON "availability_blocks" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "user_blocks_office_index" ON "user_blocks" USING btree ("office_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_active_index" ON "bookings" USING btree ("shift_id") WHERE ended_at IS NULL;--> statement-breakpoint
 CREATE INDEX "bookings_shift_index" ON "bookings" USING btree ("shift_id");--> statement-breakpoint
@@ -365,6 +376,7 @@ CREATE INDEX "credentials_candidate_index" ON "credentials" USING btree ("candid
 CREATE INDEX "credentials_queue_index" ON "credentials" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "credentials_reminder_index" ON "credentials" USING btree ("expires_on") WHERE status = 'verified' AND reminded_at IS NULL;--> statement-breakpoint
 CREATE INDEX "credentials_expiry_index" ON "credentials" USING btree ("status","expires_on");--> statement-breakpoint
+CREATE INDEX "favorites_candidate_index" ON "favorites" USING btree ("candidate_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_job_candidate_index" ON "applications" USING btree ("job_id","candidate_id");--> statement-breakpoint
 CREATE INDEX "applications_candidate_index" ON "applications" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("profession","created_at","id","lat","lng") WHERE status = 'open';--> statement-breakpoint

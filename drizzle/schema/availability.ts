@@ -23,6 +23,8 @@ export const availabilityBlocks = pgTable(
     endsAt: timestamp(INSTANT).notNull(),
     note: text(),
     broadcast: boolean().notNull(),
+    /** Shared by the blocks of one weekly repetition. */
+    seriesId: uuid(),
     /** Copied from the candidate's profile, so that the search filters inside one index. */
     profession: professionEnum().notNull(),
     lat: doublePrecision().notNull(),
@@ -30,8 +32,11 @@ export const availabilityBlocks = pgTable(
   },
   (table) => [
     index('availability_blocks_search_index')
-      .on(table.profession, table.startsAt, table.id, table.lat, table.lng)
+      .on(table.profession, table.startsAt, table.id, table.lat, table.lng, table.endsAt)
       .where(sql`broadcast`),
     index('availability_blocks_candidate_index').on(table.candidateId, table.startsAt),
+    index('availability_blocks_end_index').on(table.endsAt),
   ],
 );
+
+export type AvailabilityBlockRow = typeof availabilityBlocks.$inferSelect;
