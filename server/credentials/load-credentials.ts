@@ -1,0 +1,25 @@
+import { desc, eq, inArray } from 'drizzle-orm';
+import { credentials, type CredentialRow } from '@/drizzle/schema/credentials';
+import { candidateProfiles } from '@/drizzle/schema/profiles';
+import type { Queryable } from '@/server/core/database';
+import { NotFoundError } from '@/server/core/errors';
+import type { CredentialWithCandidate } from './serialize-credential';
+
+/** Every credential of the candidates, newest first. */
+export function loadCredentials(db: Queryable, candidateIds: string[]): Promise<CredentialRow[]> {
+  return db
+    .select()
+    .from(credentials)
+    .where(inArray(credentials.candidateId, candidateIds))
+    .orderBy(desc(credentials.createdAt), desc(credentials.id));
+}
+
+export async function loadCredential(db: Queryable, id: string): Promise<CredentialWithCandidate> {
+  const [row] = await db
+    .select({ credential: credentials, candidate: candidateProfiles })
+    .from(credentials)
+    .innerJoin(candidateProfiles, eq(candidateProfiles.userId, credentials.candidateId))
+    .where(eq(credentials.id, id));
+  if (!row) throw new NotFoundError('credential', id);
+  return row;
+}

@@ -1,0 +1,94 @@
+import {
+  CREDENTIAL_TYPES,
+  type CredentialStatus,
+  type CredentialType,
+  type Profession,
+} from '@/shared/enums';
+
+export const EXPIRY_REMINDER_DAYS = 30;
+
+const LICENSED_PROFESSIONS: readonly Profession[] = ['hygienist', 'associate_dentist', 'efda'];
+
+/** The fields that the rules read, common to a database row and an API response. */
+interface CredentialFacts {
+  type: CredentialType;
+  profession: Profession;
+  region: string;
+  expiresOn: string;
+  status: CredentialStatus;
+}
+
+export interface CredentialRequirement {
+  profession: Profession;
+  /** The office's province or state. Null accepts a license from any region. */
+  region: string | null;
+  /** The shift's start date in the office's zone. */
+  date: string;
+}
+
+export type CredentialGapReason = 'missing' | 'pending' | 'rejected' | 'expired';
+
+export interface CredentialGap<Item> {
+  type: CredentialType;
+  reason: CredentialGapReason;
+  /** The credential that `reason` describes. Undefined when the reason is 'missing'. */
+  credential?: Item;
+}
+
+/** Other professions may present a certificate, diploma or reference letter from any region. */
+export function isLicensedProfession(profession: Profession): boolean {
+  return LICENSED_PROFESSIONS.includes(profession);
+}
+
+/** A credential is valid through its expiry date, whether or not the expiry task has run. */
+export function getStatusOnDate(credential: CredentialFacts, date: string): CredentialStatus {
+  const { status, expiresOn } = credential;
+  return status !== 'rejected' && expiresOn < date ? 'expired' : status;
+}
+
+function isApplicable(
+  credential: CredentialFacts,
+  { profession, region }: Omit<CredentialRequirement, 'date'>,
+): boolean {
+  if (credential.type === 'cpr') return true;
+  if (credential.profession !== profession) return false;
+  return region === null || !isLicensedProfession(profession) || credential.region === region;
+}
+
+/** One gap for each credential type that does not meet `requirement`. No gap allows Accept. */
+export function findCredentialGaps<Item extends CredentialFacts>(
+  credentials: Item[],
+  requirement: CredentialRequirement,
+): CredentialGap<Item>[] {
+  return CREDENTIAL_TYPES.flatMap((type): CredentialGap<Item>[] => {
+    const findByStatus = (status: CredentialStatus): Item | undefined =>
+      credentials.find(
+        (credential) =>
+          credential.type === type &&
+          isApplicable(credential, requirement) &&
+          getStatusOnDate(credential, requirement.date) === status,
+      );
+
+    if (findByStatus('verified')) return [];
+    for (const reason of ['pending', 'rejected', 'expired'] as const) {
+      const credential = findByStatus(reason);
+      if (credential) return [{ type, reason, credential }];
+    }
+    return [{ type, reason: 'missing' }];
+  });
+}
+
+/** Whether `credentials` has one with `status` that replaces `credential` after its expiry. */
+export function hasRenewal(
+  credential: CredentialFacts,
+  credentials: CredentialFacts[],
+  status: 'pending' | 'verified',
+): boolean {
+  return credentials.some(
+    (other) =>
+      other.status === status &&
+      other.type === credential.type &&
+      other.expiresOn > credential.expiresOn &&
+      isApplicable(other, credential),
+  );
+}
