@@ -1,4 +1,5 @@
 CREATE TYPE "public"."booking_end_reason" AS ENUM('candidate_cancelled', 'late_cancellation', 'released', 'office_cancelled', 'no_show', 'no_clock_in');--> statement-breakpoint
+CREATE TYPE "public"."clock_event_type" AS ENUM('clock_in', 'clock_out');--> statement-breakpoint
 CREATE TYPE "public"."country" AS ENUM('CA', 'US');--> statement-breakpoint
 CREATE TYPE "public"."currency" AS ENUM('CAD', 'USD');--> statement-breakpoint
 CREATE TYPE "public"."profession" AS ENUM('hygienist', 'assistant', 'front_office', 'associate_dentist', 'efda');--> statement-breakpoint
@@ -67,6 +68,17 @@ CREATE TABLE "bookings" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"ended_at" timestamp (3) with time zone,
 	"end_reason" "booking_end_reason"
+);
+--> statement-breakpoint
+CREATE TABLE "clock_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"candidate_id" uuid NOT NULL,
+	"type" "clock_event_type" NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"raw_occurred_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "credential_files" (
@@ -330,6 +342,8 @@ ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_office_id_offices_id_fk" F
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credential_files" ADD CONSTRAINT "credential_files_credential_id_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."credentials"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_candidate_id_candidate_profiles_user_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidate_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -371,6 +385,7 @@ CREATE UNIQUE INDEX "bookings_active_index" ON "bookings" USING btree ("shift_id
 CREATE INDEX "bookings_shift_index" ON "bookings" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "bookings_candidate_index" ON "bookings" USING btree ("candidate_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_office_index" ON "bookings" USING btree ("office_id","candidate_id");--> statement-breakpoint
+CREATE INDEX "clock_events_candidate_index" ON "clock_events" USING btree ("candidate_id");--> statement-breakpoint
 CREATE INDEX "credential_files_credential_index" ON "credential_files" USING btree ("credential_id");--> statement-breakpoint
 CREATE INDEX "credentials_candidate_index" ON "credentials" USING btree ("candidate_id");--> statement-breakpoint
 CREATE INDEX "credentials_queue_index" ON "credentials" USING btree ("status","created_at","id");--> statement-breakpoint
