@@ -62,6 +62,18 @@ export const shifts = pgTable(
       .on(table.profession, table.startsAt, table.id, table.lat, table.lng)
       .where(sql`status = 'open'`),
     index('shifts_office_index').on(table.officeId, table.status, table.startsAt, table.id),
+    index('shifts_office_created_index').on(table.officeId, table.createdAt),
+    index('shifts_rate_guidance_index')
+      .on(
+        table.profession,
+        table.currency,
+        table.lat,
+        table.lng,
+        table.startsAt,
+        table.officeId,
+        table.hourlyRateCents,
+      )
+      .where(sql`status IN ('filled', 'in_progress', 'completed')`),
     index('shifts_posting_index').on(table.postingId),
     index('shifts_unfinished_index')
       .on(table.status, table.startsAt)
