@@ -392,6 +392,7 @@ CREATE INDEX "credentials_queue_index" ON "credentials" USING btree ("status","c
 CREATE INDEX "credentials_reminder_index" ON "credentials" USING btree ("expires_on") WHERE status = 'verified' AND reminded_at IS NULL;--> statement-breakpoint
 CREATE INDEX "credentials_expiry_index" ON "credentials" USING btree ("status","expires_on");--> statement-breakpoint
 CREATE INDEX "favorites_candidate_index" ON "favorites" USING btree ("candidate_id");--> statement-breakpoint
+CREATE INDEX "shift_skips_shift_index" ON "shift_skips" USING btree ("shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_job_candidate_index" ON "applications" USING btree ("job_id","candidate_id");--> statement-breakpoint
 CREATE INDEX "applications_candidate_index" ON "applications" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("profession","created_at","id","lat","lng") WHERE status = 'open';--> statement-breakpoint

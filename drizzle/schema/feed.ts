@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from './columns';
 import { candidateProfiles } from './profiles';
 import { shifts } from './shifts';
@@ -14,5 +14,8 @@ export const shiftSkips = pgTable(
       .references(() => shifts.id, { onDelete: 'cascade' }),
     at: timestamp(INSTANT).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.candidateId, table.shiftId] })],
+  (table) => [
+    primaryKey({ columns: [table.candidateId, table.shiftId] }),
+    index('shift_skips_shift_index').on(table.shiftId),
+  ],
 );
