@@ -1,1 +1,7 @@
-export type FeedErrorCode = never;
+export type FeedErrorCode =
+  | 'shift_already_filled'
+  | 'shift_overlap'
+  | 'shift_changed'
+  | 'shift_withdrawn'
+  | 'shift_expired'
+  | 'shift_profession_mismatch';

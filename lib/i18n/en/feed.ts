@@ -1,5 +1,94 @@
 import type { FeedErrorCode } from '@/shared/error-codes/feed';
 
-export const feed = {};
+export const feed = {
+  overline: '{{profession}} · within {{radius}}\u00a0{{unit}}',
+  shiftCount_one: '{{count}} shift',
+  shiftCount_other: '{{count}} shifts',
+  estimate: 'Est.',
+  accept: 'Accept',
+  acceptShift: 'Accept shift',
+  skip: 'Skip',
+  decline: 'Decline',
+  booked: 'You’re booked',
+  laterOffers_one: 'You have {{count}} offer for a later date.',
+  laterOffers_other: 'You have {{count}} offers for later dates.',
+  badges: {
+    offered: 'Offered to you',
+    conflict: 'Conflicts with a booking',
+    worked_one: 'Worked here once',
+    worked_other: 'Worked here {{count}} times',
+    otherDates_one: '{{count}} more date',
+    otherDates_other: '{{count}} more dates',
+  },
+  empty: {
+    title: 'No shifts in your area yet',
+    alertsOn: 'We’ll alert you as soon as an office within {{radius}}\u00a0{{unit}} posts one.',
+    alertsOff:
+      'Shifts within {{radius}}\u00a0{{unit}} will show up here. Your shift alerts are off.',
+    action: 'Widen your radius',
+  },
+  filters: {
+    title: 'Filters',
+    body: 'Offers made to you always show, and your alerts don’t change.',
+    weekdays: 'Days of the week',
+    weekdaysHint: 'Choose none to see every day.',
+    minimumRate: 'Minimum hourly rate',
+    rateSummary: '{{rate}} or more',
+    apply: 'Show shifts',
+    clear: 'Clear filters',
+    active: 'Filters on:',
+    emptyTitle: 'No shifts match your filters',
+    emptyBody: 'Try more days or a lower minimum rate.',
+  },
+  skipped: {
+    title: 'Skipped shifts',
+    subtitle: 'Bring one back to your feed',
+    toast: 'Shift skipped',
+    restore: 'Restore',
+    restored: 'Shift restored',
+    emptyTitle: 'No skipped shifts',
+    emptyBody: 'A shift that you skip waits here while it’s open, in case you change your mind.',
+  },
+  detail: {
+    title: 'Shift',
+    estimatedTotal: 'Estimated total',
+    unpaidBreak: 'Unpaid break',
+    noBreak: 'None',
+    paidTime: 'Paid time',
+    fromOffice: 'From the office',
+    viewBooking: 'View booking',
+    browse: 'See open shifts',
+    reportShift: 'Report this shift',
+    reportOffice: 'Report this office',
+    blockOffice: 'Block this office',
+    states: {
+      booked: 'This shift is yours.',
+      filled: 'This shift has been filled.',
+      withdrawn: 'The office cancelled this shift.',
+      expired: 'This shift’s start time has passed.',
+    },
+  },
+  posting: {
+    otherDates: 'More dates in this posting',
+    acceptAll: 'Accept all {{count}} dates',
+    resultTitle: '{{bookedCount}} of {{totalCount}} dates booked',
+    dateBooked: 'Booked',
+  },
+  calendar: {
+    add: 'Add to calendar',
+    eventTitle: 'Shift at {{name}}',
+    saved: 'Added to your calendar',
+    denied: 'Allow calendar access to add this shift.',
+    settings: 'Settings',
+    failed: 'Couldn’t open your calendar.',
+  },
+};
 
-export const feedErrors: Record<FeedErrorCode, string> = {};
+export const feedErrors: Record<FeedErrorCode, string> = {
+  shift_already_filled: 'This shift was just filled',
+  shift_overlap: 'You already have a shift at that time.',
+  shift_changed: 'The office just changed this shift. Check the details, then accept again.',
+  shift_withdrawn: 'The office just cancelled this shift.',
+  shift_expired: 'This shift has already started.',
+  shift_profession_mismatch: 'This shift is for another profession.',
+};

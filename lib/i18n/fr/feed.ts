@@ -1,5 +1,95 @@
 import type * as en from '../en/feed';
 
-export const feed: typeof en.feed = {};
+export const feed: typeof en.feed = {
+  overline: '{{profession}} · {{radius}}\u00a0{{unit}}',
+  shiftCount_one: '{{count}} quart',
+  shiftCount_other: '{{count}} quarts',
+  estimate: 'Env.',
+  accept: 'Accepter',
+  acceptShift: 'Accepter le quart',
+  skip: 'Passer',
+  decline: 'Refuser',
+  booked: 'C’est réservé',
+  laterOffers_one: 'Vous avez {{count}} offre pour une date ultérieure.',
+  laterOffers_other: 'Vous avez {{count}} offres pour des dates ultérieures.',
+  badges: {
+    offered: 'Offre pour vous',
+    conflict: 'Conflit avec un quart réservé',
+    worked_one: '{{count}} quart travaillé ici',
+    worked_other: '{{count}} quarts travaillés ici',
+    otherDates_one: '{{count}} autre date',
+    otherDates_other: '{{count}} autres dates',
+  },
+  empty: {
+    title: 'Aucun quart dans votre secteur pour l’instant',
+    alertsOn:
+      'Nous vous aviserons dès qu’une clinique en publiera un dans un rayon de {{radius}}\u00a0{{unit}}.',
+    alertsOff:
+      'Les quarts dans un rayon de {{radius}}\u00a0{{unit}} s’afficheront ici. Vos alertes sont désactivées.',
+    action: 'Élargir votre rayon',
+  },
+  filters: {
+    title: 'Filtres',
+    body: 'Vos offres restent visibles et vos alertes ne changent pas.',
+    weekdays: 'Jours de la semaine',
+    weekdaysHint: 'N’en choisissez aucun pour voir tous les jours.',
+    minimumRate: 'Taux horaire minimal',
+    rateSummary: '{{rate}} ou plus',
+    apply: 'Afficher les quarts',
+    clear: 'Effacer les filtres',
+    active: 'Filtres actifs\u00a0:',
+    emptyTitle: 'Aucun quart ne correspond à vos filtres',
+    emptyBody: 'Essayez d’autres jours ou un taux minimal plus bas.',
+  },
+  skipped: {
+    title: 'Quarts écartés',
+    subtitle: 'Remettez un quart dans votre liste',
+    toast: 'Quart écarté',
+    restore: 'Rétablir',
+    restored: 'Quart rétabli',
+    emptyTitle: 'Aucun quart écarté',
+    emptyBody: 'Un quart écarté reste ici tant qu’il est ouvert, au cas où vous changeriez d’avis.',
+  },
+  detail: {
+    title: 'Quart',
+    estimatedTotal: 'Total estimé',
+    unpaidBreak: 'Pause non payée',
+    noBreak: 'Aucune',
+    paidTime: 'Temps payé',
+    fromOffice: 'Mot de la clinique',
+    viewBooking: 'Voir la réservation',
+    browse: 'Voir les quarts ouverts',
+    reportShift: 'Signaler ce quart',
+    reportOffice: 'Signaler cette clinique',
+    blockOffice: 'Bloquer cette clinique',
+    states: {
+      booked: 'Ce quart est à vous.',
+      filled: 'Ce quart a été pourvu.',
+      withdrawn: 'La clinique a annulé ce quart.',
+      expired: 'L’heure de début de ce quart est passée.',
+    },
+  },
+  posting: {
+    otherDates: 'Autres dates de cette annonce',
+    acceptAll: 'Accepter les {{count}} dates',
+    resultTitle: 'Dates réservées\u00a0: {{bookedCount}} sur {{totalCount}}',
+    dateBooked: 'Réservé',
+  },
+  calendar: {
+    add: 'Ajouter au calendrier',
+    eventTitle: 'Quart chez {{name}}',
+    saved: 'Ajouté à votre calendrier',
+    denied: 'Autorisez l’accès au calendrier pour ajouter ce quart.',
+    settings: 'Réglages',
+    failed: 'Impossible d’ouvrir votre calendrier.',
+  },
+};
 
-export const feedErrors: typeof en.feedErrors = {};
+export const feedErrors: typeof en.feedErrors = {
+  shift_already_filled: 'Ce quart vient d’être pourvu',
+  shift_overlap: 'Vous avez déjà un quart à cette heure.',
+  shift_changed: 'La clinique vient de modifier ce quart. Vérifiez-le, puis acceptez de nouveau.',
+  shift_withdrawn: 'La clinique vient d’annuler ce quart.',
+  shift_expired: 'Ce quart a déjà commencé.',
+  shift_profession_mismatch: 'Ce quart s’adresse à une autre profession.',
+};

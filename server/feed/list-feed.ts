@@ -1,0 +1,96 @@
+import { and, between, eq, gte, isNull, lte, notExists, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { shiftSkips } from '@/drizzle/schema/feed';
+import type { CandidateRow } from '@/drizzle/schema/profiles';
+import { shifts } from '@/drizzle/schema/shifts';
+import { buildNotBlockedCondition } from '@/server/blocks/check-block';
+import type { Context } from '@/server/core/context';
+import { definePreparedQuery } from '@/server/core/database';
+import { PAGE_QUERY_LIMIT, decodeCursor } from '@/server/core/pagination';
+import { buildDistanceSql } from '@/server/geo/distance-sql';
+import { METERS_PER_UNIT, calculateBoundingBox } from '@/shared/rules/distance';
+import type { Page } from '@/shared/schemas/common';
+import { ISO_WEEKDAYS, type FeedQuery, type FeedShift } from '@/shared/schemas/feed';
+import { loadFeedPage } from './load-feed-shifts';
+import { buildOpenCondition } from './shift-conditions';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+// The query does not read offices: deactivating an office cancels its open shifts.
+const getFeedIdsQuery = definePreparedQuery((db) => {
+  const { placeholder } = sql;
+  const candidateId = placeholder('candidateId');
+  const home = { lat: placeholder('lat'), lng: placeholder('lng') };
+  const sortKey = { startsAt: shifts.startsAt, id: shifts.id };
+
+  const isListable = and(
+    buildOpenCondition(shifts, placeholder('now')),
+    buildNotBlockedCondition(candidateId, shifts.officeId),
+    sql`(${shifts.startsAt}, ${shifts.id}) > (${placeholder('cursorTime')}, ${placeholder('cursorId')})`,
+  );
+  const skips = db
+    .select()
+    .from(shiftSkips)
+    .where(and(eq(shiftSkips.candidateId, candidateId), eq(shiftSkips.shiftId, shifts.id)));
+
+  const matches = db
+    .select(sortKey)
+    .from(shifts)
+    .where(
+      and(
+        isListable,
+        eq(shifts.profession, placeholder('profession')),
+        between(shifts.lat, placeholder('minLat'), placeholder('maxLat')),
+        between(shifts.lng, placeholder('minLng'), placeholder('maxLng')),
+        lte(buildDistanceSql(home, shifts), placeholder('radiusMeters')),
+        isNull(shifts.privateUntil),
+        sql`${shifts.weekday} = ANY(${placeholder('weekdays')})`,
+        gte(shifts.hourlyRateCents, placeholder('minimumRate')),
+        notExists(skips),
+      ),
+    )
+    .orderBy(shifts.startsAt, shifts.id)
+    .limit(PAGE_QUERY_LIMIT);
+  const offers = db
+    .select(sortKey)
+    .from(shifts)
+    .where(and(isListable, eq(shifts.offeredToId, candidateId)));
+
+  return union(matches, offers)
+    .orderBy(shifts.startsAt, shifts.id)
+    .limit(PAGE_QUERY_LIMIT)
+    .prepare('list_feed_ids');
+});
+
+/** One page of matching shifts and offers. An offer ignores the radius, skips and filters. */
+export async function listFeedShiftIds(
+  { db, clock }: Context,
+  candidate: CandidateRow,
+  { cursor, weekdays = ISO_WEEKDAYS, minimumRate = 0 }: FeedQuery,
+): Promise<string[]> {
+  const now = clock.now();
+  const radiusMeters = candidate.radius * METERS_PER_UNIT[candidate.radiusUnit];
+  const [cursorTime, cursorId] = cursor === undefined ? [now, NIL_UUID] : decodeCursor(cursor);
+  const rows = await getFeedIdsQuery(db).execute({
+    candidateId: candidate.userId,
+    profession: candidate.profession,
+    lat: candidate.lat,
+    lng: candidate.lng,
+    radiusMeters,
+    weekdays,
+    minimumRate,
+    now,
+    cursorTime,
+    cursorId,
+    ...calculateBoundingBox(candidate, radiusMeters),
+  });
+  return rows.map((row) => row.id);
+}
+
+export async function listFeed(
+  context: Context,
+  candidate: CandidateRow,
+  query: FeedQuery,
+): Promise<Page<FeedShift>> {
+  return loadFeedPage(context, candidate, await listFeedShiftIds(context, candidate, query));
+}

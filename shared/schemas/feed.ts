@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { createAmountSchema, idSchema, pageQuerySchema } from './common';
+import type { ErrorDetail } from './field-errors';
+import type { CandidateShift } from './shifts';
+
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const feedQuerySchema = pageQuerySchema.extend({
+  /** Comma-separated ISO weekdays: "1,5" is Monday and Friday. */
+  weekdays: z
+    .string()
+    .regex(/^[1-7](,[1-7]){0,6}$/)
+    .transform((text) => text.split(',').map(Number))
+    .optional(),
+  minimumRate: createAmountSchema(1000).optional(),
+});
+
+export const acceptShiftSchema = z.object({ expectedVersion: z.int() });
+
+export const acceptPostingSchema = z.object({
+  shifts: z
+    .array(acceptShiftSchema.extend({ id: idSchema }))
+    .min(1)
+    .max(40),
+});
+
+export type FeedQuery = z.output<typeof feedQuerySchema>;
+export type AcceptPostingInput = z.output<typeof acceptPostingSchema>;
+
+export interface FeedShift extends CandidateShift {
+  /** Whether it overlaps another shift that the candidate holds. */
+  hasConflict: boolean;
+  /** The number of shifts that the candidate has worked at this office. */
+  workedCount: number;
+  /** The number of other open dates in its posting. */
+  otherDateCount: number;
+}
+
+export interface FeedShiftDetail extends FeedShift {
+  /** Null unless the candidate holds the shift. */
+  bookingId: string | null;
+  isSkipped: boolean;
+  otherDates: FeedShift[];
+}
+
+export interface AcceptResult {
+  shiftId: string;
+  /** Null when the candidate holds the shift. */
+  error: ErrorDetail | null;
+}
