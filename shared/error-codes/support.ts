@@ -1,1 +1,1 @@
-export type SupportErrorCode = never;
+export type SupportErrorCode = 'ticket_closed' | 'ticket_type_mismatch';

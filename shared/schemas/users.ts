@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { CredentialStatus, CredentialType, Language, Profession, Role } from '@/shared/enums';
+import type { Language, Profession, Role } from '@/shared/enums';
 import { createTextSchema, pageQuerySchema } from './common';
+import type { Credential } from './credentials';
 
 export const userSearchQuerySchema = pageQuerySchema.extend({
   query: createTextSchema(254).default(''),
@@ -19,14 +20,6 @@ export interface UserSummary {
   deletionDueAt: string | null;
 }
 
-export interface UserCredential {
-  id: string;
-  type: CredentialType;
-  region: string;
-  expiresOn: string;
-  status: CredentialStatus;
-}
-
 export interface UserDetail extends UserSummary {
   phone: string | null;
   /** An office's address. Of a candidate's home, a coordinator sees only the region. */
@@ -37,5 +30,5 @@ export interface UserDetail extends UserSummary {
   /** The bookings and postings that a suspension would release or cancel. */
   upcomingShiftCount: number;
   reportCount: number;
-  credentials: UserCredential[];
+  credentials: Credential[];
 }

@@ -1,13 +1,54 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/form/TextField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
+import { Screen } from '@/components/ui/Screen';
+import { useTicketForm } from '@/hooks/support';
 import type { ReportSubjectType } from '@/shared/enums';
 
-export function ReportScreen(
-  _props: StaticScreenProps<{
-    subjectType: ReportSubjectType;
-    subjectId: string;
-    subjectName: string;
-  }>,
-): ReactNode {
-  return null;
+type ReportScreenProps = StaticScreenProps<{
+  subjectType: ReportSubjectType;
+  subjectId: string;
+  subjectName: string;
+}>;
+
+export function ReportScreen({ route }: ReportScreenProps): ReactNode {
+  const { subjectType, subjectId, subjectName } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useTicketForm(() => navigation.goBack(), { type: subjectType, id: subjectId });
+  return (
+    <Screen
+      title={t('support.report.title')}
+      footer={
+        <Button
+          size="large"
+          label={t('support.report.submit')}
+          isLoading={form.isPending}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Heading
+        overline={t(`support.types.${subjectType}`)}
+        title={subjectName}
+        body={t('support.report.body')}
+      />
+      {subjectType === 'conversation' && (
+        <Banner icon="eye" tone="info" body={t('support.report.conversationNotice')} />
+      )}
+      <TextField
+        control={form.control}
+        name="message"
+        label={t('support.report.label')}
+        placeholder={t('support.report.placeholder')}
+        hint={t('support.patientHint')}
+        multiline
+      />
+      <Banner icon="phone" body={t('support.report.emergency')} />
+    </Screen>
+  );
 }

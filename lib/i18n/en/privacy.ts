@@ -1,3 +1,4 @@
+import { DELETION_TEXTS } from '@/shared/deletion-texts';
 import type { PrivacyErrorCode } from '@/shared/error-codes/privacy';
 
 export const privacy = {
@@ -8,22 +9,9 @@ export const privacy = {
   dueOverline: 'If you ask today',
   requestedOverline: 'Requested on {{requestedAt, date}}',
   dueTitle: 'Deleted by {{dueAt, date}}',
-  dueBody: 'It may happen sooner. Until it does, you can change your mind.',
-  stages: { immediate: 'Right away', removed: 'Removed for good', kept: 'What we keep' },
-  candidate: {
-    immediate:
-      'Alerts stop and offices no longer find you. Your upcoming shifts are released, and those offices are told.',
-    removed:
-      'Your profile, e-mail address, licenses and CPR cards with their files, availability, applications, messages and notifications.',
-    kept: 'The times and pay of shifts you worked, for offices’ pay records. Your name, locations and comments are removed from them.',
-  },
-  office: {
-    immediate:
-      'Candidates no longer find you. Your upcoming shifts are cancelled and your jobs are closed. Booked candidates are told.',
-    removed:
-      'Your e-mail address, street address, phone number, pin, jobs, shift notes, favorites, messages and notifications.',
-    kept: 'Your practice name, city and time zone, with the times and pay of worked shifts, so that candidates keep their hours.',
-  },
+  dueBody:
+    'It may happen sooner. Until it does, you can change your mind, but cancelled shifts don’t come back.',
+  ...DELETION_TEXTS.en,
   policy: 'Privacy policy',
   request: 'Request deletion',
   confirmTitle: 'Delete your account?',
@@ -31,7 +19,6 @@ export const privacy = {
   keepAccount: 'Keep my account',
   requested: 'Deletion requested',
   withdraw: 'Withdraw the request',
-  withdrawHint: 'Shifts that were released or cancelled don’t come back.',
   withdrawn: 'Request withdrawn. Your account stays.',
   queue: {
     dueOn: 'Due {{dueAt, date}}',

@@ -1,5 +1,96 @@
 import type { SupportErrorCode } from '@/shared/error-codes/support';
 
-export const support = {};
+export const support = {
+  types: {
+    contact: 'Message',
+    late_cancellation: 'Late cancellation',
+    report: 'Report',
+    shift: 'Report about a shift',
+    job: 'Report about a job',
+    office: 'Report about an office',
+    candidate: 'Report about a candidate',
+    conversation: 'Report about a conversation',
+  },
+  statuses: {
+    open: 'Waiting',
+    answered: 'Answered',
+    released: 'Released',
+    declined: 'Declined',
+    expired: 'Closed',
+  },
+  outcomes: {
+    open: 'A coordinator will read this soon. The answer arrives in your inbox.',
+    released: 'The coordinator released the booking, and the office was told.',
+    declined: 'The coordinator declined the cancellation, so the booking was kept.',
+    expired: 'The shift started or the booking ended before a coordinator answered.',
+  },
+  contact: {
+    title: 'Contact the coordinator',
+    heading: 'How can we help?',
+    body: 'A Cuspday coordinator reads every message. The answer arrives in your inbox.',
+    label: 'Message',
+    placeholder: 'Your question, with the shift’s date if it’s about one',
+    submit: 'Send',
+  },
+  patientHint: 'Leave out any patient information.',
+  sent: 'Sent to the coordinator',
+  report: {
+    title: 'Report',
+    body: 'Only a coordinator sees your report. The answer arrives in your inbox.',
+    label: 'What happened?',
+    placeholder: 'What went wrong, and when',
+    conversationNotice: 'The coordinator will see the latest messages of this conversation.',
+    emergency: 'If someone is in danger, call 911 first.',
+    submit: 'Send report',
+  },
+  own: {
+    title: 'Your requests',
+    subtitle: 'Earlier messages, reports and answers',
+    emptyTitle: 'No requests yet',
+    emptyBody: 'What you send to the coordinator shows here with its answer.',
+    emptyAction: 'Write a message',
+  },
+  ticket: {
+    title: 'Request',
+    answer: 'Coordinator’s answer',
+    author: 'From',
+    reportedUser: 'Reported',
+    shift: 'Shift',
+    job: 'Job',
+    messages: 'Latest messages',
+    noMessages: 'This conversation has no messages.',
+  },
+  queue: {
+    about: 'About {{name}}',
+    startsIn: 'Starts in {{duration}}.',
+    emptyTitle: 'No requests waiting',
+    emptyBody: 'Late cancellations, reports and messages show here as they arrive.',
+  },
+  answer: {
+    action: 'Answer',
+    title: 'Answer {{name}}',
+    body: 'Your answer goes to their inbox and closes the request.',
+    label: 'Your answer',
+    submit: 'Send answer',
+    done: 'Answer sent',
+  },
+  release: {
+    action: 'Release',
+    title: 'Release {{name}}?',
+    body: 'The shift reopens and other candidates are alerted. It counts as a late cancellation.',
+    confirm: 'Release booking',
+    done: 'Booking released',
+  },
+  decline: {
+    action: 'Decline',
+    title: 'Decline the cancellation?',
+    body: '{{name}} stays booked and sees your reason. The office is told.',
+    submit: 'Decline request',
+    done: 'Cancellation declined',
+  },
+};
 
-export const supportErrors: Record<SupportErrorCode, string> = {};
+export const supportErrors: Record<SupportErrorCode, string> = {
+  ticket_closed: 'This request is already closed.',
+  ticket_type_mismatch: 'Release or decline this cancellation instead.',
+};

@@ -1,3 +1,4 @@
+import { DELETION_TEXTS } from '@/shared/deletion-texts';
 import type * as en from '../en/privacy';
 
 export const privacy: typeof en.privacy = {
@@ -8,22 +9,9 @@ export const privacy: typeof en.privacy = {
   dueOverline: 'Si vous le demandez aujourd’hui',
   requestedOverline: 'Demandée le {{requestedAt, date}}',
   dueTitle: 'Suppression d’ici le {{dueAt, date}}',
-  dueBody: 'Elle peut avoir lieu plus tôt. D’ici là, vous pouvez changer d’avis.',
-  stages: { immediate: 'Immédiatement', removed: 'Supprimé pour de bon', kept: 'Ce qui reste' },
-  candidate: {
-    immediate:
-      'Les alertes cessent et les cliniques ne vous trouvent plus. Vos quarts à venir sont libérés, et ces cliniques en sont avisées.',
-    removed:
-      'Votre profil, votre courriel, vos permis et cartes de RCR avec leurs fichiers, vos disponibilités, candidatures, messages et notifications.',
-    kept: 'Les heures et la paie de vos quarts travaillés, pour les registres des cliniques. Votre nom, vos positions et vos commentaires en sont retirés.',
-  },
-  office: {
-    immediate:
-      'Les candidats ne vous trouvent plus. Vos quarts à venir sont annulés et vos offres d’emploi, fermées. Les personnes réservées en sont avisées.',
-    removed:
-      'Votre courriel, votre adresse, votre téléphone, votre repère, vos offres d’emploi, notes de quart, favoris, messages et notifications.',
-    kept: 'Le nom, la ville et le fuseau horaire de la clinique, avec les heures et la paie des quarts travaillés, pour que les candidats gardent leurs relevés.',
-  },
+  dueBody:
+    'Elle peut avoir lieu plus tôt. D’ici là, vous pouvez changer d’avis, mais les quarts annulés ne sont pas rétablis.',
+  ...DELETION_TEXTS.fr,
   policy: 'Politique de confidentialité',
   request: 'Demander la suppression',
   confirmTitle: 'Supprimer votre compte?',
@@ -31,7 +19,6 @@ export const privacy: typeof en.privacy = {
   keepAccount: 'Garder mon compte',
   requested: 'Suppression demandée',
   withdraw: 'Retirer la demande',
-  withdrawHint: 'Les quarts libérés ou annulés ne sont pas rétablis.',
   withdrawn: 'Demande retirée. Votre compte est conservé.',
   queue: {
     dueOn: 'Échéance\u00a0: {{dueAt, date}}',

@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+import { supportTickets } from '@/drizzle/schema/support';
+import { getAccountTimezone } from '@/server/auth/serialize-user';
+import type { Context } from '@/server/core/context';
+import { loadCredentials } from '@/server/credentials/load-credentials';
+import { serializeCredential } from '@/server/credentials/serialize-credential';
+import type { UserDetail } from '@/shared/schemas/users';
+import { listUpcomingShiftIds } from './list-upcoming-shifts';
+import { loadAccount } from './load-accounts';
+import { formatCoordinatorTimestamp, serializeUserSummary } from './serialize-user-summary';
+
+export async function getUserDetail({ db, clock }: Context, userId: string): Promise<UserDetail> {
+  const account = await loadAccount(db, userId);
+  const { user, candidate, office } = account;
+  const credentials = await loadCredentials(db, [userId]);
+  const upcomingShiftIds = await listUpcomingShiftIds(db, account, clock.now());
+  return {
+    ...serializeUserSummary(account),
+    phone: candidate?.phone ?? office?.contactPhone ?? null,
+    address: office && `${office.address}, ${office.city}, ${office.region} ${office.postalCode}`,
+    language: user.language,
+    createdAt: formatCoordinatorTimestamp(user.createdAt),
+    suspensionReason: user.suspensionReason,
+    upcomingShiftCount: upcomingShiftIds.length,
+    reportCount: await db.$count(supportTickets, eq(supportTickets.subjectUserId, userId)),
+    credentials: credentials.map((row) => serializeCredential(row, getAccountTimezone(account))),
+  };
+}
