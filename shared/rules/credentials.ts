@@ -4,8 +4,12 @@ import {
   type CredentialType,
   type Profession,
 } from '@/shared/enums';
+import { addDays, countDaysBetween, getMonthStart } from './calendar';
+import { DAY_MS } from './time';
 
 export const EXPIRY_REMINDER_DAYS = 30;
+/** How long after the end of a booked shift its office can read the candidate's files. */
+export const FILE_ACCESS_PERIOD_MS = 30 * DAY_MS;
 
 const LICENSED_PROFESSIONS: readonly Profession[] = ['hygienist', 'associate_dentist', 'efda'];
 
@@ -26,7 +30,7 @@ export interface CredentialRequirement {
   date: string;
 }
 
-export type CredentialGapReason = 'missing' | 'pending' | 'rejected' | 'expired';
+type CredentialGapReason = 'missing' | 'pending' | 'rejected' | 'expired';
 
 export interface CredentialGap<Item> {
   type: CredentialType;
@@ -40,8 +44,25 @@ export function isLicensedProfession(profession: Profession): boolean {
   return LICENSED_PROFESSIONS.includes(profession);
 }
 
+/** 'qualification' is the license type of a profession that may hold no license. */
+export function getCredentialKind({
+  type,
+  profession,
+}: Pick<CredentialFacts, 'type' | 'profession'>): CredentialType | 'qualification' {
+  return type === 'license' && !isLicensedProfession(profession) ? 'qualification' : type;
+}
+
+/** A diploma or reference letter has no expiry date, so its form presets one a year ahead. */
+export function getPresetExpiryDate(
+  credential: Pick<CredentialFacts, 'type' | 'profession'>,
+  today: string,
+): string | undefined {
+  if (getCredentialKind(credential) !== 'qualification') return undefined;
+  return addDays(getMonthStart(today, 12), countDaysBetween(getMonthStart(today), today));
+}
+
 /** A credential is valid through its expiry date, whether or not the expiry task has run. */
-export function getStatusOnDate(credential: CredentialFacts, date: string): CredentialStatus {
+function getStatusOnDate(credential: CredentialFacts, date: string): CredentialStatus {
   const { status, expiresOn } = credential;
   return status !== 'rejected' && expiresOn < date ? 'expired' : status;
 }
@@ -90,5 +111,18 @@ export function hasRenewal(
       other.type === credential.type &&
       other.expiresOn > credential.expiresOn &&
       isApplicable(other, credential),
+  );
+}
+
+/** True from the day of the expiry reminder until a renewal is verified. */
+export function isDueForRenewal(
+  credential: CredentialFacts,
+  credentials: CredentialFacts[],
+  today: string,
+): boolean {
+  return (
+    (credential.status === 'verified' || credential.status === 'expired') &&
+    countDaysBetween(today, credential.expiresOn) <= EXPIRY_REMINDER_DAYS &&
+    !hasRenewal(credential, credentials, 'verified')
   );
 }

@@ -1,1 +1,5 @@
-export const documentScreens = {};
+import { DocumentScreen } from './DocumentScreen';
+
+export const documentScreens = {
+  Document: DocumentScreen,
+};

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { useReviewCredential } from '@/hooks/credential-review';
+import type { QueuedCredential } from '@/shared/schemas/credentials';
+
+interface DecisionButtonsProps {
+  credential: QueuedCredential;
+  canVerify: boolean;
+  hasNext: boolean;
+  onDecided: () => void;
+}
+
+/** Reject and Verify, for a pending credential. */
+export function DecisionButtons({
+  credential,
+  canVerify,
+  hasNext,
+  onDecided,
+}: DecisionButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const verification = useReviewCredential(credential, 'verify');
+  const rejection = useReviewCredential(credential, 'reject');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Row>
+      <Button
+        size="large"
+        variant="secondary"
+        label={t('credentials.review.reject')}
+        isDisabled={verification.isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Button
+        fill
+        size="large"
+        label={hasNext ? t('credentials.review.verifyAndNext') : t('credentials.review.verify')}
+        isDisabled={!canVerify}
+        isLoading={verification.isPending}
+        onPress={() => verification.run({}, { onSuccess: onDecided })}
+      />
+      {isSheetOpen && (
+        <ReasonSheet
+          icon="x-circle"
+          tone="error"
+          title={t('credentials.review.rejectTitle')}
+          body={t('credentials.review.rejectBody', { name: credential.candidateName })}
+          suggestions={Object.values(t('credentials.review.reasons', { returnObjects: true }))}
+          submitLabel={t('credentials.review.rejectSubmit')}
+          isDestructive
+          action={rejection}
+          onSuccess={onDecided}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}

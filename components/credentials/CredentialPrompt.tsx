@@ -1,0 +1,35 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useCredentialGaps } from '@/hooks/credentials';
+import { CredentialGapRow } from './CredentialGapRow';
+
+/** Renders nothing once the candidate has a valid license and CPR card. */
+export function CredentialPrompt(): ReactNode {
+  const { t } = useTranslation();
+  const gaps = useCredentialGaps() ?? [];
+  if (gaps.length === 0) return null;
+
+  const isUnderReview = gaps.every(({ reason }) => reason === 'pending');
+  return (
+    <Card padding="none" gap="none">
+      <Column gap="xxs" padding="lg">
+        <Text variant="overline" isMuted>
+          {t('credentials.prompt.overline')}
+        </Text>
+        <Text role="heading" variant="title">
+          {isUnderReview ? t('credentials.prompt.pendingTitle') : t('credentials.prompt.title')}
+        </Text>
+      </Column>
+      {gaps.map((gap) => (
+        <Fragment key={gap.type}>
+          <Divider />
+          <CredentialGapRow gap={gap} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { useCredentialGaps } from '@/hooks/credentials';
+import { CREDENTIAL_STATUS_STYLES } from './credential-styles';
+import { CredentialStatusBadge } from './CredentialStatusBadge';
+
+/** Its badge prefers a status that the candidate must act on to one that awaits review. */
+export function CredentialsRow(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const gaps = useCredentialGaps();
+  const mainGap = gaps?.find(({ reason }) => reason !== 'pending') ?? gaps?.[0];
+  const status = mainGap?.reason ?? 'verified';
+  return (
+    <ListRow
+      icon="shield"
+      tone={gaps && CREDENTIAL_STATUS_STYLES[status].tone}
+      title={t('credentials.title')}
+      subtitle={t('credentials.rowSubtitle')}
+      trailing={gaps && <CredentialStatusBadge status={status} />}
+      onPress={() => navigation.navigate('Credentials')}
+    />
+  );
+}
