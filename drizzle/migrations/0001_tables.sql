@@ -413,7 +413,7 @@ CREATE INDEX "shifts_rate_guidance_index" ON "shifts" USING btree ("profession",
 CREATE INDEX "shifts_posting_index" ON "shifts" USING btree ("posting_id");--> statement-breakpoint
 CREATE INDEX "shifts_unfinished_index" ON "shifts" USING btree ("status","starts_at") WHERE status IN ('open', 'filled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "shifts_unalerted_index" ON "shifts" USING btree ("fan_out_id") WHERE status = 'open' AND alerted_at IS NULL;--> statement-breakpoint
-CREATE INDEX "shifts_private_index" ON "shifts" USING btree ("private_until") WHERE private_until IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "shifts_private_index" ON "shifts" USING btree ("private_until") WHERE status = 'open' AND private_until IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "shifts_candidate_index" ON "shifts" USING btree ("candidate_id","starts_at") WHERE candidate_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "shifts_offered_index" ON "shifts" USING btree ("offered_to_id") WHERE offered_to_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "shifts_declined_index" ON "shifts" USING btree ("declined_by_id") WHERE declined_by_id IS NOT NULL;--> statement-breakpoint

@@ -83,7 +83,7 @@ export const shifts = pgTable(
       .where(sql`status = 'open' AND alerted_at IS NULL`),
     index('shifts_private_index')
       .on(table.privateUntil)
-      .where(sql`private_until IS NOT NULL`),
+      .where(sql`status = 'open' AND private_until IS NOT NULL`),
     index('shifts_candidate_index')
       .on(table.candidateId, table.startsAt)
       .where(sql`candidate_id IS NOT NULL`),
