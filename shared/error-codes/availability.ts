@@ -1,1 +1,5 @@
-export type AvailabilityErrorCode = never;
+export type AvailabilityErrorCode =
+  | 'availability_overlap'
+  | 'availability_out_of_range'
+  | 'availability_in_past'
+  | 'availability_too_short';

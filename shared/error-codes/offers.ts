@@ -1,1 +1,1 @@
-export type OfferErrorCode = never;
+export type OfferErrorCode = 'offer_pending' | 'offer_shift_closed' | 'offer_profession_mismatch';

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormatFreeTimes } from '@/hooks/availability';
+import type { AvailableBlock } from '@/shared/schemas/availability';
+import { CandidateBadges } from './CandidateBadges';
+
+interface AvailableBlockCardProps {
+  block: AvailableBlock;
+  onOffer: () => void;
+  isOffering?: boolean;
+}
+
+export function AvailableBlockCard({
+  block,
+  onOffer,
+  isOffering,
+}: AvailableBlockCardProps): ReactNode {
+  const { t } = useTranslation();
+  const formatFreeTimes = useFormatFreeTimes();
+  const navigation = useNavigation();
+  const { candidate, note } = block;
+  const distance = t('common.aboutDistance', {
+    distance: candidate.approximateDistance,
+    unit: candidate.distanceUnit,
+  });
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('CandidateDetail', { id: candidate.id, blockId: block.id })
+      }
+      footer={
+        <Row>
+          <Row fill wrap gap="xs">
+            <CandidateBadges candidate={candidate} />
+          </Row>
+          <Button
+            variant="tonal"
+            label={t('offers.offer')}
+            isLoading={isOffering}
+            onPress={onOffer}
+          />
+        </Row>
+      }
+    >
+      <CardHeader
+        leading={<Avatar name={candidate.name} />}
+        title={candidate.name}
+        subtitle={`${formatFreeTimes(block)} · ${distance}`}
+      />
+      {note !== null && <Text>{t('availability.candidate.note', { note })}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { UserBlock } from '@/shared/schemas/blocks';
+import { useApiAction, type ApiAction } from './api-action';
+import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { useFeedback } from './feedback';
+import { useUser } from './user';
+
+type BlockTarget = Pick<UserBlock, 'id' | 'name'>;
+
+export function useUserBlocks(): ApiList<UserBlock> {
+  return useApiList('/blocks');
+}
+
+/** Returns a function that asks for confirmation, then blocks an office or a candidate. */
+export function useConfirmBlock(): (target: BlockTarget, onBlocked?: () => void) => void {
+  const { t } = useTranslation();
+  const { office } = useUser();
+  const { requestConfirmation } = useFeedback();
+  const blockAction = useApiAction<string, UserBlock>({
+    request: (api, id) => api.put(`/blocks/${id}`),
+    successMessage: ({ name }) => t('blocks.blockedToast', { name }),
+  });
+
+  return ({ id, name }, onBlocked) => {
+    void requestConfirmation({
+      title: t('blocks.confirmTitle', { name }),
+      body: t(office ? 'blocks.office.confirmBody' : 'blocks.candidate.confirmBody'),
+      confirmLabel: t('blocks.block'),
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (isConfirmed) blockAction.run(id, { onSuccess: () => onBlocked?.() });
+    });
+  };
+}
+
+export function useUnblock({ id, name }: BlockTarget): ApiAction<void> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiAction({
+    request: (api) => api.delete(`/blocks/${id}`),
+    successMessage: t('blocks.unblockedToast', { name }),
+    onSuccess: () =>
+      updateCachedLists<UserBlock>(queryClient, '/blocks', (blocks) =>
+        blocks.filter((block) => block.id !== id),
+      ),
+  });
+}

@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { CandidateDetail } from '@/shared/schemas/candidates';
+import { useApiAction, type ApiAction } from './api-action';
+import { updateCachedLists, useApiList, type ApiList } from './api-query';
+
+type FavoriteState = Pick<CandidateDetail, 'id' | 'isFavorite'>;
+
+export function useFavorites(): ApiList<CandidateDetail> {
+  return useApiList('/favorites');
+}
+
+/** The action's input is the new value of `isFavorite`. */
+export function useSetFavorite(candidateId: string): ApiAction<boolean, FavoriteState> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const path = `/favorites/${candidateId}`;
+  return useApiAction<boolean, FavoriteState>({
+    request: (api, isFavorite) => (isFavorite ? api.put(path) : api.delete(path)),
+    successMessage: ({ isFavorite }) =>
+      t(isFavorite ? 'favorites.addedToast' : 'favorites.removedToast'),
+    onSuccess({ isFavorite }) {
+      queryClient.setQueryData<CandidateDetail>(
+        [`/candidates/${candidateId}`],
+        (candidate) => candidate && { ...candidate, isFavorite },
+      );
+      updateCachedLists<CandidateDetail>(queryClient, '/favorites', (candidates) =>
+        candidates.filter(({ id }) => isFavorite || id !== candidateId),
+      );
+    },
+  });
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { Interval } from '@/shared/rules/availability';
+import { getLocalDate, getLocalTime } from '@/shared/rules/calendar';
+import type { CandidateSummary } from '@/shared/schemas/profiles';
+import type { CandidateReference, OfficeShiftDetail, Shift } from '@/shared/schemas/shifts';
+import { useApiAction, type ApiAction } from './api-action';
+import { updateCachedLists } from './api-query';
+
+interface OfferTemplate {
+  /** Gives the date and the times. */
+  block?: Interval;
+  /** Gives the break, the rate and the notes, and the times unless `block` does. */
+  lastShift?: Shift | null;
+}
+
+export function useOfferShift(shiftId: string, { id, name }: CandidateReference): ApiAction<void> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiAction<void, OfficeShiftDetail>({
+    request: (api) => api.post(`/shifts/${shiftId}/offer`, { candidateId: id }),
+    successMessage: t('offers.sentToast', { name }),
+    onSuccess: (shift) => queryClient.setQueryData([`/shifts/${shiftId}`], shift),
+  });
+}
+
+export function useWithdrawOffer(shiftId: string): ApiAction<void> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiAction<void, OfficeShiftDetail>({
+    request: (api) => api.delete(`/shifts/${shiftId}/offer`),
+    successMessage: t('offers.withdrawnToast'),
+    onSuccess: (shift) => queryClient.setQueryData([`/shifts/${shiftId}`], shift),
+  });
+}
+
+/** The action's input is the shift's id. */
+export function useDeclineOffer(): ApiAction<string> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiAction({
+    request: (api, shiftId) => api.post(`/shifts/${shiftId}/decline`),
+    successMessage: t('offers.declinedToast'),
+    onSuccess: (_shift, shiftId) =>
+      updateCachedLists<Shift>(queryClient, '/shifts/feed', (shifts) =>
+        shifts.filter(({ id }) => id !== shiftId),
+      ),
+  });
+}
+
+/** Returns a function that opens the prefilled form of a new shift for one candidate. */
+export function useOpenOfferForm(): (candidate: CandidateSummary, template: OfferTemplate) => void {
+  const navigation = useNavigation();
+  return ({ id, name, profession }, { block, lastShift }) => {
+    const interval = block ?? lastShift;
+    navigation.navigate('PostShift', {
+      offerTo: { id, name },
+      prefill: {
+        profession,
+        ...(block && { date: getLocalDate(block.startsAt) }),
+        ...(interval && {
+          startTime: getLocalTime(interval.startsAt),
+          endTime: getLocalTime(interval.endsAt),
+        }),
+        ...(lastShift && {
+          breakMinutes: lastShift.breakMinutes,
+          hourlyRate: lastShift.hourlyRate,
+          notes: lastShift.notes,
+        }),
+      },
+    });
+  };
+}

@@ -1,0 +1,55 @@
+// Conditions on availability_blocks. They take placeholders, values or an outer query's columns.
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { availabilityBlocks as blocks } from '@/drizzle/schema/availability';
+import { candidateProfiles } from '@/drizzle/schema/profiles';
+import { shifts } from '@/drizzle/schema/shifts';
+import { buildDistanceSql } from '@/server/geo/distance-sql';
+import { MAX_BLOCK_HOURS, SEARCH_RADIUS_METERS } from '@/shared/rules/availability';
+import type { BoundingBox } from '@/shared/rules/distance';
+import { buildReachableCondition } from './candidate-visibility';
+
+/** The office, its location and the period that it searches. The shifts table fits as it is. */
+type SqlSearch = Record<
+  'officeId' | 'lat' | 'lng' | 'profession' | 'startsAt' | 'endsAt',
+  SQLWrapper
+>;
+
+/** Whether a block's unbooked time must overlap the searched period or contain it. */
+export type Coverage = 'partial' | 'full';
+
+const COVERAGE_OPERATORS: Record<Coverage, SQL> = { partial: sql`&&`, full: sql`@>` };
+
+export const bookedShifts = alias(shifts, 'booked_shifts');
+
+const blockRange = sql`tstzrange(${blocks.startsAt}, ${blocks.endsAt})`;
+const bookedRange = sql`tstzrange(${bookedShifts.startsAt}, ${bookedShifts.endsAt})`;
+
+/** Joins a block to `bookedShifts`. The literal statuses match the index of shifts_no_overlap. */
+export const isBookedDuringBlock = sql`${bookedShifts.candidateId} = ${blocks.candidateId}
+  AND ${bookedShifts.status} IN ('filled', 'in_progress') AND ${bookedRange} && ${blockRange}`;
+
+const unbookedRanges = sql`(tstzmultirange(${blockRange}) - (
+  SELECT coalesce(range_agg(${bookedRange}), '{}')
+  FROM ${shifts} AS ${bookedShifts} WHERE ${isBookedDuringBlock}))`;
+
+/** The lower bound on `startsAt` closes the index range, which the one on `endsAt` leaves open. */
+export function buildAvailableCondition(search: SqlSearch, coverage: Coverage): SQL {
+  return sql`${blocks.broadcast}
+    AND ${blocks.profession} = ${search.profession}
+    AND ${blocks.startsAt} > ${search.startsAt}::timestamptz - make_interval(hours => ${MAX_BLOCK_HOURS})
+    AND ${blocks.startsAt} < ${search.endsAt}
+    AND ${blocks.endsAt} > ${search.startsAt}
+    AND ${buildDistanceSql(search, blocks)} <= ${SEARCH_RADIUS_METERS}
+    AND (SELECT ${buildReachableCondition(search.officeId)} FROM ${candidateProfiles}
+      WHERE ${candidateProfiles.userId} = ${blocks.candidateId})
+    AND ${unbookedRanges} ${COVERAGE_OPERATORS[coverage]} tstzrange(${search.startsAt}, ${search.endsAt})`;
+}
+
+/** Lets the search index discard distant blocks without reading their rows. */
+export function buildBoundingBoxCondition(
+  box: Record<keyof BoundingBox, SQLWrapper | number>,
+): SQL {
+  return sql`${blocks.lat} BETWEEN ${box.minLat} AND ${box.maxLat}
+    AND ${blocks.lng} BETWEEN ${box.minLng} AND ${box.maxLng}`;
+}
