@@ -8,7 +8,7 @@ interface TextFile {
 }
 
 export interface ShareService {
-  /** Opens the share sheet with a UTF-8 file. */
+  /** Opens the share sheet with a UTF-8 file. It also resolves when the user dismisses the sheet. */
   shareTextFile(file: TextFile): Promise<void>;
 }
 
@@ -19,9 +19,11 @@ const IOS_TYPE_IDENTIFIERS: Record<TextFile['mimeType'], string> = {
 
 export const deviceShare: ShareService = {
   async shareTextFile({ name, mimeType, content }) {
+    // The file stays in the cache: on Android, the receiving app may read it after the sheet closes.
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(content);
+    // Bytes, because the conversion to a native string may drop a leading byte order mark.
+    file.write(new TextEncoder().encode(content));
     await shareAsync(file.uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
   },
 };

@@ -1,6 +1,24 @@
 import { Router } from 'express';
+import { requireCandidate, requireUser } from '@/server/auth/require-user';
 import type { Context } from '@/server/core/context';
+import { idParamsSchema } from '@/shared/schemas/common';
+import { getOfficeReliability } from './get-office-reliability';
+import { getCandidateReliability, loadCandidateReliabilities } from './load-reliability';
 
-export function createReliabilityRouter(_context: Context): Router {
-  return Router();
+export function createReliabilityRouter(context: Context): Router {
+  const router = Router();
+
+  router.get('/me/reliability', async (request, response) => {
+    const { userId } = await requireCandidate(context, request);
+    const reliabilities = await loadCandidateReliabilities(context.db, [userId]);
+    response.json(getCandidateReliability(reliabilities, userId));
+  });
+
+  router.get('/offices/:id/reliability', async (request, response) => {
+    const viewer = await requireUser(context, request);
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await getOfficeReliability(context, viewer, id));
+  });
+
+  return router;
 }

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { useApproveTimesheet, useDisputeTimesheet } from '@/hooks/timesheets';
+import type { TimeEntry } from '@/shared/schemas/time-entries';
+import { AutoApprovalNote } from './AutoApprovalNote';
+
+interface ReviewActionsProps {
+  entry: TimeEntry;
+  size?: 'medium' | 'large';
+}
+
+/** Dispute and Approve for a submitted entry, with its auto-approval time. */
+export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const approve = useApproveTimesheet();
+  const dispute = useDisputeTimesheet(entry);
+  const [isDisputing, setIsDisputing] = useState(false);
+  return (
+    <>
+      <Row wrap>
+        <Button
+          size={size}
+          variant="secondary"
+          label={t('timesheets.dispute.action')}
+          onPress={() => setIsDisputing(true)}
+        />
+        <Button
+          fill
+          size={size}
+          label={t('timesheets.approve.action')}
+          isLoading={approve.isPending}
+          onPress={() => approve.run(entry)}
+        />
+      </Row>
+      <AutoApprovalNote entry={entry} />
+      {isDisputing && (
+        <ReasonSheet
+          action={dispute}
+          icon="alert-triangle"
+          tone="warning"
+          title={t('timesheets.dispute.title')}
+          body={t('timesheets.dispute.body')}
+          suggestions={[
+            t('timesheets.dispute.suggestions.late'),
+            t('timesheets.dispute.suggestions.early'),
+            t('timesheets.dispute.suggestions.break'),
+          ]}
+          submitLabel={t('timesheets.dispute.submit')}
+          onClose={() => setIsDisputing(false)}
+        />
+      )}
+    </>
+  );
+}

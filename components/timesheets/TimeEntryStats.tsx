@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Stack';
+import { Stat } from '@/components/ui/Stat';
+import { useFormat } from '@/lib/i18n/use-format';
+import type { TimeEntry } from '@/shared/schemas/time-entries';
+import { useEntryFormat } from './use-entry-format';
+
+export function TimeEntryStats({ entry }: { entry: TimeEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { formatClockOut, formatWorkedTime } = useEntryFormat();
+  return (
+    <Row wrap align="flex-start">
+      <Stat label={t('timesheets.times.in')} value={formatTime(entry.clockInAt)} />
+      <Stat label={t('timesheets.times.out')} value={formatClockOut(entry)} />
+      <Stat label={t('timesheets.times.worked')} value={formatWorkedTime(entry)} />
+    </Row>
+  );
+}
