@@ -32,7 +32,7 @@ export function createRouters(context: Context): Router[] {
     createAuthRouter(context),
     createBadgeRouter(context),
     createFeedRouter(context),
-    createGeoRouter(context),
+    createGeoRouter(),
     createProfileRouter(context),
     createCredentialRouter(context),
     createNotificationRouter(context),

@@ -13,6 +13,8 @@ export interface WorkerPool {
 }
 
 const MAX_QUEUE_SIZE = 200;
+// Ends a thread that a pathological PDF would hold forever.
+const TASK_TIMEOUT_MS = 60_000;
 
 /** `workerPath` is the bundle of worker/main.ts. */
 export function createWorkerPool(workerPath: string): WorkerPool {
@@ -29,7 +31,7 @@ export function createWorkerPool(workerPath: string): WorkerPool {
       if (piscina.queueSize >= MAX_QUEUE_SIZE) {
         throw new HttpError(503, 'unavailable', `the worker queue is full (${MAX_QUEUE_SIZE})`);
       }
-      return piscina.run(input, { name });
+      return piscina.run(input, { name, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
     },
     close: () => piscina.destroy(),
   };

@@ -1,6 +1,78 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApplicationCard, ApplyFooter } from '@/components/jobs/ApplicationActions';
+import { JobSummaryCard } from '@/components/jobs/JobSummaryCard';
+import { OfficeFacts } from '@/components/profiles/OfficeFacts';
+import { OfficeLocationCard } from '@/components/profiles/OfficeLocationCard';
+import { Card } from '@/components/ui/Card';
+import { MoreMenu } from '@/components/ui/MoreMenu';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useConfirmBlock } from '@/hooks/blocks';
+import { useCandidateJob } from '@/hooks/jobs';
+import type { CandidateJob } from '@/shared/schemas/jobs';
 
-export function JobDetailScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
-  return null;
+function canApply({ status, application }: CandidateJob): boolean {
+  return status === 'open' && (application === null || application.status === 'withdrawn');
+}
+
+function JobMenu({ job }: { job: CandidateJob }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmBlock = useConfirmBlock();
+  return (
+    <MoreMenu
+      items={[
+        {
+          icon: 'flag',
+          title: t('jobs.detail.report'),
+          onPress: () =>
+            navigation.navigate('Report', {
+              subjectType: 'job',
+              subjectId: job.id,
+              subjectName: job.title,
+            }),
+        },
+        {
+          icon: 'slash',
+          tone: 'error',
+          title: t('jobs.detail.block'),
+          onPress: () => confirmBlock(job.office, () => navigation.goBack()),
+        },
+      ]}
+    />
+  );
+}
+
+export function JobDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const jobQuery = useCandidateJob(route.params.id);
+  const { data } = jobQuery;
+  return (
+    <Screen
+      title={t('jobs.job')}
+      actions={data && <JobMenu job={data} />}
+      footer={data && canApply(data) && <ApplyFooter job={data} />}
+      onRefresh={jobQuery.refetch}
+    >
+      <QueryView query={jobQuery}>
+        {(job) => (
+          <>
+            <JobSummaryCard job={job} />
+            {job.application && <ApplicationCard job={job} application={job.application} />}
+            <Card>
+              <Text role="heading" variant="overline" isMuted>
+                {t('jobs.detail.about')}
+              </Text>
+              <Text selectable>{job.description}</Text>
+              <OfficeFacts office={job.office} />
+            </Card>
+            <OfficeLocationCard office={job.office} distanceMeters={job.distanceMeters} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { useFeedback } from '@/hooks/feedback';
+import { useDecideApplication } from '@/hooks/jobs';
+import { canChangeApplicationStatus } from '@/shared/rules/applications';
+import type { Applicant } from '@/shared/schemas/jobs';
+
+export interface ApplicantProps {
+  applicant: Applicant;
+  onHired: () => void;
+}
+
+export function ApplicantDecisions({ applicant, onHired }: ApplicantProps): ReactNode {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
+  const decideApplication = useDecideApplication(applicant);
+  const { name } = applicant.candidate;
+  const isDisabled = decideApplication.isPending;
+
+  async function confirmRejection(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('jobs.applicants.rejectTitle', { name }),
+      body: t('jobs.applicants.rejectBody'),
+      confirmLabel: t('jobs.applicants.reject'),
+      isDestructive: true,
+    });
+    if (isConfirmed) decideApplication.run('rejected');
+  }
+
+  async function confirmHire(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('jobs.applicants.hireTitle', { name }),
+      body: t('jobs.applicants.hireBody'),
+      confirmLabel: t('jobs.applicants.hire'),
+    });
+    if (isConfirmed) decideApplication.run('hired', { onSuccess: onHired });
+  }
+
+  if (!canChangeApplicationStatus('office', applicant.status, 'hired')) return null;
+  return (
+    <Row wrap>
+      <Button
+        variant="secondary"
+        label={t('jobs.applicants.reject')}
+        isDisabled={isDisabled}
+        onPress={confirmRejection}
+      />
+      {canChangeApplicationStatus('office', applicant.status, 'shortlisted') && (
+        <Button
+          fill
+          variant="tonal"
+          label={t('jobs.applicants.shortlist')}
+          isDisabled={isDisabled}
+          onPress={() => decideApplication.run('shortlisted')}
+        />
+      )}
+      <Button
+        fill
+        label={t('jobs.applicants.hire')}
+        isDisabled={isDisabled}
+        onPress={confirmHire}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,68 @@
+import type { CandidateRow } from '@/drizzle/schema/profiles';
+import type { NotificationContent } from '@/server/notifications/notify-user';
+import { getFullName } from '@/server/profiles/serialize-candidate';
+import type { ApplicationStatus, Language } from '@/shared/enums';
+import { createLink } from '@/shared/links';
+import type { JobWithOffice } from './serialize-job';
+
+type Titles = Record<Language, string>;
+
+function describeForCandidate(
+  type: string,
+  titles: Titles,
+  { job, office }: JobWithOffice,
+): NotificationContent {
+  const body = `${job.title} · ${office.name}`;
+  return {
+    type,
+    text: { en: { title: titles.en, body }, fr: { title: titles.fr, body } },
+    link: createLink('JobDetail', job.id),
+    subjectUserId: office.ownerUserId,
+  };
+}
+
+function describeForOffice(
+  type: string,
+  titles: Titles,
+  { job }: JobWithOffice,
+  candidate: CandidateRow,
+): NotificationContent {
+  const body = `${getFullName(candidate)} · ${job.title}`;
+  return {
+    type,
+    text: { en: { title: titles.en, body }, fr: { title: titles.fr, body } },
+    link: createLink('Applicants', job.id),
+    subjectUserId: candidate.userId,
+  };
+}
+
+const STATUS_TITLES: Record<ApplicationStatus, Titles> = {
+  applied: { en: 'New application', fr: 'Nouvelle candidature' },
+  withdrawn: { en: 'Application withdrawn', fr: 'Candidature retirée' },
+  shortlisted: { en: 'You’re on the shortlist', fr: 'Votre candidature est présélectionnée' },
+  rejected: { en: 'Your application wasn’t selected', fr: 'Votre candidature n’a pas été retenue' },
+  hired: { en: 'You got the job', fr: 'Vous avez obtenu le poste' },
+};
+
+export function describeCandidateAction(
+  status: ApplicationStatus,
+  row: JobWithOffice,
+  candidate: CandidateRow,
+): NotificationContent {
+  return describeForOffice(`application_${status}`, STATUS_TITLES[status], row, candidate);
+}
+
+export function describeOfficeDecision(
+  status: ApplicationStatus,
+  row: JobWithOffice,
+): NotificationContent {
+  return describeForCandidate(`application_${status}`, STATUS_TITLES[status], row);
+}
+
+export function describeJobClosed(row: JobWithOffice): NotificationContent {
+  const titles = {
+    en: 'A job you applied to has closed',
+    fr: 'Un poste auquel vous avez postulé est fermé',
+  };
+  return describeForCandidate('job_closed', titles, row);
+}
