@@ -83,15 +83,34 @@ export function useApiList<Item>(path: string, options: QueryOptions = {}): ApiL
   });
 }
 
+/** The items of every cached list of `path`, without a request. */
+export function useCachedListItems<Item>(path: string): Item[] {
+  return useQueryClient()
+    .getQueriesData<CachedList<Item>>({ queryKey: [path] })
+    .flatMap(([, list]) => (list ? flattenPages(list) : []));
+}
+
 /** An item from any cached list of `path`, so that its detail screen renders at once. */
 export function useCachedListItem<Item extends { id: string }>(
   path: string,
   id: string,
 ): Item | undefined {
-  return useQueryClient()
-    .getQueriesData<CachedList<Item>>({ queryKey: [path] })
-    .flatMap(([, list]) => (list ? flattenPages(list) : []))
-    .find((item) => item.id === id);
+  return useCachedListItems<Item>(path).find((item) => item.id === id);
+}
+
+/** Adds a new item to the start of the cached list of `path`, unless a refetch already has. */
+export function prependCachedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  path: string,
+  item: Item,
+): void {
+  queryClient.setQueryData<CachedList<Item>>([path], (list) => {
+    if (!list || flattenPages(list).some(({ id }) => id === item.id)) return list;
+    const pages = list.pages.map((page, index) =>
+      index === 0 ? { ...page, items: [item, ...page.items] } : page,
+    );
+    return { ...list, pages };
+  });
 }
 
 /** Changes each cached page of `path`, so that a list shows a write before its refetch returns. */

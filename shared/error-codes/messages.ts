@@ -1,1 +1,1 @@
-export type MessageErrorCode = never;
+export type MessageErrorCode = 'conversation_closed';

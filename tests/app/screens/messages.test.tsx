@@ -1,0 +1,34 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { candidateUser, createPage } from '../support/fixtures';
+import { createErrorResponse, renderApp } from '../support/render-app';
+
+async function sendFailingMessage() {
+  const postMessage = jest.fn(() => createErrorResponse(503, 'unavailable'));
+  renderApp({
+    user: candidateUser,
+    link: 'cuspday://messages/booking-id',
+    routes: {
+      'GET /conversations/booking-id/messages': createPage(),
+      'POST /conversations/booking-id/messages': postMessage,
+    },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Hello');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await screen.findByRole('button', { name: 'Retry' });
+  return postMessage;
+}
+
+it('keeps the text of a message that failed', async () => {
+  await sendFailingMessage();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+it('retries a message with the same id', async () => {
+  const postMessage = await sendFailingMessage();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(postMessage).toHaveBeenCalledTimes(2));
+  expect(postMessage.mock.calls[1]).toEqual(postMessage.mock.calls[0]);
+});
