@@ -53,6 +53,7 @@ function DialogPicker(props: DateTimePickerProps): ReactNode {
         props.onClose();
       },
       onDismiss: props.onClose,
+      onError: props.onClose,
     }),
   );
   useEffect(() => {

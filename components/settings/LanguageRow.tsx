@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useUpdateLanguage } from '@/hooks/settings';
+import { useLanguage } from '@/lib/i18n/use-format';
+import { LANGUAGES, type Language } from '@/shared/enums';
+
+/** Not translated, so that each language is recognizable from the other. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' };
+
+export function LanguageRow(): ReactNode {
+  const { t } = useTranslation();
+  const currentLanguage = useLanguage();
+  const updateLanguage = useUpdateLanguage();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectLanguage(language: Language): void {
+    setIsOpen(false);
+    updateLanguage.run(language);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="globe"
+        title={t('settings.language')}
+        value={LANGUAGE_NAMES[currentLanguage]}
+        trailing={null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title={t('settings.language')}
+          body={t('settings.languageBody')}
+          onClose={() => setIsOpen(false)}
+        >
+          <ListGroup>
+            {LANGUAGES.map((language) => (
+              <ListRow
+                key={language}
+                title={LANGUAGE_NAMES[language]}
+                trailing={
+                  language === currentLanguage && <Icon name="check" size="large" color="info" />
+                }
+                onPress={() => selectLanguage(language)}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { getApiError } from '@/lib/api/api-error';
+import type { Language } from '@/shared/enums';
+import type { User } from '@/shared/schemas/auth';
+import { useApiAction, type ApiAction } from './api-action';
+import { useUnsentClockEventCount } from './clock-sync';
+import { useFeedback } from './feedback';
+import { useSession } from './session';
+import { useUser } from './user';
+
+export function useUpdateLanguage(): ApiAction<Language, User> {
+  const queryClient = useQueryClient();
+  return useApiAction({
+    request: (api, language) => api.put<User>('/me/language', { language }),
+    onSuccess: (user) => queryClient.setQueryData(['/me'], user),
+  });
+}
+
+/** Returns a function that asks for confirmation, then signs out without awaiting the server. */
+export function useConfirmSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { email } = useUser();
+  const { api, endSession } = useSession();
+  const { requestConfirmation } = useFeedback();
+  const unsentEventCount = useUnsentClockEventCount();
+  // Unlike other writes, the revocation waits for a connection and retries while the app runs.
+  const { mutate: revokeSession } = useMutation({
+    mutationFn: () => api.post('/auth/signout'),
+    networkMode: 'online',
+    retry: (_failureCount, error) => getApiError(error).isRetryable,
+  });
+
+  return async () => {
+    const hasUnsentEvents = unsentEventCount > 0;
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOut.title'),
+      body: hasUnsentEvents
+        ? t('settings.signOut.unsent', { count: unsentEventCount })
+        : t('settings.signOut.body', { email }),
+      confirmLabel: t('settings.signOut.label'),
+      isDestructive: hasUnsentEvents,
+    });
+    if (!isConfirmed) return;
+    revokeSession();
+    endSession();
+  };
+}
