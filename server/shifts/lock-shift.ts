@@ -17,3 +17,14 @@ export async function lockShift(tx: Transaction, shiftId: string): Promise<Shift
     .then(getSingleRow);
   return { shift, office };
 }
+
+/** Throws 404 for another office's shift. */
+export async function lockOfficeShift(
+  tx: Transaction,
+  officeId: string,
+  shiftId: string,
+): Promise<ShiftWithOffice> {
+  const record = await lockShift(tx, shiftId);
+  if (record.office.id !== officeId) throw new NotFoundError('shift', shiftId);
+  return record;
+}
