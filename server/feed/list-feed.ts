@@ -1,4 +1,4 @@
-import { and, between, eq, gte, isNull, lte, notExists, sql } from 'drizzle-orm';
+import { and, between, eq, gte, isNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { shiftSkips } from '@/drizzle/schema/feed';
 import type { CandidateRow } from '@/drizzle/schema/profiles';
@@ -8,13 +8,21 @@ import type { Context } from '@/server/core/context';
 import { definePreparedQuery } from '@/server/core/database';
 import { PAGE_QUERY_LIMIT, decodeCursor } from '@/server/core/pagination';
 import { buildDistanceSql } from '@/server/geo/distance-sql';
-import { METERS_PER_UNIT, calculateBoundingBox } from '@/shared/rules/distance';
+import { METERS_PER_UNIT, calculateBoundingBox, type BoundingBox } from '@/shared/rules/distance';
 import type { Page } from '@/shared/schemas/common';
 import { ISO_WEEKDAYS, type FeedQuery, type FeedShift } from '@/shared/schemas/feed';
 import { loadFeedPage } from './load-feed-shifts';
 import { buildOpenCondition } from './shift-conditions';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+/**
+ * The subquery hides the value from the planner, so PostgreSQL reuses one generic plan. Otherwise
+ * it plans every execution, which takes longer than the query itself.
+ */
+function buildBoxParameter(name: keyof BoundingBox): SQL {
+  return sql`(SELECT ${sql.placeholder(name)}::float8)`;
+}
 
 // The query does not read offices: deactivating an office cancels its open shifts.
 const getFeedIdsQuery = definePreparedQuery((db) => {
@@ -40,8 +48,8 @@ const getFeedIdsQuery = definePreparedQuery((db) => {
       and(
         isListable,
         eq(shifts.profession, placeholder('profession')),
-        between(shifts.lat, placeholder('minLat'), placeholder('maxLat')),
-        between(shifts.lng, placeholder('minLng'), placeholder('maxLng')),
+        between(shifts.lat, buildBoxParameter('minLat'), buildBoxParameter('maxLat')),
+        between(shifts.lng, buildBoxParameter('minLng'), buildBoxParameter('maxLng')),
         lte(buildDistanceSql(home, shifts), placeholder('radiusMeters')),
         isNull(shifts.privateUntil),
         sql`${shifts.weekday} = ANY(${placeholder('weekdays')})`,
@@ -56,8 +64,9 @@ const getFeedIdsQuery = definePreparedQuery((db) => {
     .from(shifts)
     .where(and(isListable, eq(shifts.offeredToId, candidateId)));
 
+  // Drizzle does not apply snake_case to the columns in the ORDER BY of a union.
   return union(matches, offers)
-    .orderBy(shifts.startsAt, shifts.id)
+    .orderBy(sql`starts_at, id`)
     .limit(PAGE_QUERY_LIMIT)
     .prepare('list_feed_ids');
 });

@@ -33,7 +33,7 @@ export const feed = {
     weekdays: 'Days of the week',
     weekdaysHint: 'Choose none to see every day.',
     minimumRate: 'Minimum hourly rate',
-    rateSummary: '{{rate}} or more',
+    rateSummary: '{{rate}}/h or more',
     apply: 'Show shifts',
     clear: 'Clear filters',
     active: 'Filters on:',

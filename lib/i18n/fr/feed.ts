@@ -34,7 +34,7 @@ export const feed: typeof en.feed = {
     weekdays: 'Jours de la semaine',
     weekdaysHint: 'N’en choisissez aucun pour voir tous les jours.',
     minimumRate: 'Taux horaire minimal',
-    rateSummary: '{{rate}} ou plus',
+    rateSummary: '{{rate}}/h ou plus',
     apply: 'Afficher les quarts',
     clear: 'Effacer les filtres',
     active: 'Filtres actifs\u00a0:',

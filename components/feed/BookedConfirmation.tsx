@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Overlay } from '@/components/ui/Overlay';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/lib/device/services';
+import { useFormat } from '@/lib/i18n/use-format';
+import { MOTION_DURATION_MS, radii, spacing } from '@/lib/theme/tokens';
+import { useColors } from '@/lib/theme/use-colors';
+import type { Shift } from '@/shared/schemas/shifts';
+
+const VISIBLE_DURATION_MS = 2500;
+const CHECK_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS).delay(MOTION_DURATION_MS / 2);
+
+/** Closes itself. Its backdrop keeps a second tap from accepting the card that moves up. */
+export function BookedConfirmation({
+  shift,
+  onClose,
+}: {
+  shift: Shift;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { formatDate, formatShortTimeRange } = useFormat();
+  const colors = useColors();
+  const closeConfirmation = useEffectEvent(onClose);
+  const title = t('feed.booked');
+
+  useEffect(() => {
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(title);
+    const timer = setTimeout(() => closeConfirmation(), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [haptics, title]);
+
+  return (
+    <Overlay>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.container}
+      >
+        <Card variant="brand" padding="xxl" gap="lg">
+          <Animated.View
+            entering={CHECK_ANIMATION}
+            style={[styles.check, { backgroundColor: colors.brandAccent }]}
+          >
+            <Icon name="check" size="hero" color="brand" />
+          </Animated.View>
+          <Text role="heading" variant="screenTitle" align="center">
+            {title}
+          </Text>
+          <Column gap="xxs">
+            <Text variant="cardTitle" align="center">
+              {shift.office.name}
+            </Text>
+            <Text isMuted align="center">
+              {`${formatDate(shift.startsAt, 'medium')} · ${formatShortTimeRange(shift.startsAt, shift.endsAt)}`}
+            </Text>
+          </Column>
+        </Card>
+      </Modal>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { margin: spacing.xxl, borderRadius: radii.brandCard },
+  check: { alignSelf: 'center', padding: spacing.xl, borderRadius: radii.full },
+});
