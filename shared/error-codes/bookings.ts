@@ -1,1 +1,2 @@
-export type BookingErrorCode = never;
+export type BookingErrorCode =
+  'booking_ended' | 'booking_started' | 'cancel_deadline_passed' | 'cancel_deadline_not_passed';

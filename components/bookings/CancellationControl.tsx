@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useCancelBooking, useRequestCancellation } from '@/hooks/bookings';
+import { useFeedback } from '@/hooks/feedback';
+import { useNow } from '@/hooks/time';
+import type { ApiError } from '@/lib/api/api-error';
+import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
+import { useFormat } from '@/lib/i18n/use-format';
+import { getCancellationMode } from '@/shared/rules/cancellation';
+import type { Booking } from '@/shared/schemas/bookings';
+
+const SUGGESTION_KEYS = ['illness', 'family', 'transport'] as const;
+
+export function isCancellable({ phase, shift }: TrackedBooking, now: Date): boolean {
+  return phase === 'upcoming' && getCancellationMode(shift.startsAt, now) !== 'closed';
+}
+
+function RequestSheet({
+  bookingId,
+  onClose,
+}: {
+  bookingId: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ReasonSheet
+      icon="life-buoy"
+      tone="warning"
+      title={t('bookings.request.title')}
+      body={t('bookings.request.body')}
+      suggestions={SUGGESTION_KEYS.map((key) => t(`bookings.request.suggestions.${key}`))}
+      submitLabel={t('bookings.request.submit')}
+      action={useRequestCancellation(bookingId)}
+      onClose={onClose}
+    />
+  );
+}
+
+function CancelRow({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { requestConfirmation } = useFeedback();
+  const cancelAction = useCancelBooking(booking);
+  const [isRequesting, setIsRequesting] = useState(false);
+  const { startsAt, cancelDeadlineAt, office } = booking.shift;
+  const isDirect = getCancellationMode(startsAt, useNow()) === 'direct';
+
+  /** The server's clock decides whether the deadline has passed. */
+  function handleError({ code }: ApiError): boolean {
+    const isDeadlinePassed = code === 'cancel_deadline_passed';
+    setIsRequesting(isDeadlinePassed);
+    return isDeadlinePassed;
+  }
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('bookings.cancel.title'),
+      body: t('bookings.cancel.body', { name: office.name, date: formatDate(startsAt, 'long') }),
+      confirmLabel: t('bookings.cancel.confirm'),
+      cancelLabel: t('bookings.cancel.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) cancelAction.run(undefined, { onError: handleError });
+  }
+
+  return (
+    <Row gap="md">
+      <Column fill>
+        <Text variant="caption" isMuted>
+          {isDirect
+            ? t('bookings.cancel.deadline', {
+                date: formatDate(cancelDeadlineAt, 'medium'),
+                time: cancelDeadlineAt,
+              })
+            : t('bookings.request.hint')}
+        </Text>
+      </Column>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        isLoading={cancelAction.isPending}
+        onPress={isDirect ? confirmCancellation : () => setIsRequesting(true)}
+      />
+      {isRequesting && (
+        <RequestSheet bookingId={booking.id} onClose={() => setIsRequesting(false)} />
+      )}
+    </Row>
+  );
+}
+
+/** Cancel with its deadline, or the state of the request, for a booking that isCancellable. */
+export function CancellationControl({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ticket = booking.cancellationTicket;
+  if (!ticket) return <CancelRow booking={booking} />;
+
+  const status = ticket.status === 'open' ? 'open' : 'declined';
+  return (
+    <Banner
+      icon={status === 'open' ? 'clock' : 'alert-circle'}
+      tone={status === 'open' ? 'warning' : 'error'}
+      title={t(`bookings.request.${status}.title`)}
+      body={t(`bookings.request.${status}.body`)}
+      onPress={() => navigation.navigate('SupportTicket', { id: ticket.id })}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/time';
+import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
+import { applyOffsetOf, getLocalDate } from '@/shared/rules/calendar';
+import { getClockInWindowState } from '@/shared/rules/clock';
+import { ClockButton } from './ClockButton';
+
+/** True from the day on which clock-in opens, at the office, until the booking is past. */
+export function hasClockAction({ phase, shift }: TrackedBooking, now: Date): boolean {
+  const officeDate = getLocalDate(applyOffsetOf(shift.clockInOpensAt, now));
+  return phase !== 'past' && officeDate >= getLocalDate(shift.clockInOpensAt);
+}
+
+/** The main action of a booking for which hasClockAction is true. */
+export function ClockAction({ booking }: { booking: TrackedBooking }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const windowState = getClockInWindowState(booking.shift, useNow());
+
+  if (booking.phase === 'in_progress') return <ClockButton booking={booking} type="clock_out" />;
+  if (windowState === 'closed') {
+    return (
+      <Button
+        size="large"
+        icon="edit-3"
+        label={t('clock.correction.enterMissed')}
+        onPress={() => navigation.navigate('CorrectTimes', { id: booking.id })}
+      />
+    );
+  }
+  return (
+    <>
+      <ClockButton booking={booking} type="clock_in" isDisabled={windowState === 'not_open'} />
+      <Text variant="caption" isMuted align="center">
+        {windowState === 'open'
+          ? t('clock.locationPurpose')
+          : t('clock.opensAt', { time: booking.shift.clockInOpensAt })}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  trackBooking,
+  type BookingPhase,
+  type TrackedBooking,
+} from '@/lib/clock-queue/track-booking';
+import type { Booking, BookingListQuery } from '@/shared/schemas/bookings';
+import type { CorrectionValues } from '@/shared/schemas/clock';
+import type { ReasonBody } from '@/shared/schemas/common';
+import type { TimeEntry } from '@/shared/schemas/time-entries';
+import { useApiAction, type ApiAction } from './api-action';
+import {
+  prependCachedItem,
+  updateCachedLists,
+  useApiList,
+  useApiQuery,
+  useCachedListItem,
+  type ApiList,
+  type ApiQuery,
+} from './api-query';
+import { useClockQueue, useLocalClockEvents } from './clock-queue';
+
+/** Shows a changed booking on every screen before the refetch returns. */
+export function updateCachedBooking(queryClient: QueryClient, booking: Booking): void {
+  queryClient.setQueryData([`/bookings/${booking.id}`], booking);
+  updateCachedLists<Booking>(queryClient, '/bookings', (items) =>
+    items.map((item) => (item.id === booking.id ? booking : item)),
+  );
+  if (booking.endReason || booking.timeEntry?.clockOutAt) {
+    prependCachedItem(queryClient, '/bookings', booking, { period: 'past' });
+  }
+}
+
+/** The items include the effect of queued clock events, so a current one can be in any phase. */
+export function useBookingList(period: BookingListQuery['period']): ApiList<TrackedBooking> {
+  const list = useApiList<Booking>('/bookings', { params: { period } });
+  const events = useLocalClockEvents();
+  return { ...list, data: list.data?.map((booking) => trackBooking(booking, events)) };
+}
+
+export function useBookingsByPhase(): Record<BookingPhase, ApiList<TrackedBooking>> {
+  const current = useBookingList('current');
+  const past = useBookingList('past');
+  const pastIds = new Set(past.data?.map(({ id }) => id));
+
+  function filterCurrent(phase: BookingPhase): TrackedBooking[] | undefined {
+    return current.data?.filter((booking) => booking.phase === phase && !pastIds.has(booking.id));
+  }
+
+  const finishedOnPhone = filterCurrent('past')?.reverse() ?? [];
+  return {
+    upcoming: { ...current, data: filterCurrent('upcoming') },
+    // Started bookings sort first, so later pages have none.
+    in_progress: { ...current, data: filterCurrent('in_progress'), hasNextPage: false },
+    past:
+      finishedOnPhone.length > 0
+        ? { ...past, data: [...finishedOnPhone, ...(past.data ?? [])] }
+        : past,
+  };
+}
+
+export function useBooking(id: string): ApiQuery<TrackedBooking> {
+  const placeholder = useCachedListItem<Booking>('/bookings', id);
+  const query = useApiQuery(`/bookings/${id}`, { placeholder });
+  const events = useLocalClockEvents();
+  return { ...query, data: query.data && trackBooking(query.data, events) };
+}
+
+export function useCancelBooking(booking: Booking): ApiAction<void> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiAction({
+    request: (api) => api.post(`/shifts/${booking.shift.id}/cancel`),
+    successMessage: t('bookings.cancel.done'),
+    onSuccess: () =>
+      updateCachedBooking(queryClient, { ...booking, endReason: 'candidate_cancelled' }),
+  });
+}
+
+export function useRequestCancellation(bookingId: string): ApiAction<ReasonBody, Booking> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiAction<ReasonBody, Booking>({
+    request: (api, body) => api.post(`/bookings/${bookingId}/cancellation-request`, body),
+    successMessage: t('bookings.request.done'),
+    onSuccess: (booking) => updateCachedBooking(queryClient, booking),
+  });
+}
+
+export function useCorrectTimes(booking: Booking): ApiAction<CorrectionValues, TimeEntry> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const queue = useClockQueue();
+  return useApiAction<CorrectionValues, TimeEntry>({
+    request: (api, values) => api.post(`/bookings/${booking.id}/correction`, values),
+    successMessage: t('clock.correction.done'),
+    onSuccess: (timeEntry) => {
+      updateCachedBooking(queryClient, { ...booking, timeEntry });
+      // The typed times replace the booking's refused events.
+      for (const { eventId, bookingId, status } of queue.getEvents()) {
+        if (bookingId === booking.id && status === 'refused') void queue.removeEvent(eventId);
+      }
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import type { BookingEndReason, TimeEntryStatus } from '@/shared/enums';
+import type { Booking } from '@/shared/schemas/bookings';
+
+export function isFinalEntry({ status }: { status: TimeEntryStatus }): boolean {
+  return status === 'approved' || status === 'resolved';
+}
+
+export function isEndedByPerson({ endReason }: { endReason: BookingEndReason | null }): boolean {
+  return endReason !== null && endReason !== 'no_clock_in';
+}
+
+/** A change never overrides a person's decision: the entry becomes or stays disputed. */
+export function isChangeDisputed(
+  booking: { endReason: BookingEndReason | null },
+  entry: { status: TimeEntryStatus } | null | undefined,
+): boolean {
+  return entry ? entry.status === 'disputed' || isFinalEntry(entry) : isEndedByPerson(booking);
+}
+
+/** Whether the app offers Correct times, or Enter missed hours for a booking without an entry. */
+export function canCorrectTimes(
+  { shift, timeEntry, correctionDeadlineAt }: Booking,
+  now: Date,
+): boolean {
+  if (now > new Date(correctionDeadlineAt) || timeEntry?.status === 'resolved') return false;
+  return Boolean(timeEntry?.clockOutAt) || now >= new Date(shift.endsAt);
+}
