@@ -1,0 +1,150 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createLink } from '@/shared/links';
+import { listChartPeriods } from '@/shared/rules/earnings-periods';
+import type { CoordinatorTimesheet, Timesheet } from '@/shared/schemas/time-entries';
+import {
+  NOW,
+  candidateUser,
+  coordinatorUser,
+  createPage,
+  officeUser,
+  shift,
+} from '../support/fixtures';
+import { renderApp } from '../support/render-app';
+
+const timesheet: Timesheet = {
+  id: '00000000-0000-4000-8000-000000000010',
+  shiftId: shift.id,
+  bookingId: '00000000-0000-4000-8000-000000000011',
+  candidateId: candidateUser.id,
+  candidateName: 'Maya Tremblay',
+  officeName: shift.office.name,
+  shift,
+  status: 'submitted',
+  version: 2,
+  clockInAt: shift.startsAt,
+  clockOutAt: shift.endsAt,
+  breakMinutes: 30,
+  workedMinutes: 450,
+  hourlyRate: '60.00',
+  pay: '450.00',
+  currency: 'CAD',
+  flags: ['off_site'],
+  offSiteClockIn: { type: 'over', meters: 5000 },
+  offSiteClockOut: null,
+  reason: null,
+  clockOutReason: null,
+  original: null,
+  editReason: null,
+  autoApprovesAt: '2027-01-18T17:00:00-05:00',
+  isAutoApproved: false,
+  bookingEndReason: null,
+  disputedAt: null,
+  disputeCause: null,
+  disputeReason: null,
+  disputeReply: null,
+  resolutionNote: null,
+};
+
+const disputeWithoutClockOut: CoordinatorTimesheet = {
+  ...timesheet,
+  status: 'disputed',
+  clockOutAt: null,
+  workedMinutes: null,
+  pay: null,
+  disputedAt: NOW,
+  disputeCause: 'booking_ended',
+  bookingEndReason: 'no_show',
+  officeUserId: officeUser.id,
+  inLat: 43.7,
+  inLng: -79.4,
+  inDistanceMeters: 6400,
+  outLat: null,
+  outLng: null,
+  outDistanceMeters: null,
+};
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('describes a capped distance in the list of the office', async () => {
+  renderApp({
+    user: officeUser,
+    link: createLink('Timesheets'),
+    routes: { 'GET /time-entries': createPage([timesheet]) },
+  });
+
+  expect(await screen.findByText(/Clocked in over 5\skm away/)).toBeOnTheScreen();
+});
+
+it('approves the version that the timesheet screen shows', async () => {
+  const approve = jest.fn(() => ({ ...timesheet, status: 'approved' }));
+  renderApp({
+    user: officeUser,
+    link: createLink('Timesheet', timesheet.id),
+    routes: {
+      [`GET /time-entries/${timesheet.id}`]: timesheet,
+      [`POST /time-entries/${timesheet.id}/approve`]: approve,
+    },
+  });
+
+  await pressButton('Approve');
+
+  await screen.findByText('Timesheet approved');
+  expect(approve).toHaveBeenCalledWith(expect.objectContaining({ body: { expectedVersion: 2 } }));
+});
+
+it.each([
+  ['kept', '\ufeffDate'],
+  ['dropped', 'Date'],
+])('shares one byte order mark when the response %s it', async (_description, csv) => {
+  const { services } = renderApp({
+    user: officeUser,
+    link: createLink('Timesheets'),
+    routes: { 'GET /time-entries/export': csv },
+  });
+  await pressButton('Export payroll');
+
+  await pressButton('Export CSV');
+
+  await waitFor(() =>
+    expect(services.share.shareTextFile).toHaveBeenCalledWith({
+      name: 'cuspday-2027-01-01-2027-01-31.csv',
+      mimeType: 'text/csv',
+      content: '\ufeffDate',
+    }),
+  );
+});
+
+it('proposes the scheduled end for a dispute without a clock-out', async () => {
+  renderApp({
+    user: coordinatorUser,
+    link: createLink('DisputeQueue'),
+    routes: { 'GET /time-entries': createPage([disputeWithoutClockOut]) },
+  });
+  fireEvent.press(await screen.findByText('Maya Tremblay'));
+
+  await pressButton('Resolve');
+
+  expect(await screen.findByLabelText(/^Out, 5:00\sPM/)).toBeOnTheScreen();
+});
+
+it('shows the earnings of the current week', async () => {
+  const totals = [
+    { currency: 'CAD', pay: '1230.00', pendingPay: '0.00', workedMinutes: 1234, shiftCount: 3 },
+  ];
+  const periods = listChartPeriods('week', '2027-01-11').map((period) => ({ ...period, totals }));
+  renderApp({
+    user: candidateUser,
+    link: createLink('Profile'),
+    routes: {
+      'GET /earnings': { periods, hasEarlierEntries: false },
+      'GET /time-entries': createPage([timesheet]),
+    },
+  });
+
+  fireEvent.press(await screen.findByText('Hours and earnings'));
+
+  expect(await screen.findByText('$1,230.00')).toBeOnTheScreen();
+});
