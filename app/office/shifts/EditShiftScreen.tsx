@@ -1,0 +1,62 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/form/DateField';
+import { ShiftFormFooter } from '@/components/shifts/form/ShiftFormFooter';
+import { ShiftTermsFields } from '@/components/shifts/form/ShiftTermsFields';
+import { QueryFallback } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
+import { useEditShift, useOfficeShift } from '@/hooks/shifts';
+import { getLocalDate } from '@/shared/rules/calendar';
+import { getShiftTermsValues } from '@/shared/rules/posting-prefill';
+import { shiftEditSchema } from '@/shared/schemas/postings';
+import type { Shift } from '@/shared/schemas/shifts';
+
+function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useApiForm({
+    schema: shiftEditSchema,
+    defaultValues: {
+      ...getShiftTermsValues(shift),
+      date: getLocalDate(shift.startsAt),
+      expectedVersion: shift.version,
+    },
+    action: useEditShift(shift.id),
+    onSuccess: () => navigation.goBack(),
+  });
+  useDiscardGuard(form);
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={t('shifts.edit')}
+        footer={
+          <ShiftFormFooter
+            shiftCount={1}
+            submitLabel={t('common.save')}
+            isPending={form.isPending}
+            onSubmit={form.submit}
+          />
+        }
+      >
+        <ShiftTermsFields
+          dateField={<DateField control={form.control} name="date" label={t('shifts.form.date')} />}
+        />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+export function EditShiftScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const query = useOfficeShift(route.params.id);
+  if (query.data) return <EditShiftForm shift={query.data} />;
+  return (
+    <Screen title={t('shifts.edit')}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { useFormat } from '@/lib/i18n/use-format';
+import type { OfficeShiftState } from '@/shared/rules/attendance';
+import type { OfficeShift } from '@/shared/schemas/shifts';
+import { SHIFT_STATE_STYLES } from '../ShiftStateBadge';
+
+function AlertBanner({ shift }: { shift: OfficeShift }): ReactNode {
+  const { t } = useTranslation();
+  if (shift.privateUntil) return null;
+  if (shift.isAlertPending)
+    return (
+      <Banner
+        icon="bell"
+        tone="info"
+        title={t('shifts.alerts.pending')}
+        body={t('shifts.alerts.sentBody')}
+      />
+    );
+  if (shift.alertedCount === 0) {
+    return (
+      <Banner icon="bell-off" title={t('shifts.alerts.none')} body={t('shifts.alerts.noneBody')} />
+    );
+  }
+  return (
+    <Banner
+      icon="bell"
+      tone="info"
+      title={t('shifts.alerts.sent', { count: shift.alertedCount })}
+      body={t('shifts.alerts.sentBody')}
+    />
+  );
+}
+
+/** Explains the shift's state and what the office can do about it. */
+export function ShiftStateBanner({
+  shift,
+  state,
+}: {
+  shift: OfficeShift;
+  state: OfficeShiftState;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  switch (state) {
+    case 'open':
+    case 'offered':
+    case 'declined':
+      return <AlertBanner shift={shift} />;
+    case 'filled':
+    case 'in_progress':
+    case 'completed':
+      return null;
+    default: {
+      const values = {
+        name: shift.booking?.candidate?.name ?? t('common.deletedCandidate'),
+        time: formatTime(shift.startsAt),
+      };
+      return (
+        <Banner
+          {...SHIFT_STATE_STYLES[state]}
+          title={t(`shifts.banners.${state}.title`, values)}
+          body={t(`shifts.banners.${state}.body`, values)}
+        />
+      );
+    }
+  }
+}
