@@ -36,6 +36,10 @@ interface QueryOptions {
 
 type CachedList<Item> = InfiniteData<Page<Item>>;
 
+function createQueryKey(path: string, params: object | undefined): QueryKey {
+  return params ? [path, params] : [path];
+}
+
 function useCommonOptions(
   path: string,
   { params, isEnabled = true, refetchIntervalMs = REFETCH_INTERVAL_MS }: QueryOptions,
@@ -46,7 +50,7 @@ function useCommonOptions(
   refetchInterval: number;
 } {
   return {
-    queryKey: params ? [path, params] : [path],
+    queryKey: createQueryKey(path, params),
     enabled: isEnabled,
     subscribed: useIsFocused(),
     refetchInterval: refetchIntervalMs,
@@ -103,8 +107,9 @@ export function prependCachedItem<Item extends { id: string }>(
   queryClient: QueryClient,
   path: string,
   item: Item,
+  params?: object,
 ): void {
-  queryClient.setQueryData<CachedList<Item>>([path], (list) => {
+  queryClient.setQueryData<CachedList<Item>>(createQueryKey(path, params), (list) => {
     if (!list || flattenPages(list).some(({ id }) => id === item.id)) return list;
     const pages = list.pages.map((page, index) =>
       index === 0 ? { ...page, items: [item, ...page.items] } : page,

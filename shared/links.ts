@@ -4,8 +4,8 @@ export const LINK_PREFIX = 'cuspday://';
 export const LINK_PATHS = {
   // Every role
   Inbox: 'inbox',
+  // Candidate and office. A conversation's id is its booking's.
   SupportTicket: 'requests/:id',
-  // Candidate and office. The id is the booking's.
   Conversation: 'messages/:id',
   // Candidate
   ShiftFeed: 'shifts',

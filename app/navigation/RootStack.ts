@@ -70,11 +70,20 @@ export const RootStack = createNativeStackNavigator({
     },
     CandidateAndOffice: {
       if: createGroupCondition('CandidateTabs', 'OfficeTabs'),
-      screens: { ...messageScreens, ...blockScreens, ...privacyScreens },
+      screens: { ...messageScreens, ...blockScreens, ...supportScreens },
     },
     EveryRole: {
       if: createGroupCondition('CandidateTabs', 'OfficeTabs', 'CoordinatorTabs'),
-      screens: { ...inboxScreens, ...supportScreens, ...documentScreens },
+      screens: { ...inboxScreens, ...documentScreens },
+    },
+    Privacy: {
+      if: createGroupCondition(
+        'CandidateOnboarding',
+        'OfficeOnboarding',
+        'CandidateTabs',
+        'OfficeTabs',
+      ),
+      screens: privacyScreens,
     },
   },
 });

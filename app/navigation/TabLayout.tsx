@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { OffSiteSheet } from '@/components/clock/OffSiteSheet';
 import { useClockEventSync } from '@/hooks/clock-sync';
 import { usePushNotifications } from '@/hooks/push';
 
@@ -10,5 +11,10 @@ export function TabLayout({ children }: { children: ReactNode }): ReactNode {
 
 export function CandidateTabLayout({ children }: { children: ReactNode }): ReactNode {
   useClockEventSync();
-  return <TabLayout>{children}</TabLayout>;
+  return (
+    <TabLayout>
+      {children}
+      <OffSiteSheet />
+    </TabLayout>
+  );
 }

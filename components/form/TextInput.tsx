@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextInputProps as NativeProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps as NativeProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
+import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing, typography } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/use-colors';
 
@@ -31,22 +32,31 @@ interface TextInputProps extends InputOptions, Pick<NativeProps, 'onFocus' | 'on
 export function TextInput({ label, suffix, hasError, ...props }: TextInputProps): ReactNode {
   const colors = useColors();
   return (
-    <PaperTextInput
-      {...props}
-      mode="outlined"
-      aria-label={label}
-      error={hasError}
-      maxFontSizeMultiplier={2}
-      placeholderTextColor={colors.placeholder}
-      right={suffix ? <PaperTextInput.Affix text={suffix} /> : undefined}
-      outlineStyle={styles.outline}
-      contentStyle={props.multiline ? styles.multilineContent : undefined}
-      style={[
-        styles.input,
-        !props.multiline && styles.singleLine,
-        { backgroundColor: colors.surface },
-      ]}
-    />
+    <View>
+      <PaperTextInput
+        {...props}
+        mode="outlined"
+        aria-label={label}
+        error={hasError}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.placeholder}
+        outlineStyle={styles.outline}
+        contentStyle={props.multiline ? styles.multilineContent : undefined}
+        style={[
+          styles.input,
+          !props.multiline && styles.singleLine,
+          { backgroundColor: colors.surface },
+        ]}
+      />
+      {/* Not Paper's Affix, which is hidden while the box is empty. */}
+      {suffix !== undefined && (
+        <View style={styles.suffix}>
+          <Text variant="input" isMuted maxFontSizeMultiplier={1.2}>
+            {suffix}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -57,6 +67,14 @@ const styles = StyleSheet.create({
     minHeight: 2 * sizes.largeControl,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
+  },
+  suffix: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.lg,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   outline: { borderRadius: radii.control },
 });

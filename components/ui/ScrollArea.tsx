@@ -17,9 +17,16 @@ export function ScrollArea({ onRefresh, children }: ScrollAreaProps): ReactNode 
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
+  const hasScrolledRef = useRef(false);
 
   const scrollIntoView = useCallback((view: View | null) => {
-    if (!view || !contentRef.current) return;
+    // When several fields get an error at once, the first one is shown.
+    if (!view || !contentRef.current || hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    queueMicrotask(() => {
+      hasScrolledRef.current = false;
+    });
+
     view.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + spacing.lg - viewport.height;

@@ -1,8 +1,14 @@
-import { connectClient } from '@/server/core/database';
 import pg from 'pg';
+import { connectClient } from '@/server/core/database';
+import { exitWithError } from '@/server/core/exit-with-error';
 
-export const DEV_DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/cuspday_dev';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/cuspday_dev';
+
+export const DEV_DATABASE_URL = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+
+export const DEV_DATABASE_NAME =
+  URL.parse(DEV_DATABASE_URL)?.pathname.slice(1) ||
+  exitWithError(`DATABASE_URL must have the form ${DEFAULT_DATABASE_URL}`);
 
 /** The address of the database `name` on the server of DATABASE_URL. */
 export function getDatabaseUrl(name: string): string {
@@ -11,8 +17,12 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runAdminQuery(statement: string, values?: string[]): Promise<pg.QueryResult> {
-  const client = await connectClient(getDatabaseUrl('postgres'));
+async function runQuery(
+  databaseName: string,
+  statement: string,
+  values?: string[],
+): Promise<pg.QueryResult> {
+  const client = await connectClient(getDatabaseUrl(databaseName));
   try {
     return await client.query(statement, values);
   } finally {
@@ -21,16 +31,25 @@ async function runAdminQuery(statement: string, values?: string[]): Promise<pg.Q
 }
 
 export async function hasDatabase(name: string): Promise<boolean> {
-  const { rowCount } = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
-  return rowCount === 1;
+  const { rows } = await runQuery('postgres', 'SELECT FROM pg_database WHERE datname = $1', [name]);
+  return rows.length > 0;
+}
+
+export async function hasTables(databaseName: string): Promise<boolean> {
+  const { rows } = await runQuery(
+    databaseName,
+    `SELECT FROM pg_tables WHERE schemaname = 'public'`,
+  );
+  return rows.length > 0;
 }
 
 export async function createNamedDatabase(name: string, templateName = 'template0'): Promise<void> {
-  await runAdminQuery(
-    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  await runQuery(
+    'postgres',
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
   );
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+  await runQuery('postgres', `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 }

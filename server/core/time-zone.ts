@@ -1,7 +1,7 @@
 // The only module that converts between instants and local times. It uses moment-timezone's
 // bundled rules: those in Node, PostgreSQL and phones are outdated for western Canada.
 import moment from 'moment-timezone';
-import { addDays, getEndDate } from '@/shared/rules/calendar';
+import { addDays, formatWithOffset, getEndDate, getLocalDate } from '@/shared/rules/calendar';
 import { ValidationError } from './errors';
 
 interface LocalTimeRange {
@@ -17,11 +17,14 @@ export interface TimeRange {
 
 /** "2027-01-15T08:00:00-07:00" */
 export function formatTimestamp(instant: Date, timezone: string): string {
-  return moment.tz(instant, timezone).format('YYYY-MM-DDTHH:mm:ssZ');
+  // A page of shifts has over 100 timestamps, and a moment object for each is several times slower.
+  const zone = moment.tz.zone(timezone);
+  if (!zone) throw new Error(`timezone (${timezone}) is not in the time zone data`);
+  return formatWithOffset(instant, -zone.utcOffset(instant.getTime()));
 }
 
 export function getDateInZone(instant: Date, timezone: string): string {
-  return moment.tz(instant, timezone).format('YYYY-MM-DD');
+  return getLocalDate(formatTimestamp(instant, timezone));
 }
 
 /**

@@ -49,13 +49,17 @@ export function getEndDate(date: string, startTime: string, endTime: string): st
   return endTime < startTime ? addDays(date, 1) : date;
 }
 
+/** "2027-01-15T08:00:00-07:00" for an `offsetMinutes` of -420. */
+export function formatWithOffset(instant: Instant, offsetMinutes: number): string {
+  const localTime = addMilliseconds(instant, offsetMinutes * MINUTE_MS).toISOString();
+  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
+  return `${localTime.slice(0, 19)}${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
 /** Writes `instant` with the offset of `referenceTimestamp`, which ends in "±HH:mm". */
 export function applyOffsetOf(referenceTimestamp: string, instant: Instant): string {
   const offset = referenceTimestamp.slice(-6);
   const offsetMinutes = getMinuteOfDay(offset.slice(1)) * (offset.startsWith('-') ? -1 : 1);
-  return (
-    addMilliseconds(instant, offsetMinutes * MINUTE_MS)
-      .toISOString()
-      .slice(0, 19) + offset
-  );
+  return formatWithOffset(instant, offsetMinutes);
 }

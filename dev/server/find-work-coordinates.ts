@@ -1,0 +1,23 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { offices } from '@/drizzle/schema/profiles';
+import { shifts } from '@/drizzle/schema/shifts';
+import type { Account } from '@/server/auth/require-user';
+import type { Context } from '@/server/core/context';
+import type { Coordinates } from '@/shared/rules/distance';
+import { TORONTO } from '../factories/accounts';
+
+/** Where "at the office" is: a candidate's next booked office, or an office's own coordinates. */
+export async function findWorkCoordinates(
+  { db }: Context,
+  { user, office, candidate }: Account,
+): Promise<Coordinates> {
+  const [bookedOffice] = await db
+    .select({ lat: offices.lat, lng: offices.lng })
+    .from(shifts)
+    .innerJoin(offices, eq(offices.id, shifts.officeId))
+    .where(and(eq(shifts.candidateId, user.id), inArray(shifts.status, ['filled', 'in_progress'])))
+    .orderBy(shifts.startsAt)
+    .limit(1);
+  const { lat, lng } = bookedOffice ?? office ?? candidate ?? TORONTO;
+  return { lat, lng };
+}
