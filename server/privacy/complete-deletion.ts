@@ -5,11 +5,11 @@ import { timeEntries } from '@/drizzle/schema/time-entries';
 import { users, type UserRow } from '@/drizzle/schema/users';
 import type { Account } from '@/server/auth/require-user';
 import { loadAccounts, lockUser } from '@/server/coordinator/load-accounts';
+import { updateAccountStatus } from '@/server/coordinator/update-account-status';
 import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { ConflictError, NotFoundError } from '@/server/core/errors';
 import { deleteOrphanFiles } from '@/server/credentials/delete-orphan-files';
-import { lockCandidate, lockOffice } from '@/server/profiles/lock-profile';
 import { resolveDisputeAsSubmitted } from '@/server/timesheets/resolve-dispute';
 import type { CompletedDeletion } from '@/shared/schemas/deletion';
 import { buildAccountCondition } from './account-condition';
@@ -40,11 +40,12 @@ async function deleteAccount(
   await lockUser(tx, userId);
   const [account] = await loadAccounts(tx, eq(users.id, userId));
   if (!account) return undefined;
-  if (!account.user.deletionRequestedAt) {
+  const { deletionRequestedAt } = account.user;
+  if (!deletionRequestedAt) {
     throw new ConflictError('deletion_not_requested', `user (${userId}) has no deletion request`);
   }
-  if (account.office) await lockOffice(tx, account.office.id);
-  if (account.candidate) await lockCandidate(tx, userId);
+  // Locks the profile, and deactivates one that was created after the request.
+  await updateAccountStatus(tx, userId, { deletionRequestedAt }, now);
 
   const disputes = await tx
     .select({ id: timeEntries.id })

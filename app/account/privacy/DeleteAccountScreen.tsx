@@ -61,10 +61,11 @@ function WithdrawButton(): ReactNode {
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const { office, deletionRequestedAt: requestedAt } = useUser();
+  const user = useUser();
   const dueAt = useDeletionDueTime();
   const openPublicPage = useOpenPublicPage();
-  const role = office ? 'office' : 'candidate';
+  const role = user.role === 'office' ? 'office' : 'candidate';
+  const requestedAt = user.deletionRequestedAt;
 
   return (
     <Screen
