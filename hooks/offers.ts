@@ -3,10 +3,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Interval } from '@/shared/rules/availability';
 import { getLocalDate, getLocalTime } from '@/shared/rules/calendar';
+import { getShiftTermsValues } from '@/shared/rules/posting-prefill';
 import type { CandidateSummary } from '@/shared/schemas/profiles';
 import type { CandidateReference, OfficeShiftDetail, Shift } from '@/shared/schemas/shifts';
 import { useApiAction, type ApiAction } from './api-action';
 import { updateCachedLists } from './api-query';
+import { useCacheShift } from './shifts';
 
 interface OfferTemplate {
   /** Gives the date and the times. */
@@ -17,21 +19,19 @@ interface OfferTemplate {
 
 export function useOfferShift(shiftId: string, { id, name }: CandidateReference): ApiAction<void> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   return useApiAction<void, OfficeShiftDetail>({
     request: (api) => api.post(`/shifts/${shiftId}/offer`, { candidateId: id }),
     successMessage: t('offers.sentToast', { name }),
-    onSuccess: (shift) => queryClient.setQueryData([`/shifts/${shiftId}`], shift),
+    onSuccess: useCacheShift(),
   });
 }
 
 export function useWithdrawOffer(shiftId: string): ApiAction<void> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   return useApiAction<void, OfficeShiftDetail>({
     request: (api) => api.delete(`/shifts/${shiftId}/offer`),
     successMessage: t('offers.withdrawnToast'),
-    onSuccess: (shift) => queryClient.setQueryData([`/shifts/${shiftId}`], shift),
+    onSuccess: useCacheShift(),
   });
 }
 
@@ -52,23 +52,17 @@ export function useDeclineOffer(): ApiAction<string> {
 /** Returns a function that opens the prefilled form of a new shift for one candidate. */
 export function useOpenOfferForm(): (candidate: CandidateSummary, template: OfferTemplate) => void {
   const navigation = useNavigation();
-  return ({ id, name, profession }, { block, lastShift }) => {
-    const interval = block ?? lastShift;
+  return ({ id, name, profession }, { block, lastShift }) =>
     navigation.navigate('PostShift', {
       offerTo: { id, name },
       prefill: {
+        ...(lastShift && getShiftTermsValues(lastShift)),
+        ...(block && {
+          date: getLocalDate(block.startsAt),
+          startTime: getLocalTime(block.startsAt),
+          endTime: getLocalTime(block.endsAt),
+        }),
         profession,
-        ...(block && { date: getLocalDate(block.startsAt) }),
-        ...(interval && {
-          startTime: getLocalTime(interval.startsAt),
-          endTime: getLocalTime(interval.endsAt),
-        }),
-        ...(lastShift && {
-          breakMinutes: lastShift.breakMinutes,
-          hourlyRate: lastShift.hourlyRate,
-          notes: lastShift.notes,
-        }),
       },
     });
-  };
 }

@@ -18,8 +18,6 @@ type SqlSearch = Record<
 /** Whether a block's unbooked time must overlap the searched period or contain it. */
 export type Coverage = 'partial' | 'full';
 
-const COVERAGE_OPERATORS: Record<Coverage, SQL> = { partial: sql`&&`, full: sql`@>` };
-
 export const bookedShifts = alias(shifts, 'booked_shifts');
 
 const blockRange = sql`tstzrange(${blocks.startsAt}, ${blocks.endsAt})`;
@@ -33,17 +31,28 @@ const unbookedRanges = sql`(tstzmultirange(${blockRange}) - (
   SELECT coalesce(range_agg(${bookedRange}), '{}')
   FROM ${shifts} AS ${bookedShifts} WHERE ${isBookedDuringBlock}))`;
 
-/** The lower bound on `startsAt` closes the index range, which the one on `endsAt` leaves open. */
+const maxBlockDuration = sql`make_interval(hours => ${MAX_BLOCK_HOURS})`;
+
+/** The comparisons are for the search index: `maxBlockDuration` gives its range a lower bound. */
+function buildCoverageCondition({ startsAt, endsAt }: SqlSearch, coverage: Coverage): SQL {
+  const period = sql`tstzrange(${startsAt}, ${endsAt})`;
+  if (coverage === 'full') {
+    return sql`${blocks.startsAt} > ${endsAt}::timestamptz - ${maxBlockDuration}
+      AND ${blocks.startsAt} <= ${startsAt} AND ${blocks.endsAt} >= ${endsAt}
+      AND ${unbookedRanges} @> ${period}`;
+  }
+  return sql`${blocks.startsAt} > ${startsAt}::timestamptz - ${maxBlockDuration}
+    AND ${blocks.startsAt} < ${endsAt} AND ${blocks.endsAt} > ${startsAt}
+    AND ${unbookedRanges} && ${period}`;
+}
+
 export function buildAvailableCondition(search: SqlSearch, coverage: Coverage): SQL {
   return sql`${blocks.broadcast}
     AND ${blocks.profession} = ${search.profession}
-    AND ${blocks.startsAt} > ${search.startsAt}::timestamptz - make_interval(hours => ${MAX_BLOCK_HOURS})
-    AND ${blocks.startsAt} < ${search.endsAt}
-    AND ${blocks.endsAt} > ${search.startsAt}
     AND ${buildDistanceSql(search, blocks)} <= ${SEARCH_RADIUS_METERS}
     AND (SELECT ${buildReachableCondition(search.officeId)} FROM ${candidateProfiles}
       WHERE ${candidateProfiles.userId} = ${blocks.candidateId})
-    AND ${unbookedRanges} ${COVERAGE_OPERATORS[coverage]} tstzrange(${search.startsAt}, ${search.endsAt})`;
+    AND ${buildCoverageCondition(search, coverage)}`;
 }
 
 /** Lets the search index discard distant blocks without reading their rows. */

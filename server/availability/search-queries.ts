@@ -81,7 +81,7 @@ function prepareBlockIdsQuery(db: Database, coverage: Coverage): BlockIdsQuery {
     .limit(PAGE_QUERY_LIMIT);
 
   return unionAll(favoriteBlocks, otherBlocks)
-    .orderBy(sql`is_favorite DESC`, startsAt, id)
+    .orderBy(sql`is_favorite DESC, starts_at, id`)
     .limit(PAGE_QUERY_LIMIT)
     .prepare(`list_available_block_ids_${coverage}`);
 }
