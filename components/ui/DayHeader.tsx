@@ -11,6 +11,8 @@ const CIRCLE_SIZE = 28;
 export function DayHeader({ date, caption }: { date: string; caption?: string }): ReactNode {
   const colors = useColors();
   const { formatDate } = useFormat();
+  // French weekdays are lower case, except at the start of a heading.
+  const title = formatDate(date, 'long');
   return (
     <Row>
       <Column
@@ -24,7 +26,7 @@ export function DayHeader({ date, caption }: { date: string; caption?: string })
         </Text>
       </Column>
       <Text role="heading" variant="label" style={styles.title}>
-        {formatDate(date, 'long')}
+        {title.charAt(0).toUpperCase() + title.slice(1)}
       </Text>
       <Text variant="caption" isMuted>
         {caption}

@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { cancelClickAfterDrag } from './cancel-click-after-drag';
 import { Preview } from './Preview';
 
+cancelClickAfterDrag();
 registerRootComponent(Preview);

@@ -11,10 +11,17 @@ export class AppDriver {
 
   async launch(token: string | null, path: string) {
     await this.page.addInitScript(
-      (state) => {
+      ({ dateOffsetMs, ...state }) => {
+        // The query cache reads Date.now(), so the page's own date starts at the server's.
+        const getRealTime = Date.now;
+        Date.now = () => getRealTime() + dateOffsetMs;
         sessionStorage['device-state'] ??= JSON.stringify(state);
       },
-      { token, apiBaseUrl: this.server.url, clockOffsetMs: this.getClockOffsetMs() },
+      {
+        token,
+        apiBaseUrl: this.server.url,
+        dateOffsetMs: this.server.clock.now().getTime() - Date.now(),
+      },
     );
     await this.page.goto(process.env.PREVIEW_URL + path);
   }
@@ -76,12 +83,9 @@ export class AppDriver {
   }
 
   /** Sets the clocks of the server and of this tab. */
-  setTime(instant: Date | string) {
+  async setTime(instant: Date | string) {
     this.server.clock.set(instant);
-    return this.updateDevice({ clockOffsetMs: this.getClockOffsetMs() });
-  }
-
-  private getClockOffsetMs() {
-    return this.server.clock.now().getTime() - Date.now();
+    const pageTimeMs = await this.page.evaluate(() => Date.now());
+    await this.updateDevice({ clockOffsetMs: this.server.clock.now().getTime() - pageTimeMs });
   }
 }

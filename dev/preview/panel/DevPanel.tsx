@@ -4,6 +4,7 @@ import { signInAs, useDevServerState } from './dev-server-client';
 import { DeviceControls } from './DeviceControls';
 import { PanelSection } from './PanelSection';
 import { ServerControls } from './ServerControls';
+import './panel.css';
 
 interface DevPanelProps {
   isGalleryOpen: boolean;

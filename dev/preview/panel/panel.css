@@ -1,33 +1,5 @@
-.preview,
-.phone {
-  display: flex;
-  flex: 1;
-  min-width: 0;
-  overflow: hidden;
-}
-.phone {
-  flex-direction: column;
-}
-
-.preview.wide {
-  justify-content: center;
-  align-items: center;
-  gap: 32px;
-  padding: 16px;
-  color-scheme: light dark;
-  background: light-dark(#c9d3de, #05090d);
-}
-.wide .phone {
-  flex: none;
-  width: 390px;
-  height: min(844px, 100%);
-  border-radius: 28px;
-  box-shadow:
-    0 0 0 6px #0f172a,
-    0 24px 48px rgb(15 23 42 / 30%);
-}
-
 .panel {
+  color-scheme: light dark;
   box-sizing: border-box;
   width: 400px;
   height: min(844px, 100%);
