@@ -43,20 +43,25 @@ export function useBookingsByPhase(): Record<BookingPhase, ApiList<TrackedBookin
   const current = useBookingList('current');
   const past = useBookingList('past');
   const pastIds = new Set(past.data?.map(({ id }) => id));
+  // Until both lists are refetched, a booking that has just finished is in both.
+  const bookings = [
+    ...(current.data ?? []).filter(({ id }) => !pastIds.has(id)),
+    ...(past.data ?? []),
+  ];
 
-  function filterCurrent(phase: BookingPhase): TrackedBooking[] | undefined {
-    return current.data?.filter((booking) => booking.phase === phase && !pastIds.has(booking.id));
+  function selectPhase(
+    list: ApiList<TrackedBooking>,
+    phase: BookingPhase,
+  ): ApiList<TrackedBooking> {
+    const data = bookings.filter((booking) => booking.phase === phase);
+    return list.data || data.length > 0 ? { ...list, data } : list;
   }
 
-  const finishedOnPhone = filterCurrent('past')?.reverse() ?? [];
   return {
-    upcoming: { ...current, data: filterCurrent('upcoming') },
+    upcoming: selectPhase(current, 'upcoming'),
     // Started bookings sort first, so later pages have none.
-    in_progress: { ...current, data: filterCurrent('in_progress'), hasNextPage: false },
-    past:
-      finishedOnPhone.length > 0
-        ? { ...past, data: [...finishedOnPhone, ...(past.data ?? [])] }
-        : past,
+    in_progress: { ...selectPhase(current, 'in_progress'), hasNextPage: false },
+    past: selectPhase(past, 'past'),
   };
 }
 

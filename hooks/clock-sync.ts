@@ -4,8 +4,10 @@ import { AppState } from 'react-native';
 import type { LocalClockEvent } from '@/lib/clock-queue/clock-queue';
 import { flushClockEventQueue } from '@/lib/clock-queue/flush-clock-queue';
 import { useServices } from '@/lib/device/services';
+import type { Booking } from '@/shared/schemas/bookings';
 import type { ClockEventBody } from '@/shared/schemas/clock';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
+import { useCachedListItems } from './api-query';
 import { updateCachedBooking, useBookingList } from './bookings';
 import { useClockQueue, useLocalClockEvents } from './clock-queue';
 import { useIsOnline } from './network';
@@ -43,7 +45,8 @@ export function useClockEventSync(): void {
   const queryClient = useQueryClient();
   const queue = useClockQueue();
   const isOnline = useIsOnline();
-  const bookings = useBookingList('current').data;
+  useBookingList('current');
+  const bookings = useCachedListItems<Booking>('/bookings');
   const hasQueuedEvents = useLocalClockEvents().some(({ status }) => status === 'queued');
 
   async function sendEvent(event: LocalClockEvent): Promise<void> {

@@ -43,11 +43,17 @@ export function trackBooking(booking: Booking, events: LocalClockEvent[]): Track
   const clockOutAt = queuedClockOut?.occurredAt ?? timeEntry?.clockOutAt;
   const summary =
     clockInAt && clockOutAt ? summarizeWork(booking, clockInAt, clockOutAt) : undefined;
-  const currentPhase = clockInAt ? 'in_progress' : 'upcoming';
+
+  function getPhase(): BookingPhase {
+    if (summary) return 'past';
+    // A booking can end while its clock-in is queued. The candidate still has to clock out.
+    if (clockInAt) return 'in_progress';
+    return endReason ? 'past' : 'upcoming';
+  }
 
   return {
     ...booking,
-    phase: endReason || summary ? 'past' : currentPhase,
+    phase: getPhase(),
     clockInAt,
     clockInFlags: timeEntry?.flags ?? getLocationFlags(queuedClockIn?.position?.distanceMeters),
     summary,

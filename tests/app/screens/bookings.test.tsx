@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
 import { candidateUser, createPage, office, shift } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
@@ -23,11 +23,12 @@ function renderBookings({
   link = createLink('MyShifts'),
   routes = {},
 } = {}) {
+  const period = item.endReason ? 'past' : 'current';
   return renderApp({
     user: candidateUser,
     link,
     routes: {
-      'GET /bookings': ({ params }) => createPage(params.period === 'current' ? [item] : []),
+      'GET /bookings': ({ params }) => createPage(params.period === period ? [item] : []),
       [`GET /bookings/${booking.id}`]: item,
       ...routes,
     },
@@ -39,7 +40,8 @@ function renderBookings({
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 async function readStoredEvents({ storage }) {
@@ -83,6 +85,14 @@ it('discards an off-site draft on Cancel', async () => {
   await pressButton('Cancel');
 
   await waitFor(async () => expect(await readStoredEvents(services)).toEqual([]));
+});
+
+it('offers Clock out for a clocked-in booking that the office has ended', async () => {
+  const timeEntry = { status: 'disputed', clockInAt: shift.startsAt, clockOutAt: null, flags: [] };
+
+  renderBookings({ item: { ...booking, endReason: 'no_show', timeEntry } });
+
+  expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
 });
 
 it('opens the request when the server says that the cancellation deadline has passed', async () => {
