@@ -5,6 +5,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCredentialGaps } from '@/hooks/credentials';
+import { findActionableGap } from '@/shared/rules/credentials';
 import { CredentialGapRow } from './CredentialGapRow';
 
 /** Renders nothing once the candidate has a valid license and CPR card. */
@@ -13,7 +14,7 @@ export function CredentialPrompt(): ReactNode {
   const gaps = useCredentialGaps() ?? [];
   if (gaps.length === 0) return null;
 
-  const isUnderReview = gaps.every(({ reason }) => reason === 'pending');
+  const isUnderReview = !findActionableGap(gaps);
   return (
     <Card padding="none" gap="none">
       <Column gap="xxs" padding="lg">

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCredentialGaps } from '@/hooks/credentials';
+import { findActionableGap } from '@/shared/rules/credentials';
 import { CREDENTIAL_STATUS_STYLES } from './credential-styles';
 import { CredentialStatusBadge } from './CredentialStatusBadge';
 
-/** Its badge prefers a status that the candidate must act on to one that awaits review. */
 export function CredentialsRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const gaps = useCredentialGaps();
-  const mainGap = gaps?.find(({ reason }) => reason !== 'pending') ?? gaps?.[0];
+  const mainGap = gaps && (findActionableGap(gaps) ?? gaps[0]);
   const status = mainGap?.reason ?? 'verified';
   return (
     <ListRow

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/Stack';
 import type { CameraHandle } from '@/lib/device/documents-camera';
 import type { LocalDocument } from '@/lib/device/documents-photo';
 import { useServices } from '@/lib/device/services';
@@ -38,8 +39,10 @@ export function CameraSheet({ onCapture, onClose }: CameraSheetProps): ReactNode
       body={t('credentials.camera.body')}
       onClose={onClose}
       footer={
-        <>
+        <Row wrap>
+          <Button size="large" variant="secondary" label={t('common.cancel')} onPress={onClose} />
           <Button
+            fill
             size="large"
             icon="camera"
             label={t('credentials.camera.capture')}
@@ -47,8 +50,7 @@ export function CameraSheet({ onCapture, onClose }: CameraSheetProps): ReactNode
             isLoading={status === 'capturing'}
             onPress={capturePhoto}
           />
-          <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-        </>
+        </Row>
       }
     >
       {status === 'failed' ? (

@@ -99,6 +99,13 @@ export function findCredentialGaps<Item extends CredentialFacts>(
   });
 }
 
+/** The first gap that needs an upload from the candidate, and not a coordinator's review. */
+export function findActionableGap<Item>(
+  gaps: CredentialGap<Item>[],
+): CredentialGap<Item> | undefined {
+  return gaps.find(({ reason }) => reason !== 'pending');
+}
+
 /** Whether `credentials` has one with `status` that replaces `credential` after its expiry. */
 export function hasRenewal(
   credential: CredentialFacts,

@@ -10,8 +10,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
 import { useCredentialGaps, useCredentials } from '@/hooks/credentials';
-import type { CredentialGap } from '@/shared/rules/credentials';
+import { findActionableGap, type CredentialGap } from '@/shared/rules/credentials';
 import type { Credential } from '@/shared/schemas/credentials';
 
 interface GapProps {
@@ -39,7 +41,7 @@ function EmptyCredentials({ gaps }: GapProps): ReactNode {
 function GapBanner({ gaps }: GapProps): ReactNode {
   const { t } = useTranslation();
   if (gaps.length === 0) return null;
-  if (gaps.some(({ reason }) => reason !== 'pending')) {
+  if (findActionableGap(gaps)) {
     return <Banner icon="shield" tone="info" title={t('credentials.prompt.title')} />;
   }
   return (
@@ -52,36 +54,47 @@ function GapBanner({ gaps }: GapProps): ReactNode {
   );
 }
 
+/** Onboarding ends on this screen, so it leads on to the shifts until every card is verified. */
+function FooterButtons({ gaps }: GapProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actionableGap = findActionableGap(gaps);
+  const addButtonProps = {
+    label: t('credentials.list.add'),
+    onPress: () => navigation.navigate('AddCredential', { type: actionableGap?.type ?? 'license' }),
+  };
+
+  if (gaps.length === 0) return <Button {...addButtonProps} size="large" icon="plus" />;
+  return (
+    <Row wrap>
+      <Button
+        fill
+        size="large"
+        variant={actionableGap ? 'secondary' : 'primary'}
+        label={t('credentials.list.browseShifts')}
+        onPress={() => navigation.navigate('CandidateTabs', { screen: 'ShiftFeed' }, { pop: true })}
+      />
+      <Button
+        {...addButtonProps}
+        fill
+        size="large"
+        variant={actionableGap ? 'primary' : 'secondary'}
+      />
+    </Row>
+  );
+}
+
 export function CredentialsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useCredentials();
   const gaps = useCredentialGaps() ?? [];
-  const nextType = gaps.find(({ reason }) => reason !== 'pending')?.type ?? 'license';
 
   return (
     <Screen
       title={t('credentials.title')}
       onRefresh={query.refetch}
-      footer={
-        <>
-          <Button
-            size="large"
-            icon="plus"
-            label={t('credentials.list.add')}
-            onPress={() => navigation.navigate('AddCredential', { type: nextType })}
-          />
-          {gaps.length > 0 && (
-            <Button
-              variant="text"
-              label={t('credentials.list.browseShifts')}
-              onPress={() =>
-                navigation.navigate('CandidateTabs', { screen: 'ShiftFeed' }, { pop: true })
-              }
-            />
-          )}
-        </>
-      }
+      footer={<FooterButtons gaps={gaps} />}
     >
       <QueryView query={query} skeleton="rows">
         {(credentials) =>
@@ -92,14 +105,16 @@ export function CredentialsScreen(): ReactNode {
               <GapBanner gaps={gaps} />
               <ExpiryBanner credentials={credentials} />
               <CredentialSections credentials={credentials} gaps={gaps} />
-              <ListGroup>
-                <ListRow
-                  icon="lock"
-                  title={t('credentials.readers.title')}
-                  subtitle={t('credentials.readers.subtitle')}
-                  onPress={() => navigation.navigate('CredentialReaders')}
-                />
-              </ListGroup>
+              <Section title={t('credentials.readers.section')}>
+                <ListGroup>
+                  <ListRow
+                    icon="lock"
+                    title={t('credentials.readers.title')}
+                    subtitle={t('credentials.readers.subtitle')}
+                    onPress={() => navigation.navigate('CredentialReaders')}
+                  />
+                </ListGroup>
+              </Section>
             </>
           )
         }

@@ -1,4 +1,9 @@
-import { PDFiumLibrary, type PDFiumPage, type PDFiumPageRender } from '@hyzyla/pdfium';
+import {
+  PDFiumLibrary,
+  type PDFiumDocument,
+  type PDFiumPage,
+  type PDFiumPageRender,
+} from '@hyzyla/pdfium';
 import sharp from 'sharp';
 import { DOCUMENT_SIDE_PIXELS, MAX_PDF_PAGE_COUNT } from '@/shared/rules/documents';
 
@@ -13,6 +18,26 @@ interface PdfPageRequest {
 
 const VALIDATION_SIDE_PIXELS = 100;
 
+// A worker thread runs one task at a time, so its tasks share one WebAssembly instance.
+let library: PDFiumLibrary | undefined;
+
+async function readDocument<Result>(
+  content: Uint8Array,
+  callback: (document: PDFiumDocument) => Promise<Result>,
+): Promise<Result> {
+  library ??= await PDFiumLibrary.init();
+  try {
+    const document = await library.loadDocument(content);
+    const result = await callback(document);
+    document.destroy();
+    return result;
+  } catch (error) {
+    // A malformed file can leave the instance in an undefined state.
+    library = undefined;
+    throw error;
+  }
+}
+
 function renderBitmap(page: PDFiumPage, longerSidePixels: number): Promise<PDFiumPageRender> {
   const { originalWidth, originalHeight } = page.getOriginalSize();
   return page.render({
@@ -23,22 +48,19 @@ function renderBitmap(page: PDFiumPage, longerSidePixels: number): Promise<PDFiu
   });
 }
 
-// Each function below creates its own WebAssembly instance and leaves it to the garbage collector:
-// the memory of an instance never shrinks, and a malformed file must not affect the next one.
-
 /** Counts the pages of a PDF, and checks that each of them renders. */
 export async function inspectPdf(content: Uint8Array): Promise<PdfResult> {
-  const library = await PDFiumLibrary.init();
   try {
-    const document = await library.loadDocument(content);
-    const pageCount = document.getPageCount();
-    if (pageCount > MAX_PDF_PAGE_COUNT) return { errorCode: 'file_too_many_pages' };
+    return await readDocument<PdfResult>(content, async (document) => {
+      const pageCount = document.getPageCount();
+      if (pageCount > MAX_PDF_PAGE_COUNT) return { errorCode: 'file_too_many_pages' };
 
-    for (const page of document.pages()) {
-      const { data } = await renderBitmap(page, VALIDATION_SIDE_PIXELS);
-      if (data.length === 0) return { errorCode: 'file_corrupt' };
-    }
-    return pageCount === 0 ? { errorCode: 'file_corrupt' } : { pageCount };
+      for (const page of document.pages()) {
+        const { data } = await renderBitmap(page, VALIDATION_SIDE_PIXELS);
+        if (data.length === 0) return { errorCode: 'file_corrupt' };
+      }
+      return pageCount === 0 ? { errorCode: 'file_corrupt' } : { pageCount };
+    });
   } catch (error) {
     // The library distinguishes its errors only by their message.
     const isEncrypted = /password|security/i.test(String(error));
@@ -48,10 +70,9 @@ export async function inspectPdf(content: Uint8Array): Promise<PdfResult> {
 
 /** Renders one page as a JPEG. */
 export async function renderPdfPage({ content, pageIndex }: PdfPageRequest): Promise<Uint8Array> {
-  const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(content);
-  const page = document.getPage(pageIndex);
-  const { data, width, height } = await renderBitmap(page, DOCUMENT_SIDE_PIXELS);
+  const { data, width, height } = await readDocument(content, (document) =>
+    renderBitmap(document.getPage(pageIndex), DOCUMENT_SIDE_PIXELS),
+  );
   return sharp(data, { raw: { width, height, channels: 4 } })
     .jpeg({ quality: 88 })
     .toBuffer();
