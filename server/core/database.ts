@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -12,6 +13,8 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 15_000;
+// Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors.
+const CONNECTION_ERROR_CODE_PATTERN = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|08|53|57P)/;
 const MIGRATION_LOCK_KEY = 1;
 // Two levels below the project root both as source (server/core) and as a bundle (dist/server).
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle/migrations', import.meta.url));
@@ -76,6 +79,16 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
     error.cause instanceof pg.DatabaseError &&
     error.cause.constraint === constraintName
   );
+}
+
+/** Whether `error` or its cause means that the database is unreachable, not that a statement is wrong. */
+export function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  if (error instanceof DrizzleQueryError) return isConnectionError(error.cause);
+  // The errors that pg itself creates for a lost connection or a timeout have no code.
+  return 'code' in error
+    ? CONNECTION_ERROR_CODE_PATTERN.test(String(error.code))
+    : /connect/i.test(error.message);
 }
 
 /** Builds a Drizzle `.prepare()` statement once per database. */

@@ -1,13 +1,19 @@
 import { test as base, expect } from '@playwright/test';
 import { startLoopbackServer } from '@/dev/server/loopback-server';
+import { createMatchAlerts } from '@/server/alerts/create-match-alerts';
 import { createApp } from '@/server/app';
-import { startServer } from '@/server/start-server';
+import { closeContext, createContext } from '@/server/core/context';
+import { startTaskRunner } from '@/server/core/task-queue';
+import { deliverNotifications } from '@/server/notifications/deliver-notifications';
 import { AppDriver } from './app-driver';
 import { createTestEnvironment } from './test-environment';
 import { createTestHarness, type TestHarness } from './test-harness';
 
 interface Fixtures {
-  /** The real server with its task queue, on an empty database and a stopped clock. */
+  /**
+   * The real server with its task queue, on an empty database and a stopped clock.
+   * Scheduled tasks run only when a test calls `server.runTasks()`.
+   */
   server: TestHarness;
   /** Opens the app in a new tab, signed in as `account`, at a path of shared/links.ts. */
   openApp: (account?: { token: string } | null, path?: string) => Promise<AppDriver>;
@@ -16,14 +22,16 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   server: async ({}, provide) => {
     const environment = await createTestEnvironment();
-    const server = await startServer(environment.dependencies);
-    const previewApi = await startLoopbackServer(0, createApp(server.context));
+    const context = createContext(environment.dependencies);
+    const taskRunner = await startTaskRunner(context, { createMatchAlerts, deliverNotifications });
+    const previewApi = await startLoopbackServer(0, createApp(context));
 
-    await provide(createTestHarness(environment, server.context, previewApi.url));
+    await provide(createTestHarness(environment, context, previewApi.url));
 
     const serverErrors = environment.logLines.filter((line) => line.startsWith('{"level":50'));
     previewApi.stop();
-    await server.stop();
+    await taskRunner.stop();
+    await closeContext(context);
     await environment.destroy();
     expect(serverErrors).toEqual([]);
   },

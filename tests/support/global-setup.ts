@@ -6,13 +6,13 @@ import { bundleServer } from '@/scripts/bundle-server';
 import { migrateDatabase } from '@/server/core/database';
 import { exitWithError } from '@/server/core/exit-with-error';
 
-/** Creates the migrated template database and the worker bundle that every test server uses. */
+/** Creates the migrated template database and the server bundles that every test server uses. */
 export default async function setUpTestRun() {
   const runName = `cuspday_test_${randomBytes(4).toString('hex')}`;
   const runDirectory = path.resolve('.tmp', runName);
   await createNamedDatabase(runName).catch(exitWithError);
   await migrateDatabase(getDatabaseUrl(runName));
-  await bundleServer(runDirectory, ['worker']);
+  await bundleServer(runDirectory);
   process.env.TEST_TEMPLATE_DATABASE = runName;
   process.env.TEST_RUN_DIRECTORY = runDirectory;
 

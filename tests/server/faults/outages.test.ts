@@ -1,0 +1,92 @@
+import { rename } from 'node:fs/promises';
+import { expect, it } from 'vitest';
+import { connectClient } from '@/server/core/database';
+import { setUpTestServer } from '@/tests/support/test-server';
+import { createDeployment, waitUntil } from './support/deployment';
+import { acceptShift, createPostingBody, requestCode, uploadCredential } from './support/requests';
+
+const server = setUpTestServer();
+
+async function dropDatabaseConnections() {
+  const client = await connectClient(server.context.settings.DATABASE_URL);
+  await client.query(
+    'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+  );
+  await client.end();
+}
+
+it('serves requests and runs tasks after every database connection is dropped', async () => {
+  const instance = await (await createDeployment(server)).startInstance();
+  const { user } = await server.createCandidate();
+  const client = instance.createClient(await server.createOffice());
+  await client.get('/health').expect(200);
+
+  await dropDatabaseConnections();
+  await waitUntil(async () => (await client.get('/health')).ok);
+  await client.post('/shifts').send(createPostingBody()).expect(200);
+  await waitUntil(() => server.emails.length > 0);
+
+  expect(server.emails).toMatchObject([{ to: user.email }]);
+});
+
+it('returns 503 for a connection dropped inside a transaction, and accepts the retry', async () => {
+  const deployment = await createDeployment(server);
+  const client = (await deployment.startInstance()).createClient(
+    await server.createVerifiedCandidate(),
+  );
+  const shift = await server.createShift(await server.createOffice());
+  const lock = await deployment.lockTable('bookings');
+
+  const [failedResponse] = await Promise.all([
+    acceptShift(client, shift),
+    lock.waitForWriter().then(lock.disconnectWriter),
+  ]);
+  await lock.release();
+  const retryResponse = await acceptShift(client, shift);
+
+  expect([failedResponse.body.error.code, retryResponse.status]).toEqual(['unavailable', 200]);
+});
+
+it.each(['refuse', 'stall'] as const)(
+  'reports an SMTP server in mode %s, and recovers with it',
+  async (mode) => {
+    const deployment = await createDeployment(server);
+    const client = (await deployment.startInstance()).createClient();
+
+    deployment.smtp.mode = mode;
+    const failedResponse = await requestCode(client);
+    deployment.smtp.mode = 'forward';
+    const retryResponse = await requestCode(client);
+
+    expect([failedResponse.body.error.code, retryResponse.status]).toEqual(['email_not_sent', 200]);
+  },
+);
+
+it('sends a sign-in code ahead of stalled alert e-mails', async () => {
+  const deployment = await createDeployment(server);
+  const client = (await deployment.startInstance()).createClient(await server.createOffice());
+  await Promise.all(Array.from({ length: 30 }, () => server.createCandidate()));
+  deployment.smtp.mode = 'stall';
+  await client.post('/shifts').send(createPostingBody()).expect(200);
+  await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
+  deployment.smtp.mode = 'forward';
+
+  await requestCode(client).expect(200);
+
+  expect(deployment.smtp.stalledSockets.size).toBeGreaterThan(0);
+});
+
+it('returns 503 while the upload directory is unwritable, and recovers with it', async () => {
+  const client = (await (await createDeployment(server)).startInstance()).createClient(
+    await server.createCandidate(),
+  );
+  const directory = server.context.settings.UPLOAD_DIRECTORY;
+
+  // Renamed, because permission bits do not stop a test that runs as root.
+  await rename(directory, `${directory}-unmounted`);
+  const failedResponse = await uploadCredential(client);
+  await rename(`${directory}-unmounted`, directory);
+  const retryResponse = await uploadCredential(client);
+
+  expect([failedResponse.status, retryResponse.status]).toEqual([503, 200]);
+});
