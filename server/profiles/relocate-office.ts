@@ -5,10 +5,10 @@ import type { OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import type { Transaction } from '@/server/core/database';
 import { ConflictError } from '@/server/core/errors';
-import { formatTimestamp, resolveTimeRange, type TimeRange } from '@/server/core/time-zone';
-import { getLocalDate, getLocalTime } from '@/shared/rules/calendar';
+import type { TimeRange } from '@/server/core/time-zone';
 import { normalizeSearchText } from '@/shared/rules/search-text';
 import type { OfficeAddressValues } from '@/shared/schemas/profiles';
+import { reinterpretTimeRange } from './reinterpret-time-range';
 
 interface Relocation {
   previous: OfficeRow;
@@ -37,7 +37,7 @@ function lockUnfinishedShifts(tx: Transaction, officeId: string): Promise<ShiftR
     .where(
       and(eq(shifts.officeId, officeId), inArray(shifts.status, ['open', 'filled', 'in_progress'])),
     )
-    .orderBy(shifts.startsAt, shifts.id)
+    .orderBy(shifts.id)
     .for('no key update');
 }
 
@@ -48,15 +48,10 @@ function listRescheduledShifts(
 ): RescheduledShift[] {
   if (previous.timezone === office.timezone) return [];
   return unfinishedShifts
-    .map((shift) => {
-      const startsAt = formatTimestamp(shift.startsAt, previous.timezone);
-      const localRange = {
-        date: getLocalDate(startsAt),
-        startTime: getLocalTime(startsAt),
-        endTime: getLocalTime(formatTimestamp(shift.endsAt, previous.timezone)),
-      };
-      return { shift, timeRange: resolveTimeRange(localRange, office.timezone) };
-    })
+    .map((shift) => ({
+      shift,
+      timeRange: reinterpretTimeRange(shift, previous.timezone, office.timezone),
+    }))
     .filter(({ shift, timeRange }) => timeRange.startsAt.getTime() !== shift.startsAt.getTime());
 }
 

@@ -12,6 +12,7 @@ import { DISTANCE_UNIT_BY_COUNTRY } from '@/shared/rules/country';
 import type { GeocodedLocation } from '@/shared/schemas/geo';
 import type { CandidateProfileInput } from '@/shared/schemas/profiles';
 import { lockCandidate } from './lock-profile';
+import { reinterpretTimeRange } from './reinterpret-time-range';
 
 /** An unchanged location keeps its coordinates, so a caller need not repeat `city`. */
 function resolveHomeLocation(
@@ -41,12 +42,31 @@ async function assertNoUpcomingBookings(tx: Transaction, candidate: CandidateRow
   }
 }
 
-async function copyToAvailabilityBlocks(tx: Transaction, candidate: CandidateRow): Promise<void> {
-  const { userId, profession, lat, lng } = candidate;
-  await tx
+/** Blocks hold copies of the profession and coordinates, and keep their local times in a new zone. */
+async function updateAvailabilityBlocks(
+  tx: Transaction,
+  previous: CandidateRow,
+  candidate: CandidateRow,
+): Promise<void> {
+  const { userId, profession, lat, lng, timezone } = candidate;
+  const ownerCondition = eq(availabilityBlocks.candidateId, userId);
+  const blocks = await tx
     .update(availabilityBlocks)
     .set({ profession, lat, lng })
-    .where(eq(availabilityBlocks.candidateId, userId));
+    .where(ownerCondition)
+    .returning();
+  if (timezone === previous.timezone || blocks.length === 0) return;
+
+  // The exclusion constraint is checked per row, so an UPDATE would fail on adjacent blocks.
+  await tx.delete(availabilityBlocks).where(ownerCondition);
+  await tx
+    .insert(availabilityBlocks)
+    .values(
+      blocks.map((block) => ({
+        ...block,
+        ...reinterpretTimeRange(block, previous.timezone, timezone),
+      })),
+    );
 }
 
 /** Creates or updates the profile. Drizzle leaves a column unchanged when its value is undefined. */
@@ -71,12 +91,12 @@ export function saveCandidateProfile(
     const values = { ...input, city, lat, lng, timezone, radiusUnit };
     const candidate = await tx
       .insert(candidateProfiles)
-      .values({ userId, ...values })
+      .values({ ...values, userId, isActive: account.user.deletionRequestedAt === null })
       .onConflictDoUpdate({ target: candidateProfiles.userId, set: values })
       .returning()
       .then(getSingleRow);
 
-    if (hasMoved || hasNewProfession) await copyToAvailabilityBlocks(tx, candidate);
+    if (hasMoved || hasNewProfession) await updateAvailabilityBlocks(tx, previous, candidate);
     return candidate;
   });
 }

@@ -55,7 +55,11 @@ export function saveOffice(
     const values = { ...fields, lat, lng, timezone, coordinatesConfirmed };
     const office = await tx
       .insert(offices)
-      .values({ ownerUserId: account.user.id, ...values })
+      .values({
+        ...values,
+        ownerUserId: account.user.id,
+        isActive: account.user.deletionRequestedAt === null,
+      })
       .onConflictDoUpdate({ target: offices.ownerUserId, set: values })
       .returning()
       .then(getSingleRow);

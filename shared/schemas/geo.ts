@@ -26,17 +26,22 @@ export const locationFieldsSchema = z.object({
 
 export type LocationFields = z.output<typeof locationFieldsSchema>;
 
+function validateRegion(
+  { country, region }: Pick<LocationFields, 'country' | 'region'>,
+  context: z.RefinementCtx,
+): void {
+  if (REGIONS[country].some(({ code }) => code === region)) return;
+  const message = `region (${region}) must be a two-letter region code of ${country}`;
+  addFieldError(context, { code: 'invalid_value', message }, 'region');
+}
+
 /** A zod transform: checks `region` and `postalCode` against `country`, and normalizes the code. */
 export function normalizeLocationFields<Fields extends LocationFields>(
   fields: Fields,
   context: z.RefinementCtx,
 ): Fields {
-  const { country, region } = fields;
-  if (!REGIONS[country].some(({ code }) => code === region)) {
-    const message = `region (${region}) must be a two-letter region code of ${country}`;
-    return addFieldError(context, { code: 'invalid_value', message }, 'region');
-  }
-
+  const { country } = fields;
+  validateRegion(fields, context);
   const postalCode = normalizePostalCode(country, fields.postalCode);
   if (postalCode === null) {
     const example = POSTAL_CODE_EXAMPLES[country];
@@ -59,4 +64,5 @@ export const postalQuerySchema = z.object({
 
 export const cityQuerySchema = locationFieldsSchema
   .pick({ country: true, region: true })
-  .extend({ query: createTextSchema(100).default('') });
+  .extend({ query: createTextSchema(100).default('') })
+  .superRefine(validateRegion);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { insertAvailabilityBlock } from '@/dev/factories/availability';
 import { availabilityBlocks } from '@/drizzle/schema/availability';
+import { candidateProfiles } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { setUpTestServer } from '@/tests/support/test-server';
 
@@ -50,6 +51,15 @@ describe('creation', () => {
     const responses = await Promise.all([saveProfile(account), saveProfile(account)]);
 
     expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+  });
+
+  it('is inactive for an account that awaits deletion', async () => {
+    const account = await server.createUser('candidate');
+    await account.api.post('/me/deletion-request').expect(200);
+
+    await saveProfile(account).expect(200);
+
+    expect(await server.db.select().from(candidateProfiles)).toMatchObject([{ isActive: false }]);
   });
 
   it('returns 403 for an office', async () => {
@@ -122,6 +132,32 @@ describe('update', () => {
       expect(block).toMatchObject({ profession: body.profession, lat: body.lat, lng: body.lng });
     },
   );
+
+  it('keeps the local times of adjacent availability blocks in a new zone', async () => {
+    const candidate = await server.createCandidate();
+    const date = '2027-01-15';
+    await insertAvailabilityBlock(server.context, candidate, {
+      date,
+      startTime: '08:00',
+      endTime: '12:00',
+    });
+    await insertAvailabilityBlock(server.context, candidate, {
+      date,
+      startTime: '12:00',
+      endTime: '16:00',
+    });
+
+    await saveProfile(candidate, { region: 'BC', postalCode: 'V6B 1A1' }).expect(200);
+
+    const blocks = await server.db
+      .select()
+      .from(availabilityBlocks)
+      .orderBy(availabilityBlocks.startsAt);
+    expect(blocks.map(({ startsAt }) => startsAt)).toEqual([
+      new Date('2027-01-15T08:00:00-07:00'),
+      new Date('2027-01-15T12:00:00-07:00'),
+    ]);
+  });
 
   it('allows a move while a booking is upcoming', async () => {
     const candidate = await server.createCandidate();

@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { insertJob } from '@/dev/factories/jobs';
 import { jobs } from '@/drizzle/schema/jobs';
+import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { moveNorth } from '@/tests/support/coordinates';
 import { setUpTestServer } from '@/tests/support/test-server';
@@ -35,24 +36,6 @@ async function createOfficeWithBooking(values = {}) {
   return office;
 }
 
-function insertJob({ id, lat, lng }) {
-  return server.db.insert(jobs).values({
-    id: randomUUID(),
-    officeId: id,
-    title: 'Hygienist',
-    profession: 'hygienist',
-    salaryMinCents: 5000,
-    salaryMaxCents: 6000,
-    salaryPeriod: 'hour',
-    currency: 'CAD',
-    schedule: 'full_time',
-    description: 'Four days a week.',
-    lat,
-    lng,
-    createdAt: server.clock.now(),
-  });
-}
-
 describe('creation', () => {
   it('leaves the coordinates unconfirmed when the caller omits them', async () => {
     const { body } = await saveOffice(await server.createUser('office')).expect(200);
@@ -76,6 +59,15 @@ describe('creation', () => {
       expect(body.error.fields.coordinates.code).toBe('coordinates_too_far');
     },
   );
+
+  it('is inactive for an account that awaits deletion', async () => {
+    const account = await server.createUser('office');
+    await account.api.post('/me/deletion-request').expect(200);
+
+    await saveOffice(account).expect(200);
+
+    expect(await server.db.select().from(offices)).toMatchObject([{ isActive: false }]);
+  });
 
   it('creates one office when sent twice concurrently', async () => {
     const account = await server.createUser('office');
@@ -175,7 +167,7 @@ describe('address change', () => {
 
   it('moves the jobs', async () => {
     const office = await server.createOffice();
-    await insertJob(office);
+    await insertJob(server.context, office);
 
     const { body } = await saveOffice(office, OTTAWA).expect(200);
 
@@ -197,7 +189,7 @@ describe('address change', () => {
 
   it.each([
     ['shift', (office) => server.createShift(office)],
-    ['job', insertJob],
+    ['job', (office) => insertJob(server.context, office)],
   ])('returns 409 for another country while a %s is open', async (_type, createPosting) => {
     const office = await server.createOffice();
     await createPosting(office);
