@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
+import { DeletionBanner } from '@/components/privacy/DeletionBanner';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
-import { IconButton } from '@/components/ui/IconButton';
+import { MoreMenu, type MenuItem } from '@/components/ui/MoreMenu';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { useConfirmSignOut } from '@/hooks/settings';
@@ -39,19 +41,32 @@ export function OnboardingStep({
   children,
 }: OnboardingStepProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const colors = useColors();
   const confirmSignOut = useConfirmSignOut();
   const isFirstStep = stepIndex === 0;
 
   // On the first step, Android's back button keeps its default behavior and closes the app.
-  const handleBackPress = useEffectEvent(() => {
-    if (!isFirstStep) onStepIndexChange(stepIndex - 1);
-    return !isFirstStep;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      if (isFirstStep) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onStepIndexChange(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isFirstStep, stepIndex, onStepIndexChange]),
+  );
+
+  const menuItems: MenuItem[] = [
+    { icon: 'log-out', title: t('settings.signOut.label'), onPress: confirmSignOut },
+    {
+      icon: 'trash-2',
+      tone: 'error',
+      title: t('settings.deleteAccount'),
+      onPress: () => navigation.navigate('DeleteAccount'),
+    },
+  ];
 
   return (
     <Screen
@@ -59,9 +74,7 @@ export function OnboardingStep({
       key={stepIndex}
       title={t('profiles.step', { stepNumber: stepIndex + 1, stepCount })}
       onBack={isFirstStep ? confirmSignOut : () => onStepIndexChange(stepIndex - 1)}
-      actions={
-        <IconButton icon="log-out" label={t('settings.signOut.label')} onPress={confirmSignOut} />
-      }
+      actions={<MoreMenu items={menuItems} />}
       footer={
         <>
           <Button
@@ -86,6 +99,7 @@ export function OnboardingStep({
           />
         ))}
       </Row>
+      <DeletionBanner />
       <Heading title={heading} body={body} />
       {children}
     </Screen>

@@ -8,6 +8,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useDebouncedValue } from '@/hooks/debounce';
 import { useCitySearch } from '@/hooks/geo';
 import type { LocationFields } from '@/shared/schemas/geo';
 
@@ -21,7 +22,7 @@ interface CitySheetProps extends CityFilter {
 function CitySheet({ country, region, onSelect, onClose }: CitySheetProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const citiesQuery = useCitySearch(country, region, query);
+  const citiesQuery = useCitySearch(country, region, useDebouncedValue(query));
   return (
     <Sheet title={t('profiles.location.city')} onClose={onClose}>
       <TextInput

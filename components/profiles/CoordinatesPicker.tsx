@@ -60,6 +60,12 @@ export function CoordinatesPicker({
         <Banner icon="alert-triangle" body={t('profiles.coordinates.unavailable')} />
       )}
       <Card padding="none" gap="none">
+        <ListRow
+          icon={value ? 'check' : 'map-pin'}
+          tone={value ? 'success' : 'info'}
+          title={`${office.address}, ${office.city}`}
+          subtitle={value ? t('profiles.coordinates.picked') : instruction}
+        />
         {Map && (
           <View style={styles.map}>
             <Map
@@ -69,12 +75,6 @@ export function CoordinatesPicker({
             />
           </View>
         )}
-        <ListRow
-          icon={value ? 'check' : 'map-pin'}
-          tone={value ? 'success' : 'info'}
-          title={`${office.address}, ${office.city}`}
-          subtitle={value ? t('profiles.coordinates.picked') : instruction}
-        />
       </Card>
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/form/Field';
@@ -22,12 +22,16 @@ interface PostalLocationFieldsProps {
 export function PostalLocationFields({ cityTextField }: PostalLocationFieldsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control, setValue } = useFormContext<LocationFields>();
+  const { control, setValue, clearErrors } = useFormContext<LocationFields>();
   const [country, region, postalCode] = useWatch({
     control,
     name: ['country', 'region', 'postalCode'],
   });
   const { location, requiresCity } = usePostalCodeLookup(country, postalCode);
+
+  // The server's error on one field is usually corrected in another, which does not revalidate it.
+  useEffect(() => clearErrors('postalCode'), [region, clearErrors]);
+  useEffect(() => clearErrors('city'), [requiresCity, clearErrors]);
 
   function selectCountry(newCountry: Country): void {
     if (newCountry === country) return;

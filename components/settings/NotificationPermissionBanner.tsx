@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PushPermissionBanner } from '@/components/notifications/PushPermissionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { usePushPermission } from '@/hooks/push';
 
@@ -7,13 +8,13 @@ import { usePushPermission } from '@/hooks/push';
 export function NotificationPermissionBanner(): ReactNode {
   const { t } = useTranslation();
   const { status, enableNotifications } = usePushPermission();
-  if (status === undefined || status === 'granted') return null;
+  if (status !== 'denied') return <PushPermissionBanner />;
 
   return (
     <Banner
       icon="bell-off"
       title={t('settings.notificationsOff.title')}
-      body={t(`settings.notificationsOff.${status}`)}
+      body={t('settings.notificationsOff.body')}
       onPress={enableNotifications}
     />
   );

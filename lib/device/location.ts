@@ -4,7 +4,7 @@ import type { Coordinates } from '@/shared/rules/distance';
 export type LocationResult =
   | { status: 'found'; coordinates: Coordinates }
   | { status: 'denied' }
-  /** Location is switched off, or no position arrived before the timeout. */
+  /** Location is switched off, or no precise position arrived before the timeout. */
   | { status: 'unavailable' };
 
 export interface LocationService {
@@ -14,6 +14,8 @@ export interface LocationService {
 
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 30_000;
+/** With only the approximate-location permission, both platforms report kilometers of error. */
+const MAX_POSITION_ERROR_METERS = 1000;
 const UNAVAILABLE: LocationResult = { status: 'unavailable' };
 
 async function readPosition(): Promise<LocationResult> {
@@ -22,6 +24,7 @@ async function readPosition(): Promise<LocationResult> {
   });
   // Both platforms can answer from their cache.
   if (Date.now() - timestamp > MAX_POSITION_AGE_MS) return UNAVAILABLE;
+  if ((coords.accuracy ?? 0) > MAX_POSITION_ERROR_METERS) return UNAVAILABLE;
   return { status: 'found', coordinates: { lat: coords.latitude, lng: coords.longitude } };
 }
 

@@ -45,6 +45,29 @@ test('names both regions for a postal code outside the chosen one', async ({ ser
   await expect(app.getText('M5V 2T6 is in Ontario, not Quebec')).toBeVisible();
 });
 
+test('clears the postal code’s error when the region is corrected', async ({ server, openApp }) => {
+  const app = await openApp(await server.createUser('candidate'));
+  await openHomeStep(app);
+  await fillPostalLocation(app, 'Quebec');
+  await app.tapButton('Continue');
+  await app.getText('not Quebec').waitFor();
+
+  await app.selectOption('Province or territory', 'Ontario');
+
+  await expect(app.getText('not Quebec')).toBeHidden();
+});
+
+test('signs out before the profile exists', async ({ server, openApp }) => {
+  const app = await openApp(await server.createUser('candidate'));
+  await app.tapButton('More options');
+  await app.tapButton('Sign out');
+  await app.getText('Sign out?').waitFor();
+
+  await app.tapButton('Sign out');
+
+  await expect(app.getButton(/I’m a candidate/)).toBeVisible();
+});
+
 test('asks for the city when the postal code is unknown', async ({ server, openApp }) => {
   const app = await openApp(await server.createUser('candidate'));
   await openHomeStep(app);

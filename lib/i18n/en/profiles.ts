@@ -6,7 +6,7 @@ export const profiles = {
   regions: getRegionNamesByCode('en'),
   identity: {
     title: 'Personal details',
-    heading: 'Tell us about you',
+    heading: 'Tell us about yourself',
     body: 'Use the name on your license, so that we can verify it quickly.',
     firstName: 'First name',
     lastName: 'Last name',
@@ -53,7 +53,7 @@ export const profiles = {
   contact: {
     title: 'Name and phone',
     heading: 'Tell us about your practice',
-    body: 'Candidates see this on every shift and job you post.',
+    body: 'This is how candidates know you and reach you.',
     name: 'Practice name',
     phone: 'Phone',
     phoneHint: 'A direct line, with no extension.',
@@ -67,15 +67,16 @@ export const profiles = {
   },
   coordinates: {
     title: 'Map pin',
-    heading: 'Put the pin on your door',
-    body: 'Candidates clock in here. A clock-in over 300\u00a0m from the pin is flagged on the timesheet.',
+    heading: 'Pin your front door',
+    body: 'A clock-in over 300\u00a0m from the pin is flagged on the timesheet.',
     mapLabel: 'Map with the office’s pin',
     moveHint: 'Tap the map to move the pin.',
     noMapHint: 'Set the pin from your phone while you’re at the office.',
     picked: 'Pin placed. Confirm it if it’s on your door.',
     useLocation: 'I’m at the office now',
     denied: 'Cuspday can’t use your location. Allow it in Settings.',
-    unavailable: 'We couldn’t find your location. Check that it’s turned on, then try again.',
+    unavailable:
+      'We couldn’t find your location. Check that precise location is on, then try again.',
     confirm: 'Confirm pin',
     postpone: 'Do this later',
     confirmed: 'Confirmed',

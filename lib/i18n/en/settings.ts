@@ -9,8 +9,7 @@ export const settings = {
   alertsOff: 'Off. New shifts still show in your feed.',
   notificationsOff: {
     title: 'Notifications are off on this phone.',
-    undetermined: 'Turn them on to hear about shifts right away.',
-    denied: 'Open Settings to turn them on.',
+    body: 'Open Settings to turn them on.',
   },
   practiceHint: 'Software, parking, dress code and pay',
   favorites: 'Favorites',

@@ -53,7 +53,7 @@ export const profiles: typeof en.profiles = {
   contact: {
     title: 'Nom et téléphone',
     heading: 'Parlez-nous de votre clinique',
-    body: 'Les candidats voient ceci sur chaque quart et chaque poste que vous publiez.',
+    body: 'C’est ainsi que les candidats vous reconnaissent et vous joignent.',
     name: 'Nom de la clinique',
     phone: 'Téléphone',
     phoneHint: 'Une ligne directe, sans numéro de poste.',
@@ -68,15 +68,16 @@ export const profiles: typeof en.profiles = {
   },
   coordinates: {
     title: 'Repère sur la carte',
-    heading: 'Placez le repère sur votre porte',
-    body: 'Les candidats pointent ici. Un pointage à plus de 300\u00a0m du repère est signalé sur la feuille de temps.',
+    heading: 'Indiquez votre entrée',
+    body: 'Un pointage à plus de 300\u00a0m du repère est signalé sur la feuille de temps.',
     mapLabel: 'Carte avec le repère de la clinique',
     moveHint: 'Touchez la carte pour déplacer le repère.',
     noMapHint: 'Placez le repère avec votre téléphone quand vous êtes à la clinique.',
     picked: 'Repère placé. Confirmez-le s’il est sur votre porte.',
     useLocation: 'Je suis à la clinique',
     denied: 'Cuspday n’a pas accès à votre position. Autorisez-le dans les réglages.',
-    unavailable: 'Position introuvable. Vérifiez que la localisation est activée, puis réessayez.',
+    unavailable:
+      'Position introuvable. Vérifiez que la position exacte est activée, puis réessayez.',
     confirm: 'Confirmer le repère',
     postpone: 'Plus tard',
     confirmed: 'Confirmé',

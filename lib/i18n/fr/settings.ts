@@ -16,8 +16,7 @@ export const settings: typeof en.settings = {
   alertsOff: 'Désactivées. Les nouveaux quarts restent dans votre fil.',
   notificationsOff: {
     title: 'Les notifications sont désactivées sur ce téléphone.',
-    undetermined: 'Activez-les pour suivre les quarts sans délai.',
-    denied: 'Ouvrez les réglages pour les activer.',
+    body: 'Ouvrez les réglages pour les activer.',
   },
   practiceHint: 'Logiciel, stationnement, tenue et paie',
   favorites: 'Favoris',
