@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { LocalClockEvent } from '@/lib/clock-queue/clock-queue';
 import { flushClockEventQueue } from '@/lib/clock-queue/flush-clock-queue';
@@ -10,6 +11,7 @@ import type { TimeEntry } from '@/shared/schemas/time-entries';
 import { useCachedListItems } from './api-query';
 import { updateCachedBooking, useBookingList } from './bookings';
 import { useClockQueue, useLocalClockEvents } from './clock-queue';
+import { useFeedback } from './feedback';
 import { useIsOnline } from './network';
 import { useSession } from './session';
 
@@ -40,6 +42,8 @@ function createRequestBody(event: LocalClockEvent, now: Date): ClockEventBody {
  * an interval. It also keeps the current bookings cached, whichever tab is open.
  */
 export function useClockEventSync(): void {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
   const { api } = useSession();
   const { clock } = useServices();
   const queryClient = useQueryClient();
@@ -59,7 +63,16 @@ export function useClockEventSync(): void {
     void queryClient.invalidateQueries();
   }
 
-  const flushQueue = useEffectEvent(() => void flushClockEventQueue(queue, sendEvent));
+  function reportRefusal([event]: LocalClockEvent[]): void {
+    if (!event) return;
+    const message = t(`clock.${event.type}.refused`, { time: event.occurredAt });
+    showToast({ message, type: 'error' });
+    void queryClient.invalidateQueries();
+  }
+
+  const flushQueue = useEffectEvent(
+    () => void flushClockEventQueue(queue, sendEvent).then(reportRefusal),
+  );
 
   useEffect(() => {
     if (!hasQueuedEvents) return;

@@ -65,9 +65,7 @@ export function useRecordTap(booking: Booking, type: ClockEventType): () => Prom
   const queueDraft = useQueueDraft();
   const { endsAt, office } = booking.shift;
 
-  async function confirmTap({ occurredAt }: LocalClockEvent): Promise<boolean> {
-    const isEarly = countMinutesBetween(occurredAt, endsAt) > EARLY_CLOCK_OUT_MINUTES;
-    if (type === 'clock_in' || !isEarly) return true;
+  function confirmEarlyClockOut(): Promise<boolean> {
     return requestConfirmation({
       title: t('clock.earlyClockOut.title'),
       body: t('clock.earlyClockOut.body', { time: endsAt }),
@@ -83,6 +81,9 @@ export function useRecordTap(booking: Booking, type: ClockEventType): () => Prom
   }
 
   return async () => {
+    const isEarly = countMinutesBetween(clock.now(), endsAt) > EARLY_CLOCK_OUT_MINUTES;
+    if (type === 'clock_out' && isEarly && !(await confirmEarlyClockOut())) return;
+
     const isDoubleTap = queue
       .getEvents()
       .some(({ bookingId, status }) => bookingId === booking.id && status === 'draft');
@@ -90,7 +91,6 @@ export function useRecordTap(booking: Booking, type: ClockEventType): () => Prom
 
     const draft = createDraft(booking, type, clock.now());
     await queue.addEvent(draft);
-    if (!(await confirmTap(draft))) return queue.removeEvent(draft.eventId);
 
     const position = await readPosition();
     const needsReason = getLocationFlags(position?.distanceMeters).includes('off_site');

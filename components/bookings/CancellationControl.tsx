@@ -74,13 +74,16 @@ function CancelRow({ booking }: { booking: Booking }): ReactNode {
     <Row gap="md">
       <Column fill>
         <Text variant="caption" isMuted>
-          {isDirect
-            ? t('bookings.cancel.deadline', {
-                date: formatDate(cancelDeadlineAt, 'medium'),
-                time: cancelDeadlineAt,
-              })
-            : t('bookings.request.hint')}
+          {isDirect ? t('bookings.cancel.deadline') : t('bookings.request.hint')}
         </Text>
+        {isDirect && (
+          <Text variant="badge">
+            {t('bookings.dayAtTime', {
+              day: formatDate(cancelDeadlineAt, 'medium'),
+              time: cancelDeadlineAt,
+            })}
+          </Text>
+        )}
       </Column>
       <Button
         variant="secondary"

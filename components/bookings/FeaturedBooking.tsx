@@ -3,29 +3,17 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { FinishedShift } from '@/components/clock/FinishedShift';
 import { RunningShift } from '@/components/clock/RunningShift';
 import { Column } from '@/components/ui/Stack';
-import { useFormatRelativeDay } from '@/hooks/time';
 import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
-import { useFormat } from '@/lib/i18n/use-format';
 import { MOTION_DURATION_MS } from '@/lib/theme/tokens';
-import { BookingActions } from './BookingActions';
-import { CountdownCard } from './CountdownCard';
+import { UpcomingShift } from './UpcomingShift';
 
 const PHASE_TRANSITION = FadeInDown.duration(MOTION_DURATION_MS);
 
 function PhaseContent({ booking }: { booking: TrackedBooking }): ReactNode {
-  const { formatTimeRange } = useFormat();
-  const formatRelativeDay = useFormatRelativeDay();
-  const { shift, summary, clockInAt } = booking;
+  const { summary, clockInAt } = booking;
   if (summary) return <FinishedShift booking={booking} summary={summary} />;
   if (clockInAt) return <RunningShift booking={booking} clockInAt={clockInAt} />;
-  return (
-    <CountdownCard
-      booking={booking}
-      title={shift.office.name}
-      subtitle={`${formatRelativeDay(shift.startsAt)} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
-      footer={<BookingActions booking={booking} />}
-    />
-  );
+  return <UpcomingShift booking={booking} />;
 }
 
 /** The navy card of My shifts: Clock in, then the timer, then the summary. */

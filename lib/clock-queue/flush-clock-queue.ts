@@ -15,11 +15,18 @@ function findNextEvent(queue: ClockQueue): LocalClockEvent | undefined {
   return event?.status === 'queued' ? event : undefined;
 }
 
-/** Sends queued events in order, and stops at the first temporary failure. Never rejects. */
-export async function flushClockEventQueue(queue: ClockQueue, sendEvent: SendEvent): Promise<void> {
-  if (flushingQueues.has(queue)) return;
+/**
+ * Sends queued events in order, and stops at the first temporary failure.
+ * Resolves to the events that the server refused, and never rejects.
+ */
+export async function flushClockEventQueue(
+  queue: ClockQueue,
+  sendEvent: SendEvent,
+): Promise<LocalClockEvent[]> {
+  if (flushingQueues.has(queue)) return [];
   flushingQueues.add(queue);
 
+  const refusedEvents: LocalClockEvent[] = [];
   for (let event = findNextEvent(queue); event; event = findNextEvent(queue)) {
     try {
       await sendEvent(event);
@@ -30,7 +37,9 @@ export async function flushClockEventQueue(queue: ClockQueue, sendEvent: SendEve
       const status = isTemporary ? 'queued' : 'refused';
       await queue.updateEvent(event.eventId, { status, error: { code, params } });
       if (isTemporary) break;
+      refusedEvents.push(event);
     }
   }
   flushingQueues.delete(queue);
+  return refusedEvents;
 }

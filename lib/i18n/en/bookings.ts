@@ -51,7 +51,7 @@ export const bookings = {
     block: 'Block this office',
   },
   cancel: {
-    deadline: 'You can cancel until {{date}} at {{time, time}}',
+    deadline: 'You can cancel until',
     title: 'Cancel this shift?',
     body: 'We’ll tell {{name}} and offer the shift on {{date}} to other candidates.',
     confirm: 'Cancel shift',

@@ -51,7 +51,7 @@ export const bookings: typeof en.bookings = {
     block: 'Bloquer cette clinique',
   },
   cancel: {
-    deadline: 'Annulation possible jusqu’au {{date}} à {{time, time}}',
+    deadline: 'Annulation possible jusqu’au',
     title: 'Annuler ce quart?',
     body: 'Nous aviserons {{name}} et proposerons le quart du {{date}} à d’autres candidats.',
     confirm: 'Annuler le quart',

@@ -95,6 +95,16 @@ it('offers Clock out for a clocked-in booking that the office has ended', async 
   expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
 });
 
+it('stores no early clock-out before it is confirmed', async () => {
+  const { services } = renderBookings();
+  await pressButton('Clock in');
+
+  await pressButton('Clock out');
+
+  await screen.findByText('Clock out early?');
+  expect(await readStoredEvents(services)).toMatchObject([{ type: 'clock_in' }]);
+});
+
 it('opens the request when the server says that the cancellation deadline has passed', async () => {
   const response = createErrorResponse(409, 'cancel_deadline_passed');
   renderBookings({

@@ -35,6 +35,21 @@ describe('clock-in', () => {
     expect([status, body.error?.code]).toEqual([expectedStatus, expectedCode]);
   });
 
+  it('either precedes a concurrent office cancellation or is disputed', async () => {
+    const { office, shift, sendLiveEvent, getBooking } = await createBookingScenario(server);
+
+    await Promise.all([
+      sendLiveEvent('clock_in', START).expect(200),
+      office.api.post(`/shifts/${shift.id}/cancel`),
+    ]);
+
+    const booking = await getBooking();
+    expect([booking.shift.status, booking.timeEntry.status]).toBeOneOf([
+      ['in_progress', 'open'],
+      ['cancelled', 'disputed'],
+    ]);
+  });
+
   it('returns 404 for another candidate’s shift', async () => {
     const { shift } = await createBookingScenario(server);
     const { sendLiveEvent } = await createBookingScenario(server);
