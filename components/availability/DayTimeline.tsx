@@ -18,6 +18,8 @@ interface DayTimelineProps extends AvailabilityCalendar {
 }
 
 const DEFAULT_POINTS_PER_MINUTE = 0.45;
+/** Slightly over half, which leaves a gap between two entries. */
+const SHARED_WIDTH_INSET = '51%';
 
 /** The scale grows until the shortest entry holds its two lines of text. */
 function getPointsPerMinute(intervals: Interval[], date: string): number {
@@ -63,7 +65,9 @@ export function DayTimeline({ date, blocks, bookings, onEditBlock }: DayTimeline
             frame={{
               ...getVerticalFrame(block),
               left: 0,
-              right: bookings.some((booking) => hasOverlap(booking, block)) ? '51%' : 0,
+              right: bookings.some((booking) => hasOverlap(booking, block))
+                ? SHARED_WIDTH_INSET
+                : 0,
             }}
             onPress={() => onEditBlock(block)}
           />
@@ -76,7 +80,7 @@ export function DayTimeline({ date, blocks, bookings, onEditBlock }: DayTimeline
             caption={t('availability.bookedAt', { officeName })}
             frame={{
               ...getVerticalFrame(interval),
-              left: blocks.some((block) => hasOverlap(block, interval)) ? '51%' : 0,
+              left: blocks.some((block) => hasOverlap(block, interval)) ? SHARED_WIDTH_INSET : 0,
               right: 0,
             }}
             onPress={() => navigation.navigate('BookingDetail', { id })}

@@ -27,7 +27,7 @@ export function TimelineGrid({ span, height, children }: TimelineGridProps): Rea
   const { formatShortTime } = useFormat();
   const times = listGridTimes(span);
   return (
-    <Row align="stretch" style={{ height }}>
+    <Row gap="md" align="stretch" style={{ height }}>
       <Column aria-hidden justify="space-between" style={styles.labels}>
         {times.map((time, index) => (
           <Text key={index} variant="caption" isMuted maxFontSizeMultiplier={1.2}>

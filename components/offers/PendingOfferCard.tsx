@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
@@ -38,7 +37,6 @@ export function PendingOfferCard({ shift, candidateName }: PendingOfferCardProps
         leading={<Avatar name={candidateName} />}
         title={candidateName}
         subtitle={t('offers.pending.status')}
-        trailing={<Badge icon="send" tone="info" label={t('offers.pending.badge')} />}
       />
       <Text isMuted>
         {shift.privateUntil === null

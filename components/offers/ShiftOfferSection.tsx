@@ -25,10 +25,10 @@ function ShiftCandidateCard({
   );
 }
 
-function ShiftCandidateList({ shiftId }: { shiftId: string }): ReactNode {
+function ShiftCandidateList({ shift }: { shift: OfficeShift }): ReactNode {
   const { t } = useTranslation();
-  const blockList = useShiftAvailability(shiftId);
-  const blocks = blockList.data;
+  const blockList = useShiftAvailability(shift.id);
+  const blocks = blockList.data?.filter(({ candidateId }) => candidateId !== shift.declinedBy?.id);
   return (
     <Section title={t('offers.availableCandidates')}>
       {blocks === undefined && <QueryFallback query={blockList} skeleton="rows" />}
@@ -42,7 +42,7 @@ function ShiftCandidateList({ shiftId }: { shiftId: string }): ReactNode {
         </ListGroup>
       )}
       {blocks?.map((block) => (
-        <ShiftCandidateCard key={block.id} shiftId={shiftId} block={block} />
+        <ShiftCandidateCard key={block.id} shiftId={shift.id} block={block} />
       ))}
       <ShowMoreButton list={blockList} />
     </Section>
@@ -63,7 +63,7 @@ export function ShiftOfferSection({ shift }: { shift: OfficeShift }): ReactNode 
           body={t('offers.declinedBody')}
         />
       )}
-      <ShiftCandidateList shiftId={shift.id} />
+      <ShiftCandidateList shift={shift} />
     </>
   );
 }

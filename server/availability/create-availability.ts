@@ -6,7 +6,7 @@ import { lockCandidate } from '@/server/profiles/lock-profile';
 import { listWeeklyDates } from '@/shared/rules/availability';
 import type { AvailabilityBlock, CreateAvailabilityInput } from '@/shared/schemas/availability';
 import { assertNoOverlap, assertWithinCalendar } from './check-availability';
-import { findOwnBlock } from './find-own-block';
+import { lockOwnBlock } from './lock-own-block';
 import { serializeAvailabilityBlock } from './serialize-availability';
 
 /** Creates a block, or all blocks of a weekly series or none. Returns the first, which has `input.id`. */
@@ -18,7 +18,7 @@ export function createAvailability(
   return db.transaction(async (tx) => {
     const candidate = await lockCandidate(tx, candidateId);
     const { profession, lat, lng, timezone } = candidate;
-    const existingBlock = await findOwnBlock(tx, candidateId, input.id);
+    const existingBlock = await lockOwnBlock(tx, candidateId, input.id);
     if (existingBlock) return serializeAvailabilityBlock(existingBlock, timezone);
 
     const now = clock.now();

@@ -3,7 +3,7 @@ import { availabilityBlocks } from '@/drizzle/schema/availability';
 import type { Context } from '@/server/core/context';
 import { lockCandidate } from '@/server/profiles/lock-profile';
 import type { DeletionScope } from '@/shared/schemas/availability';
-import { findOwnBlock } from './find-own-block';
+import { lockOwnBlock } from './lock-own-block';
 
 /** Returns the ids of the deleted blocks: none for a repeated request. */
 export function deleteAvailability(
@@ -14,7 +14,7 @@ export function deleteAvailability(
 ): Promise<string[]> {
   return db.transaction(async (tx) => {
     await lockCandidate(tx, candidateId);
-    const block = await findOwnBlock(tx, candidateId, blockId);
+    const block = await lockOwnBlock(tx, candidateId, blockId);
     if (!block) return [];
 
     const deletedBlocks = await tx

@@ -7,7 +7,7 @@ import { getDateInZone, resolveTimeRange } from '@/server/core/time-zone';
 import { lockCandidate } from '@/server/profiles/lock-profile';
 import type { AvailabilityBlock, UpdateAvailabilityInput } from '@/shared/schemas/availability';
 import { assertNoOverlap, assertWithinCalendar } from './check-availability';
-import { findOwnBlock } from './find-own-block';
+import { lockOwnBlock } from './lock-own-block';
 import { serializeAvailabilityBlock } from './serialize-availability';
 
 /** Changes one block. A block that moves to another date leaves its weekly series. */
@@ -20,7 +20,7 @@ export function updateAvailability(
   return db.transaction(async (tx) => {
     const candidate = await lockCandidate(tx, candidateId);
     const { timezone } = candidate;
-    const block = await findOwnBlock(tx, candidateId, blockId);
+    const block = await lockOwnBlock(tx, candidateId, blockId);
     if (!block) throw new NotFoundError('availability block', blockId);
 
     assertWithinCalendar(input, timezone, clock.now());

@@ -74,7 +74,7 @@ export interface AvailabilityBlock extends Interval {
 }
 
 /** `startsAt` and `endsAt` carry the candidate's home offset, to align with their blocks. */
-export interface CalendarBooking extends Interval {
+interface CalendarBooking extends Interval {
   id: string;
   officeName: string;
   /** The same interval with the office's offset, for display. */

@@ -105,7 +105,7 @@ test('hides a blocked candidate until the block is undone', async ({ server, ope
   await app.tapButton('More options');
   await app.tapButton('Block this candidate');
   await app.tapButton('Block');
-  await expect(app.getText('No one has broadcast this day')).toBeVisible();
+  await expect(app.getText('No availability on this day')).toBeVisible();
 
   await app.tapTab('Office');
   await app.tapButton(/Blocked candidates/);

@@ -51,7 +51,7 @@ test('candidates', async ({ server, openApp }) => {
   await captureContent(app, 'office/candidates');
 
   await app.tapButton('Assistant');
-  await app.getText('No one has broadcast this day').waitFor();
+  await app.getText('No availability on this day').waitFor();
   await captureState(app, 'office/candidates-empty');
   await app.tapButton('Hygienist');
   await captureRequestStates(app, 'office/candidates', '/availability/search');
@@ -69,7 +69,11 @@ test('offer sheet', async ({ server, openApp }) => {
 
 test('offer on an open shift', async ({ server, openApp }) => {
   const { office, maya } = await createOfficeWithCandidates(server);
-  const shift = await server.createShift(office, { date: '2027-01-12', declinedById: maya.userId });
+  const shift = await server.createShift(office, {
+    date: '2027-01-12',
+    declinedById: maya.userId,
+    alertedCount: 38,
+  });
   const app = await openApp(office, `/office/shifts/${shift.id}`);
   await app.getButton('Offer').first().scrollIntoViewIfNeeded();
   await captureState(app, 'office/offer-declined');
@@ -95,9 +99,19 @@ test('candidate detail', async ({ server, openApp }) => {
   await captureState(app, 'office/candidate-menu');
   await app.tapButton('Block this candidate');
   await captureState(app, 'office/candidate-block');
-  await app.tapButton('Cancel');
-  await app.updateDevice({ isOnline: false });
-  await captureState(app, 'office/candidate-offline');
+});
+
+test('candidate detail without a cached list item', async ({ server, openApp }) => {
+  const { office, maya } = await createOfficeWithCandidates(server);
+  const shift = await server.createShift(office, { endTime: '16:00' });
+  const shiftPath = `/office/shifts/${shift.id}`;
+  const app = await openApp(office, shiftPath);
+  await app.tapButton(/Maya Tremblay/);
+  await app.getButton('Book again').waitFor();
+  await captureRequestStates(app, 'office/candidate', `/candidates/${maya.userId}`, async () => {
+    await app.launch(office.token, shiftPath);
+    await app.tapButton(/Maya Tremblay/);
+  });
 });
 
 test('favorites', async ({ server, openApp }) => {

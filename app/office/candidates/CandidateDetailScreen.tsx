@@ -1,13 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VerificationBadge } from '@/components/candidates/CandidateBadges';
+import { CandidateFacts } from '@/components/candidates/CandidateFacts';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { LastShiftCard } from '@/components/favorites/LastShiftCard';
 import { OfferSheet } from '@/components/offers/OfferSheet';
 import { CandidateOverview } from '@/components/profiles/CandidateOverview';
 import { CandidateReliabilityCard } from '@/components/reliability/CandidateReliabilityCard';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MoreMenu } from '@/components/ui/MoreMenu';
@@ -80,15 +79,10 @@ export function CandidateDetailScreen({
       <QueryView query={query}>
         {(candidate) => (
           <>
-            <Card gap="md">
-              <CandidateOverview
-                candidate={candidate}
-                trailing={<VerificationBadge isVerified={candidate.isVerified} />}
-              />
+            <Card variant="brand" gap="md">
+              <CandidateOverview candidate={candidate} />
             </Card>
-            {!candidate.isVerified && (
-              <Banner icon="shield-off" body={t('availability.candidate.notVerifiedBody')} />
-            )}
+            <CandidateFacts isVerified={candidate.isVerified} block={block} />
             <CandidateReliabilityCard reliability={candidate.reliability} />
             {candidate.lastShift && (
               <Section title={t('favorites.lastShiftTitle')}>

@@ -47,13 +47,15 @@ export const availability = {
     overline: 'Within {{distance}}',
     candidateCount_one: '{{count}} available',
     candidateCount_other: '{{count}} available',
-    emptyTitle: 'No one has broadcast this day',
+    emptyTitle: 'No availability on this day',
     emptyBody: 'Try another day, or post a shift and we’ll alert matching candidates nearby.',
     emptyAction: 'Post a shift',
   },
   candidate: {
     title: 'Candidate',
+    availableOn: 'Available {{date}}',
     verified: 'Verified',
+    verifiedBody: 'Our coordinator checked their license and CPR card.',
     notVerified: 'Not verified',
     notVerifiedBody:
       'You can send an offer now. To accept it, they need a verified license and CPR card that are valid for your office.',

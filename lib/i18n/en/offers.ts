@@ -13,13 +13,12 @@ export const offers = {
     newShift: 'Create a new shift',
     newShiftHint: 'Only {{name}} sees it, for up to 4 hours',
     openShifts: 'Your open shifts',
-    openShiftsHint: 'An open shift stays visible to other candidates after you offer it.',
+    openShiftsHint: 'Other candidates can still accept an open shift.',
     noOpenShifts: 'You have no open shift to offer for this profession.',
     fitsAvailability: 'Fits their hours',
   },
   showMore: 'Show more',
   pending: {
-    badge: 'Offer sent',
     status: 'Waiting for an answer',
     privateBody:
       'No one else sees this shift until {{time}}. After that, we alert other candidates.',
@@ -34,7 +33,7 @@ export const offers = {
   declinedTitle: '{{name}} declined your offer.',
   declinedBody: 'The shift is open to other candidates.',
   availableCandidates: 'Available for this shift',
-  noCandidatesTitle: 'No one has broadcast these hours',
+  noCandidatesTitle: 'No availability for these hours yet',
   noCandidatesBody: 'Matching candidates still see the shift in their feed.',
 };
 

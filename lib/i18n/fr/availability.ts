@@ -55,7 +55,9 @@ export const availability: typeof en.availability = {
   },
   candidate: {
     title: 'Profil',
+    availableOn: 'Disponible le {{date}}',
     verified: 'Vérifié',
+    verifiedBody: 'La coordination a vérifié son permis et sa carte de RCR.',
     notVerified: 'Non vérifié',
     notVerifiedBody:
       'Vous pouvez envoyer une offre. Pour l’accepter, cette personne doit avoir un permis et une carte de RCR vérifiés et valides pour votre clinique.',

@@ -10,7 +10,7 @@ export const favorites: typeof en.favorites = {
   bookAgain: 'Réserver de nouveau',
   lastShiftTitle: 'Dernier quart ensemble',
   lastShift: 'Dernier quart le {{date}}',
-  noShiftYet: 'Aucun quart ensemble pour l’instant',
+  noShiftYet: 'Aucun quart ensemble',
   empty: {
     title: 'Aucun favori pour l’instant',
     body: 'Touchez le cœur sur un profil ou sur un quart travaillé. Vos favoris s’affichent en premier dans vos recherches, et vous pouvez les réserver de nouveau ici.',

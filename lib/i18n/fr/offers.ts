@@ -19,7 +19,6 @@ export const offers: typeof en.offers = {
   },
   showMore: 'Afficher la suite',
   pending: {
-    badge: 'Offre envoyée',
     status: 'En attente d’une réponse',
     privateBody:
       'Personne d’autre ne voit ce quart avant {{time}}. Nous alerterons ensuite les autres candidats.',
@@ -34,7 +33,7 @@ export const offers: typeof en.offers = {
   declinedTitle: '{{name}} a refusé votre offre.',
   declinedBody: 'Le quart est ouvert aux autres candidats.',
   availableCandidates: 'Disponibles pour ce quart',
-  noCandidatesTitle: 'Personne n’a diffusé ces heures',
+  noCandidatesTitle: 'Aucune disponibilité à ces heures',
   noCandidatesBody: 'Les candidats admissibles voient quand même le quart dans leur fil.',
 };
 

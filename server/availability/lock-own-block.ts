@@ -4,7 +4,7 @@ import type { Transaction } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
 
 /** Undefined if no block has `blockId`. Throws 404 if another candidate's block has it. */
-export async function findOwnBlock(
+export async function lockOwnBlock(
   tx: Transaction,
   candidateId: string,
   blockId: string,
@@ -12,7 +12,8 @@ export async function findOwnBlock(
   const [block] = await tx
     .select()
     .from(availabilityBlocks)
-    .where(eq(availabilityBlocks.id, blockId));
+    .where(eq(availabilityBlocks.id, blockId))
+    .for('update');
   if (block && block.candidateId !== candidateId) {
     throw new NotFoundError('availability block', blockId);
   }
