@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import type { QueueOverview } from '@/shared/schemas/queues';
 import { WaitingBadge } from './WaitingBadge';
@@ -28,7 +29,13 @@ export function QueueOverviewRows({ overview }: { overview: QueueOverview }): Re
             subtitle={
               count > 0 ? t('coordinator.queueCount', { count }) : t('coordinator.queueEmpty')
             }
-            trailing={waitingSince ? <WaitingBadge since={waitingSince} /> : undefined}
+            trailing={
+              waitingSince ? (
+                <View style={styles.badge}>
+                  <WaitingBadge since={waitingSince} />
+                </View>
+              ) : undefined
+            }
             onPress={() => navigation.navigate('CoordinatorTabs', { screen })}
           />
         );
@@ -36,3 +43,6 @@ export function QueueOverviewRows({ overview }: { overview: QueueOverview }): Re
     </ListGroup>
   );
 }
+
+// At large text sizes the badge wraps, so that the row's title keeps its width.
+const styles = StyleSheet.create({ badge: { maxWidth: '48%' } });

@@ -44,15 +44,15 @@ export function QueuedTicketCard({ ticket }: { ticket: CoordinatorTicket }): Rea
         leading={<Avatar name={author.name} />}
         title={author.name}
         subtitle={t(`support.types.${ticket.subjectType ?? ticket.type}`)}
-        trailing={<WaitingBadge since={ticket.createdAt} />}
       />
       <Text numberOfLines={3}>{ticket.message}</Text>
       {ticket.type === 'late_cancellation' && shift && <ShiftCountdown shift={shift} />}
-      {reportedUser && (
-        <Row>
+      <Row wrap>
+        <WaitingBadge since={ticket.createdAt} />
+        {reportedUser && (
           <Badge icon="flag" label={t('support.queue.about', { name: reportedUser.name })} />
-        </Row>
-      )}
+        )}
+      </Row>
     </Card>
   );
 }

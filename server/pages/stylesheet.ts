@@ -16,7 +16,7 @@ body {
   padding: 0 16px;
 }
 header, main, footer { max-width: 640px; margin: auto; }
-header { display: flex; align-items: center; gap: 10px; padding: 20px 4px; color: var(--onBrand); }
+header { display: flex; align-items: center; gap: 10px; min-height: 84px; padding: 0 4px; color: var(--onBrand); }
 header strong { flex: 1; font-size: 1.375rem; letter-spacing: -0.02em; }
 header a { color: var(--onBrandVariant); }
 header a, footer a { padding: 12px 4px; font-size: 0.875rem; }

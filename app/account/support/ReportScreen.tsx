@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Heading';
+import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
+import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useTicketForm } from '@/hooks/support';
 import type { ReportSubjectType } from '@/shared/enums';
 
@@ -32,11 +35,14 @@ export function ReportScreen({ route }: ReportScreenProps): ReactNode {
         />
       }
     >
-      <Heading
-        overline={t(`support.types.${subjectType}`)}
-        title={subjectName}
-        body={t('support.report.body')}
-      />
+      <Card>
+        <CardHeader
+          leading={<IconTile icon="flag" tone="error" size="large" />}
+          title={subjectName}
+          subtitle={t(`support.types.${subjectType}`)}
+        />
+      </Card>
+      <Text isMuted>{t('support.report.body')}</Text>
       {subjectType === 'conversation' && (
         <Banner icon="eye" tone="info" body={t('support.report.conversationNotice')} />
       )}

@@ -7,7 +7,7 @@ import { TicketActions } from '@/components/support/TicketActions';
 import { TicketCard } from '@/components/support/TicketCard';
 import { TicketOutcome } from '@/components/support/TicketOutcome';
 import { TicketShiftCard } from '@/components/support/TicketShiftCard';
-import { QueryView } from '@/components/ui/QueryView';
+import { QueryFallback, QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useCoordinatorTicket } from '@/hooks/support';
@@ -31,7 +31,12 @@ export function TicketReviewScreen({ route }: StaticScreenProps<{ id: string }>)
           <>
             <TicketCard ticket={ticket} />
             {ticket.status !== 'open' && <TicketOutcome ticket={ticket} />}
-            {'reportedMessages' in ticket && <ReportedContent ticket={ticket} />}
+            {ticket.type === 'report' &&
+              ('reportedMessages' in ticket ? (
+                <ReportedContent ticket={ticket} />
+              ) : (
+                <QueryFallback query={query} skeleton="rows" />
+              ))}
             <Section title={t('support.ticket.author')}>
               <UserCard user={ticket.author} />
             </Section>

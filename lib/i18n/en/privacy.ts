@@ -2,7 +2,7 @@ import { DELETION_TEXTS } from '@/shared/deletion-texts';
 import type { PrivacyErrorCode } from '@/shared/error-codes/privacy';
 
 export const privacy = {
-  download: { title: 'Download my data', subtitle: 'Everything in your account, in one file' },
+  download: { title: 'Download my data', subtitle: 'Your account’s records, in one file' },
   pendingTitle: 'Your account will be deleted by {{dueAt, date}}.',
   pendingBody: 'You can still withdraw the request.',
   title: 'Delete my data',

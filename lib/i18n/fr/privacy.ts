@@ -2,7 +2,10 @@ import { DELETION_TEXTS } from '@/shared/deletion-texts';
 import type * as en from '../en/privacy';
 
 export const privacy: typeof en.privacy = {
-  download: { title: 'Télécharger mes données', subtitle: 'Tout votre compte, en un seul fichier' },
+  download: {
+    title: 'Télécharger mes données',
+    subtitle: 'Vos renseignements, en un seul fichier',
+  },
   pendingTitle: 'Votre compte sera supprimé d’ici le {{dueAt, date}}.',
   pendingBody: 'Vous pouvez encore retirer la demande.',
   title: 'Supprimer mes données',

@@ -1,0 +1,106 @@
+import { insertSupportTicket } from '@/dev/factories/support';
+import { createUnsubscribeToken } from '@/server/notifications/unsubscribe-token';
+import { DAY_MS } from '@/shared/rules/time';
+import { AppDriver } from '@/tests/support/app-driver';
+import { test } from '@/tests/support/browser-test';
+import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
+
+test('contact form', async ({ server, openApp }) => {
+  const app = await openApp(await server.createCandidate(), '/profile');
+  await app.tapButton(/Contact the coordinator/);
+  await captureContent(app, 'support/contact');
+  await app.tapButton('Send');
+  await captureState(app, 'support/contact-invalid');
+  await app.tapButton(/Your requests/);
+  await app.getText('No requests yet').waitFor();
+  await captureState(app, 'support/requests-empty');
+});
+
+test('report form', async ({ server, openApp }) => {
+  const shift = await server.createShift(await server.createOffice());
+  const app = await openApp(await server.createCandidate(), `/shifts/${shift.id}`);
+  await app.tapButton('More options');
+  await app.tapButton(/Report.*shift/);
+  await captureContent(app, 'support/report');
+});
+
+async function createAnsweredTicket(server, candidate) {
+  return insertSupportTicket(server.context, candidate, {
+    status: 'answered',
+    answer:
+      'No need. Your Ontario license covers Ottawa. Just update your postal code once you’ve moved.',
+    closedAt: server.clock.now(),
+  });
+}
+
+test('own requests', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate();
+  await createAnsweredTicket(server, candidate);
+  server.clock.advance(DAY_MS);
+  await insertSupportTicket(server.context, candidate, {
+    type: 'report',
+    subjectType: 'office',
+    message: 'I haven’t been paid for my shift on December 4.',
+  });
+  const app = await openApp(candidate);
+  async function openRequests() {
+    await app.tapTab('Profile');
+    await app.tapButton(/Contact the coordinator/);
+    await app.tapButton(/Your requests/);
+  }
+  await openRequests();
+  await captureContent(app, 'support/requests');
+  await captureRequestStates(app, 'support/requests', '/support-tickets', openRequests);
+});
+
+test('own request', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate();
+  const { id } = await createAnsweredTicket(server, candidate);
+  const app = await openApp(candidate, `/requests/${id}`);
+  await app.getText('Answered').waitFor();
+  await captureContent(app, 'support/request');
+  await captureRequestStates(app, 'support/request', `/support-tickets/${id}`);
+});
+
+test('delete my data', async ({ server, openApp }) => {
+  const app = await openApp(
+    await server.createCandidate({ email: 'maya@example.com' }),
+    '/profile',
+  );
+  await app.tapButton(/Delete my data/);
+  await captureContent(app, 'privacy/delete');
+  await app.tapButton('Request deletion');
+  await captureState(app, 'privacy/delete-confirm');
+  await app.tapButton('Delete my account');
+  await app.getButton('Withdraw the request').waitFor();
+  await captureState(app, 'privacy/delete-pending');
+});
+
+test('public pages', async ({ server, page }) => {
+  const browser = new AppDriver(page, server);
+  const token = await createUnsubscribeToken(
+    server.context,
+    (await server.createCandidate()).userId,
+  );
+  const paths = {
+    privacy: '/privacy',
+    'terms.french': '/terms?language=fr',
+    unsubscribe: `/unsubscribe?token=${token}`,
+    open: '/open?link=cuspday://inbox',
+    'invalid-link': '/open',
+    delete: '/delete-account',
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(server.url + path);
+    await captureState(browser, `pages/${name}`);
+  }
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.getByText('What happens to a candidate’s data').click();
+  await captureState(browser, 'pages/delete.dark');
+  await browser.fillField('E-mail', 'maya@example.com');
+  await browser.tapButton('Send code');
+  await browser.fillField('6-digit code', '042');
+  await browser.tapButton('Delete my account');
+  await captureState(browser, 'pages/delete-code-invalid.dark');
+});
