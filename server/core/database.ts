@@ -12,6 +12,8 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The database or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+const REQUEST_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
 // Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors.
 const CONNECTION_ERROR_CODE_PATTERN = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|08|53|57P)/;
@@ -33,7 +35,18 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize: number)
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  return drizzle(createPool(databaseUrl, logger, 10), { casing: 'snake_case' });
+  const pool = createPool(databaseUrl, logger, REQUEST_POOL_SIZE);
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never releases a pooled connection whose BEGIN fails, so outages would drain the pool.
+  db.transaction = async (runStatements, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** Opens one connection, or throws an error that names DATABASE_URL. */

@@ -1,0 +1,13 @@
+import { expect, it } from 'vitest';
+import { setUpTestServer } from '@/tests/support/test-server';
+
+const server = setUpTestServer();
+
+it('releases a connection that is lost before BEGIN', async () => {
+  const pool = server.db.$client;
+  pool.once('acquire', (client) => void client.end());
+
+  await expect(server.db.transaction(async () => {})).rejects.toThrow('begin');
+
+  expect(pool.totalCount - pool.idleCount).toBe(0);
+});
