@@ -15,7 +15,7 @@ function CurrencyTotal({ total }: { total: EarningsTotal }): ReactNode {
   const { currency, pay, pendingPay, workedMinutes, shiftCount } = total;
   return (
     <Column>
-      <Row wrap justify="space-between" align="baseline">
+      <Row wrap gap="xxs" justify="space-between" align="baseline">
         <Text variant="display">{formatMoney(pay)}</Text>
         <Text variant="cardTitle">{formatDuration(workedMinutes)}</Text>
       </Row>

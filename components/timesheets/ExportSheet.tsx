@@ -3,8 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
+import { ChipGroup } from '@/components/ui/Chip';
 import { useApiForm } from '@/hooks/api-form';
 import { useToday } from '@/hooks/time';
 import { useExportTimesheets } from '@/hooks/timesheets';
@@ -36,6 +35,13 @@ export function ExportSheet({ title, defaultRange, onClose }: ExportSheetProps):
     onSuccess: onClose,
   });
   const { startDate, endDate } = useWatch({ control: form.control });
+  const presetOptions = PRESETS.map(({ name, unit, offset }) => ({
+    label: t(`timesheets.export.presets.${name}`),
+    value: getPeriod(unit, today, offset),
+  }));
+  const selectedPreset = presetOptions.find(
+    ({ value }) => value.startDate === startDate && value.endDate === endDate,
+  );
 
   return (
     <FormSheet
@@ -46,19 +52,12 @@ export function ExportSheet({ title, defaultRange, onClose }: ExportSheetProps):
       submitLabel={t('timesheets.export.submit')}
       onClose={onClose}
     >
-      <Row wrap>
-        {PRESETS.map(({ name, unit, offset }) => {
-          const period = getPeriod(unit, today, offset);
-          return (
-            <Chip
-              key={name}
-              label={t(`timesheets.export.presets.${name}`)}
-              isSelected={period.startDate === startDate && period.endDate === endDate}
-              onPress={() => form.reset(period)}
-            />
-          );
-        })}
-      </Row>
+      <ChipGroup
+        isScrollable
+        options={presetOptions}
+        value={selectedPreset?.value}
+        onChange={(range) => form.reset(range)}
+      />
       <DateField control={form.control} name="startDate" label={t('timesheets.export.startDate')} />
       <DateField control={form.control} name="endDate" label={t('timesheets.export.endDate')} />
     </FormSheet>

@@ -6,7 +6,11 @@ import { useFormat } from '@/lib/i18n/use-format';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
 import { useEntryFormat } from './use-entry-format';
 
-export function TimeEntryStats({ entry }: { entry: TimeEntry }): ReactNode {
+interface TimeEntryStatsProps {
+  entry: Pick<TimeEntry, 'clockInAt' | 'clockOutAt' | 'workedMinutes'>;
+}
+
+export function TimeEntryStats({ entry }: TimeEntryStatsProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { formatClockOut, formatWorkedTime } = useEntryFormat();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Timesheet } from '@/shared/schemas/time-entries';
+import { DisputeSummary } from './DisputeSummary';
 import { ReviewActions } from './ReviewActions';
 import { TimeEntryFlags } from './TimeEntryFlags';
 import { TimeEntryStats } from './TimeEntryStats';
@@ -22,6 +22,7 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }): ReactNod
   const { formatPay } = useEntryFormat();
   const { id, status, shift, original } = timesheet;
   const isSubmitted = status === 'submitted';
+  const statusBadge = <TimeEntryStatusBadge status={status} />;
   return (
     <Card
       gap="md"
@@ -45,14 +46,8 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }): ReactNod
         {original && <TimesCaption label={t('timesheets.times.original')} {...original} />}
       </Column>
       <TimeEntryFlags entry={timesheet} />
-      {!isSubmitted && (
-        <Row wrap>
-          <TimeEntryStatusBadge status={status} />
-          {status === 'disputed' && timesheet.disputeReply !== null && (
-            <Badge icon="message-square" tone="info" label={t('timesheets.queue.replied')} />
-          )}
-        </Row>
-      )}
+      {status === 'disputed' && <DisputeSummary entry={timesheet} leadingBadge={statusBadge} />}
+      {(status === 'approved' || status === 'resolved') && <Row>{statusBadge}</Row>}
     </Card>
   );
 }

@@ -5,8 +5,8 @@ import type { TimeEntry } from '@/shared/schemas/time-entries';
 const MISSING_VALUE = '–';
 
 interface EntryFormatter {
-  formatClockOut: (entry: TimeEntry) => string;
-  formatWorkedTime: (entry: TimeEntry) => string;
+  formatClockOut: (entry: Pick<TimeEntry, 'clockOutAt'>) => string;
+  formatWorkedTime: (entry: Pick<TimeEntry, 'workedMinutes'>) => string;
   formatPay: (entry: TimeEntry) => string;
   formatClockRange: (times: Pick<TimeEntry, 'clockInAt' | 'clockOutAt'>) => string;
   formatBreak: (breakMinutes: number) => string;

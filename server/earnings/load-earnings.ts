@@ -56,6 +56,7 @@ export async function loadEarnings(
     .select({ id: timeEntries.id })
     .from(timeEntries)
     .where(and(isOwnEntry, lt(timeEntries.shiftStartsAt, startsAt)))
+    .orderBy(timeEntries.shiftStartsAt)
     .limit(1);
 
   return {

@@ -39,7 +39,7 @@ test('earnings', async ({ server, openApp }) => {
   await app.tapButton('Done');
   await app.tapTab('Week');
   await captureRequestStates(app, 'candidate/earnings', '/earnings', async () => {
-    await app.launch(candidate.token, '/profile');
+    await app.page.goto(`${process.env.PREVIEW_URL}/profile`);
     await app.tapButton(/Hours and earnings/);
   });
 });

@@ -123,6 +123,10 @@ test('dispute', async ({ server, openApp }) => {
   const app = await openApp(await server.createCoordinator(), '/coordinator/disputes');
   await app.tapButton(/Maya Tremblay/);
   await captureContent(app, 'coordinator/dispute');
+  await app.updateDevice({ isOnline: false });
+  await captureState(app, 'coordinator/dispute-offline');
+  await app.updateDevice({ isOnline: true });
+
   await app.getButton(/Harbourfront Dental Office/).scrollIntoViewIfNeeded();
   await captureState(app, 'coordinator/dispute-positions');
 
