@@ -6,7 +6,7 @@ import type { Queryable } from '@/server/core/database';
 import { buildDistanceSql } from '@/server/geo/distance-sql';
 
 /** Candidates who share a home zone, and therefore a local date. */
-export interface CandidateGroup {
+interface CandidateGroup {
   timezone: string;
   candidateIds: string[];
 }

@@ -10,6 +10,7 @@ import { TimeEntryStatusBadge } from '@/components/timesheets/TimeEntryStatusBad
 import { Card } from '@/components/ui/Card';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
 import { useOpenUrl } from '@/hooks/links';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { BookedCandidateDetails, OfficeBooking } from '@/shared/schemas/shifts';
@@ -55,10 +56,12 @@ export function BookingSection({ booking, details }: BookingSectionProps): React
       {candidate && (
         <Section title={isUpcoming ? t('shifts.detail.whoIsComing') : t('shifts.detail.candidate')}>
           <Card>
-            <CandidateOverview
-              candidate={candidate}
-              trailing={<FavoriteButton candidateId={candidate.id} />}
-            />
+            <Row align="flex-start">
+              <Column fill gap="sm">
+                <CandidateOverview candidate={candidate} />
+              </Column>
+              <FavoriteButton candidateId={candidate.id} />
+            </Row>
           </Card>
           <ContactRows bookingId={booking.id} phone={contact?.phone}>
             {contact && (

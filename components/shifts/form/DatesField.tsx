@@ -8,13 +8,16 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { WeekStrip } from '@/components/ui/WeekStrip';
+import { WeekStrip, type DayMark } from '@/components/ui/WeekStrip';
 import { useToday } from '@/hooks/time';
 import { useFormat } from '@/lib/i18n/use-format';
 import { getWeekStart, listDates } from '@/shared/rules/calendar';
 import { MAX_DATES_PER_POSTING, getLatestPostingDate } from '@/shared/rules/posting';
 import type { PostingValues } from '@/shared/schemas/postings';
 import { MonthCalendar } from './MonthCalendar';
+
+// No label: screen readers already announce a selected day as checked.
+const SELECTED_MARK: DayMark = { tone: 'info', label: '' };
 
 /** The strip starts today, unless that would hide a prefilled date. */
 function getStripStart(today: string, initialDate = today): string {
@@ -61,7 +64,12 @@ export function DatesField({ control }: { control: Control<PostingValues> }): Re
             onPress={openCalendar}
           />
         </Row>
-        <WeekStrip startDate={stripStart} selectedDates={dates} onSelectDate={toggleDate} />
+        <WeekStrip
+          startDate={stripStart}
+          selectedDates={dates}
+          getMark={(date) => (dates.includes(date) ? SELECTED_MARK : undefined)}
+          onSelectDate={toggleDate}
+        />
       </Column>
       {datesOutsideStrip.length > 0 && (
         <Row wrap>

@@ -95,14 +95,12 @@ describe('a posting', () => {
     async (blockedBy) => {
       const office = await server.createOffice();
       const candidate = await server.createCandidate();
-      await server.db
-        .insert(userBlocks)
-        .values({
-          candidateId: candidate.userId,
-          officeId: office.id,
-          blockedBy,
-          createdAt: server.clock.now(),
-        });
+      await server.db.insert(userBlocks).values({
+        candidateId: candidate.userId,
+        officeId: office.id,
+        blockedBy,
+        createdAt: server.clock.now(),
+      });
 
       await postAndRunTasks(office);
 

@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createLink } from '@/shared/links';
+import { candidateSummary, createPage, office, officeUser, shift } from '../support/fixtures';
+import { renderApp } from '../support/render-app';
+
+const openShift = {
+  ...shift,
+  offeredTo: null,
+  declinedBy: null,
+  privateUntil: null,
+  alertedCount: 38,
+  availableCount: 4,
+  isAlertPending: false,
+  booking: null,
+  candidateDetails: null,
+};
+
+const filledShift = {
+  ...openShift,
+  status: 'filled',
+  booking: {
+    id: 'booking-id',
+    endReason: null,
+    candidate: candidateSummary,
+    hasCancellationRequest: false,
+    timeEntry: null,
+  },
+  candidateDetails: {
+    contact: { email: 'maya@example.com', phone: null },
+    credentials: [],
+    reliability: { isNew: true, workedShiftCount: 0, lateCancellationCount: 0, noShowCount: 0 },
+  },
+};
+
+const summary = { openCount: 1, filledCount: 0, weekShifts: [openShift], lastPostedShift: shift };
+const shiftLink = createLink('OfficeShift', shift.id);
+
+function renderOfficeApp({ routes = {}, ...options } = {}) {
+  return renderApp({
+    user: officeUser,
+    routes: {
+      'GET /shifts': createPage([openShift]),
+      'GET /shifts/summary': summary,
+      [`GET /shifts/${shift.id}`]: openShift,
+      ...routes,
+    },
+    ...options,
+  });
+}
+
+it('shows the alerted and available counts of an open shift on the dashboard', async () => {
+  renderOfficeApp();
+
+  expect(await screen.findByText('38 alerted · 4 available')).toBeOnTheScreen();
+});
+
+it('asks an office with unconfirmed coordinates to confirm them', async () => {
+  renderOfficeApp({ user: { ...officeUser, office: { ...office, coordinatesConfirmed: false } } });
+
+  expect(await screen.findByText('Confirm your pin.')).toBeOnTheScreen();
+});
+
+it('updates the estimated total as dates are selected', async () => {
+  renderOfficeApp();
+  await screen.findByText('Open · 1');
+  fireEvent.press(screen.getByText('Post shift'));
+  await screen.findByText('$450.00');
+
+  fireEvent.press(screen.getByLabelText('Tuesday, Jan 12'));
+  fireEvent.press(screen.getByLabelText('Wednesday, Jan 13'));
+
+  expect(await screen.findByText('$900.00')).toBeOnTheScreen();
+});
+
+it('sends an edit with the version that the form was opened on', async () => {
+  const editRoute = jest.fn(() => openShift);
+  renderOfficeApp({ link: shiftLink, routes: { [`PUT /shifts/${shift.id}`]: editRoute } });
+  fireEvent.press(await screen.findByText('Edit shift'));
+
+  fireEvent.changeText(await screen.findByLabelText('Hourly rate'), '65');
+  fireEvent.press(screen.getByText('Save'));
+
+  await screen.findByText('38 candidates alerted.');
+  expect(editRoute.mock.calls).toMatchObject([
+    [{ body: { hourlyRate: '65', expectedVersion: 1 } }],
+  ]);
+});
+
+it('opens an e-mail to the booked candidate', async () => {
+  const { services } = renderOfficeApp({
+    link: shiftLink,
+    routes: { [`GET /shifts/${shift.id}`]: filledShift },
+  });
+
+  fireEvent.press(await screen.findByText('maya@example.com'));
+
+  expect(services.openUrl).toHaveBeenCalledWith('mailto:maya@example.com');
+});
+
+it('shows an empty state for an office without cancelled shifts', async () => {
+  renderOfficeApp({ routes: { 'GET /shifts': createPage() } });
+  fireEvent.press(await screen.findByText('Completed'));
+
+  fireEvent.press(await screen.findByText('Cancelled shifts'));
+
+  expect(await screen.findByText('No cancelled shifts')).toBeOnTheScreen();
+});

@@ -1,0 +1,158 @@
+import { shifts } from '@/drizzle/schema/shifts';
+import type { AppDriver } from '@/tests/support/app-driver';
+import { expect, test } from '@/tests/support/browser-test';
+
+function tapDate(app: AppDriver, name: string) {
+  return app.page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+test('posts a shift and shows how many candidates were alerted', async ({ server, openApp }) => {
+  await server.createCandidate();
+  await server.createCandidate();
+  const app = await openApp(await server.createOffice());
+
+  await app.tapButton('Post shift');
+  await app.fillField('Hourly rate', '52,50');
+  await tapDate(app, 'Wednesday, Jan 13');
+  await app.tapButton('Post shift');
+
+  await expect(app.getText('2 candidates alerted.')).toBeVisible();
+  await expect(app.getText('$393.75')).toBeVisible();
+});
+
+test('posts dates from the week strip and from the calendar together', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp(await server.createOffice());
+  await app.tapButton('Post shift');
+  await app.fillField('Hourly rate', '60');
+
+  await tapDate(app, 'Wednesday, Jan 13');
+  await app.tapButton('Calendar');
+  await app.tapButton('Next month');
+  await tapDate(app, 'Monday, Feb 1');
+  await app.tapButton('Done');
+  await app.tapButton('Post 2 shifts');
+
+  await expect(app.getText('Open · 2')).toBeVisible();
+  await expect(app.getText('Monday, Feb 1')).toBeVisible();
+});
+
+test('posts a shift like the last one in 3 taps from the dashboard', async ({
+  server,
+  openApp,
+}) => {
+  const office = await server.createOffice();
+  const terms = {
+    profession: 'assistant',
+    hourlyRateCents: 3200,
+    breakMinutes: 45,
+    notes: 'Room 2',
+  } as const;
+  await server.createShift(office, { ...terms, startTime: '07:30' });
+  const app = await openApp(office);
+
+  await app.tapButton('Post shift');
+  await tapDate(app, 'Tuesday, Jan 12');
+  await app.tapButton('Post shift');
+
+  await expect(app.getText('Shift posted')).toBeVisible();
+  const [postedShift] = await server.db.select().from(shifts).orderBy(shifts.startsAt);
+  expect(postedShift).toMatchObject({ ...terms, startsAt: new Date('2027-01-12T07:30:00-05:00') });
+});
+
+test('books a candidate again in 3 taps from a past shift', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  const { shift } = await server.createWorkedShift(office, await server.createVerifiedCandidate(), {
+    date: '2027-01-08',
+  });
+  const app = await openApp(office, `/office/shifts/${shift.id}`);
+
+  await app.tapButton('Book again');
+  await tapDate(app, 'Thursday, Jan 14');
+  await app.tapButton('Send offer');
+
+  await expect(app.getText('Offer sent to Maya T.')).toBeVisible();
+});
+
+test('names the earliest start and keeps the input when the start is too soon', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp(await server.createOffice());
+  await app.tapButton('Post shift');
+  await app.fillField('Hourly rate', '60');
+  await tapDate(app, 'Monday, Jan 11');
+  await app.pickValue('Start', '08:30');
+
+  await app.tapButton('Post shift');
+
+  await expect(app.getText(/The earliest start is 9:00\sAM/)).toBeVisible();
+  await expect(app.getField('Hourly rate')).toHaveValue('60');
+});
+
+test('shows an edited rate on the dashboard', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  await server.createShift(office);
+  const app = await openApp(office);
+  await app.tapButton(/Dental hygienist/);
+
+  await app.tapButton('Edit shift');
+  await app.fillField('Hourly rate', '65');
+  await app.tapButton('Save');
+  await app.getButton('Edit shift').waitFor();
+  await app.tapButton('Back');
+
+  await expect(app.getButton(/Dental hygienist.*\$65\.00/)).toBeVisible();
+});
+
+test('moves a cancelled shift to Cancelled shifts', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  await server.createShift(office);
+  const app = await openApp(office);
+  await app.tapButton(/Dental hygienist/);
+
+  await app.tapButton('Cancel shift');
+  await app.tapButton('Yes, cancel it');
+  await app.getButton('Repost').waitFor();
+  await app.tapButton('Back');
+  await app.tapTab('Completed');
+  await app.tapButton(/Cancelled shifts/);
+
+  await expect(app.getButton(/Dental hygienist.*Cancelled/)).toBeVisible();
+});
+
+test('shows who is coming to a filled shift, with verified credentials', async ({
+  server,
+  openApp,
+}) => {
+  const office = await server.createOffice();
+  await server.createBookedShift(office, await server.createVerifiedCandidate());
+  const app = await openApp(office);
+
+  await app.tapTab('Filled');
+  await app.tapButton(/Maya Tremblay/);
+
+  await expect(app.getText('Who is coming')).toBeVisible();
+  await expect(app.getButton(/Dental hygienist license/)).toBeVisible();
+  await expect(app.getButton(/CPR card/)).toBeVisible();
+});
+
+test('reposts the remaining hours after a no-show', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  await server.createBookedShift(office, await server.createVerifiedCandidate(), {
+    date: '2027-01-11',
+  });
+  server.clock.set('2027-01-11T09:20:00-05:00');
+  const app = await openApp(office);
+
+  await app.tapButton('View');
+  await app.tapButton('Report no-show');
+  await app.tapButton('Yes, report it');
+  await app.tapButton('Repost');
+  await app.tapButton('Post shift');
+
+  await expect(app.getButton('Edit shift')).toBeVisible();
+  await expect(app.getText(/10:30\sAM – 5\sPM/)).toBeVisible();
+});

@@ -1,0 +1,208 @@
+import { insertAvailabilityBlock } from '@/dev/factories/availability';
+import { insertJob } from '@/dev/factories/jobs';
+import { test } from '@/tests/support/browser-test';
+import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
+import type { TestHarness } from '@/tests/support/test-harness';
+
+const NOTES = 'Six recall patients, 50 minutes each. Please arrive 15 minutes early.';
+
+async function createOfficeWeek(server: TestHarness) {
+  const office = await server.createOffice();
+  const maya = await server.createVerifiedCandidate({
+    email: 'maya.tremblay@example.com',
+    phone: '+14165550177',
+    yearsOfExperience: 6,
+    software: ['Dentrix'],
+  });
+  const daniel = await server.createVerifiedCandidate({
+    firstName: 'Daniel',
+    lastName: 'Osei',
+    profession: 'assistant',
+    email: 'daniel.osei@example.com',
+  });
+  const worked = await server.createWorkedShift(office, maya, { date: '2027-01-08' });
+  await server.createWorkedShift(office, daniel, { date: '2027-01-09', hourlyRateCents: 3000 });
+  const running = await server.createWorkedShift(
+    office,
+    daniel,
+    {
+      date: '2027-01-11',
+      startTime: '08:00',
+      endTime: '16:00',
+      status: 'in_progress',
+      hourlyRateCents: 3000,
+    },
+    {
+      status: 'open',
+      clockInAt: new Date('2027-01-11T07:56:00-05:00'),
+      clockOutAt: null,
+      payCents: null,
+    },
+  );
+  const filled = await server.createBookedShift(office, maya, { date: '2027-01-12' });
+  await server.createShift(office, {
+    date: '2027-01-14',
+    profession: 'assistant',
+    hourlyRateCents: 3000,
+    offeredToId: daniel.userId,
+  });
+  server.clock.advance(1000);
+  const openShift = await server.createShift(office, {
+    date: '2027-01-13',
+    startTime: '08:00',
+    endTime: '16:00',
+    alertedCount: 38,
+    notes: NOTES,
+  });
+  await insertAvailabilityBlock(server.context, maya, { date: '2027-01-13' });
+  await insertJob(server.context, office);
+  return { office, openShift, filled, running, worked };
+}
+
+test('dashboard', async ({ server, openApp }) => {
+  const { office } = await createOfficeWeek(server);
+  const app = await openApp(office);
+  await app.getText('38 alerted').waitFor();
+  await captureContent(app, 'office/dashboard');
+
+  await app.tapTab('Filled');
+  await captureState(app, 'office/dashboard-filled');
+  await app.tapTab('Completed');
+  await captureState(app, 'office/dashboard-completed');
+  await app.page.getByRole('checkbox', { name: 'Wednesday, Jan 13' }).click();
+  await captureState(app, 'office/dashboard-day');
+
+  await app.restart();
+  await app.getText('38 alerted').waitFor();
+  await captureRequestStates(app, 'office/dashboard', '/shifts');
+});
+
+test('a new office', async ({ server, openApp }) => {
+  const app = await openApp(await server.createOffice({ coordinatesConfirmed: false }));
+  await app.getText('No open shifts').waitFor();
+  await captureState(app, 'office/dashboard-empty');
+
+  await app.tapTab('Completed');
+  await app.tapButton(/Cancelled shifts/);
+  await captureState(app, 'office/cancelled-shifts-empty');
+  await app.tapButton('Back');
+
+  await app.tapButton('Post shift');
+  await app.tapButton('Other');
+  await app.tapButton('Post shift');
+  await captureState(app, 'office/post-shift-errors');
+});
+
+test('post shift', async ({ server, openApp }) => {
+  const { office } = await createOfficeWeek(server);
+  for (const hourlyRateCents of [5200, 5500, 5800, 6300, 6300, 6800]) {
+    await server.createShift(await server.createOffice(), {
+      date: '2027-01-04',
+      status: 'completed',
+      hourlyRateCents,
+    });
+  }
+  const app = await openApp(office);
+  await app.tapButton('Post shift');
+  await app.getText('Nearby shifts filled').waitFor();
+  await app.page.getByRole('checkbox', { name: 'Wednesday, Jan 13' }).click();
+  await app.page.getByRole('checkbox', { name: 'Friday, Jan 15' }).click();
+  await captureContent(app, 'office/post-shift');
+
+  await app.tapButton('Calendar');
+  await app.page.getByRole('checkbox', { name: 'Friday, Jan 22' }).click();
+  await captureContent(app, 'office/post-shift-calendar');
+  await app.tapButton('Done');
+  await captureState(app, 'office/post-shift-later-dates');
+});
+
+test('open shift', async ({ server, openApp }) => {
+  const { office, openShift } = await createOfficeWeek(server);
+  const app = await openApp(office, `/office/shifts/${openShift.id}`);
+  await app.getText('Maya Tremblay').waitFor();
+  await captureContent(app, 'office/shift-open');
+
+  await app.tapButton('Edit shift');
+  await captureContent(app, 'office/edit-shift');
+  await app.tapButton('Back');
+  await captureRequestStates(app, 'office/shift', `/shifts/${openShift.id}`);
+});
+
+test('filled shift', async ({ server, openApp }) => {
+  const { office, filled } = await createOfficeWeek(server);
+  const app = await openApp(office, `/office/shifts/${filled.shift.id}`);
+  await app.getText('Who is coming').waitFor();
+  await captureContent(app, 'office/shift-filled');
+  await app.getButton(/CPR card/).scrollIntoViewIfNeeded();
+  await captureState(app, 'office/shift-filled-credentials');
+
+  await app.tapButton('Cancel shift');
+  await captureState(app, 'office/shift-cancel-dialog');
+  await app.tapButton('Keep shift');
+  await app.tapButton('More options');
+  await captureState(app, 'office/shift-menu');
+});
+
+test('shift in progress', async ({ server, openApp }) => {
+  const { office, running } = await createOfficeWeek(server);
+  const app = await openApp(office, `/office/shifts/${running.shift.id}`);
+  await app.getButton('Book again').waitFor();
+  await captureState(app, 'office/shift-in-progress');
+});
+
+test('completed shift', async ({ server, openApp }) => {
+  const { office, worked } = await createOfficeWeek(server);
+  const app = await openApp(office, `/office/shifts/${worked.shift.id}`);
+  await app.getButton('Book again').waitFor();
+  await captureState(app, 'office/shift-completed');
+
+  await app.tapButton('Book again');
+  await app.getButton('Send offer').waitFor();
+  await captureState(app, 'office/post-shift-offer');
+});
+
+test('no-show, with long names', async ({ server, openApp }) => {
+  const office = await server.createOffice({
+    name: 'Centre dentaire familial Saint-Jean-sur-Richelieu et associés',
+  });
+  const candidate = await server.createVerifiedCandidate({
+    firstName: 'Marie-Alexandrine',
+    lastName: 'Beauchemin-Vaillancourt',
+    email: 'marie-alexandrine.beauchemin-vaillancourt@example.com',
+  });
+  await server.createBookedShift(office, candidate, { date: '2027-01-11', startTime: '07:30' });
+  const app = await openApp(office);
+  await app.tapTab('Filled');
+  await app.getButton('View').waitFor();
+  await captureContent(app, 'office/dashboard-late');
+
+  await app.tapButton('View');
+  await app.getButton('Report no-show').waitFor();
+  await captureContent(app, 'office/shift-late');
+  await app.tapButton('Report no-show');
+  await captureState(app, 'office/shift-no-show-dialog');
+  await app.tapButton('Yes, report it');
+  await app.getButton('Repost').waitFor();
+  await captureState(app, 'office/shift-no-show');
+});
+
+test('cancelled shifts', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  await server.createShift(office, { status: 'cancelled', cancelReason: 'office' });
+  await server.createShift(office, {
+    date: '2027-01-06',
+    status: 'cancelled',
+    cancelReason: 'unfilled',
+  });
+  const app = await openApp(office);
+  async function openCancelledShifts() {
+    await app.page.goto(process.env.PREVIEW_URL!);
+    await app.tapTab('Completed');
+    await app.tapButton(/Cancelled shifts/);
+  }
+
+  await openCancelledShifts();
+  await app.getText('Not filled').waitFor();
+  await captureContent(app, 'office/cancelled-shifts');
+  await captureRequestStates(app, 'office/cancelled-shifts', '/shifts', openCancelledShifts);
+});
