@@ -9,6 +9,7 @@ import {
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { getApiError } from '@/lib/api/api-error';
 import type { Page } from '@/shared/schemas/common';
 import { useSession } from './session';
 
@@ -71,7 +72,13 @@ export function useApiQuery<Data>(
     ...useCommonOptions(path, options),
     queryFn: () => api.get<Data>(path, { params: options.params }),
   });
-  return { data: data ?? options.placeholder, error, dataUpdatedAt, refetch };
+  const isNotFound = error !== null && getApiError(error).code === 'not_found';
+  return {
+    data: isNotFound ? undefined : (data ?? options.placeholder),
+    error,
+    dataUpdatedAt,
+    refetch,
+  };
 }
 
 /** Reads a paginated route. `data` holds the items of all loaded pages. */

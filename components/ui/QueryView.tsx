@@ -17,14 +17,11 @@ interface QueryProps<Data> {
   skeleton?: SkeletonShape;
 }
 
-function isNotFound({ error }: ApiQuery<unknown>): boolean {
-  return error !== null && getApiError(error).code === 'not_found';
-}
-
 /** The state of a query without data: offline, not found, failed or loading. */
 export function QueryFallback({ query, skeleton = 'detail' }: QueryProps<unknown>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const error = query.error && getApiError(query.error);
 
   if (!isOnline) {
     return (
@@ -36,7 +33,7 @@ export function QueryFallback({ query, skeleton = 'detail' }: QueryProps<unknown
       />
     );
   }
-  if (isNotFound(query)) {
+  if (error?.code === 'not_found') {
     return (
       <EmptyState
         icons={['eye-off', 'search', 'file']}
@@ -46,13 +43,13 @@ export function QueryFallback({ query, skeleton = 'detail' }: QueryProps<unknown
       />
     );
   }
-  if (query.error) {
+  if (error) {
     return (
       <EmptyState
         icons={['alert-triangle', 'cloud-off', 'refresh-cw']}
         tone="error"
         title={t('common.loadFailed')}
-        body={translateError(getApiError(query.error))}
+        body={translateError(error)}
         action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
       />
     );
@@ -90,8 +87,7 @@ export function QueryView<Data>({
   skeleton,
   children,
 }: QueryProps<Data> & { children: (data: Data) => ReactNode }): ReactNode {
-  if (query.data === undefined || isNotFound(query))
-    return <QueryFallback query={query} skeleton={skeleton} />;
+  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
   return (
     <>
       <StaleDataBanner query={query} />
