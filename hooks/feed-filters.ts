@@ -32,6 +32,8 @@ export function useFeedFilters(): [FeedFilters | undefined, (filters: FeedFilter
   });
 
   function setFilters(filters: FeedFilters): void {
+    // Each cached feed is persisted, so those of earlier filters would accumulate.
+    queryClient.removeQueries({ queryKey: ['/shifts/feed'], type: 'inactive' });
     queryClient.setQueryData([storageKey], filters);
     void storage.setItem(storageKey, JSON.stringify(filters));
   }

@@ -55,10 +55,12 @@ export function useFeedShift(shiftId: string): ApiQuery<FeedShiftDetail> {
 }
 
 export function useAcceptShift(): ApiAction<FeedShift> {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useApiAction<FeedShift, FeedShiftDetail>({
     request: (api, { id, version }) =>
       api.post(`/shifts/${id}/accept`, { expectedVersion: version }),
+    successMessage: t('feed.bookedToast'),
     onSuccess(shift) {
       removeCachedShift(queryClient, FEED_PATH, shift.id);
       cacheShiftDetail(queryClient, shift);

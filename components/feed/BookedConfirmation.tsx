@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +8,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Overlay } from '@/components/ui/Overlay';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/lib/device/services';
 import { useFormat } from '@/lib/i18n/use-format';
 import { MOTION_DURATION_MS, radii, spacing } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/use-colors';
@@ -26,18 +25,14 @@ export function BookedConfirmation({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { formatDate, formatShortTimeRange } = useFormat();
   const colors = useColors();
   const closeConfirmation = useEffectEvent(onClose);
-  const title = t('feed.booked');
 
   useEffect(() => {
-    haptics.playSuccess();
-    AccessibilityInfo.announceForAccessibility(title);
     const timer = setTimeout(() => closeConfirmation(), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [haptics, title]);
+  }, []);
 
   return (
     <Overlay>
@@ -55,7 +50,7 @@ export function BookedConfirmation({
             <Icon name="check" size="hero" color="brand" />
           </Animated.View>
           <Text role="heading" variant="screenTitle" align="center">
-            {title}
+            {t('feed.booked')}
           </Text>
           <Column gap="xxs">
             <Text variant="cardTitle" align="center">

@@ -23,6 +23,9 @@ interface FeedFilterSheetProps {
   onClose: () => void;
 }
 
+/** Monday to Friday, then the weekend. */
+const WEEKDAY_ROWS = [ISO_WEEKDAYS.slice(0, 5), ISO_WEEKDAYS.slice(5)];
+
 export function FeedFilterSheet({ filters, onChange, onClose }: FeedFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -79,16 +82,18 @@ export function FeedFilterSheet({ filters, onChange, onClose }: FeedFilterSheetP
       }
     >
       <Field label={t('feed.filters.weekdays')} hint={t('feed.filters.weekdaysHint')}>
-        <Row wrap>
-          {ISO_WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              label={formatWeekday(weekday)}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          ))}
-        </Row>
+        {WEEKDAY_ROWS.map((rowWeekdays) => (
+          <Row key={rowWeekdays.join()} wrap>
+            {rowWeekdays.map((weekday) => (
+              <Chip
+                key={weekday}
+                label={formatWeekday(weekday)}
+                isSelected={weekdays.includes(weekday)}
+                onPress={() => toggleWeekday(weekday)}
+              />
+            ))}
+          </Row>
+        ))}
       </Field>
       <Field
         label={t('feed.filters.minimumRate')}

@@ -12,7 +12,7 @@ import { createOfferFilledNotification } from './notifications';
 import { buildOverlapCondition } from './shift-conditions';
 import { assertShiftVisible } from './shift-visibility';
 
-function assertShiftOpen({ id, status, cancelReason, startsAt }: ShiftRow, now: Date): void {
+function assertShiftAvailable({ id, status, cancelReason, startsAt }: ShiftRow, now: Date): void {
   if (cancelReason === 'office') {
     throw new ConflictError('shift_withdrawn', `shift (${id}) was cancelled by its office`);
   }
@@ -70,7 +70,7 @@ export async function bookShift(
 
   await assertShiftVisible(tx, candidate, lockedShift);
   assertProfileActive(candidate);
-  assertShiftOpen(shift, now);
+  assertShiftAvailable(shift, now);
   assertTermsMatch(shift, candidate, expectedVersion);
   await assertCredentialsCoverShift(tx, candidate, lockedShift);
   await assertNoOverlap(tx, candidateId, shift);

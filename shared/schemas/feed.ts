@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_DATES_PER_POSTING } from '@/shared/rules/posting';
 import { createAmountSchema, idSchema, pageQuerySchema } from './common';
 import type { ErrorDetail } from './field-errors';
 import type { CandidateShift } from './shifts';
@@ -21,7 +22,7 @@ export const acceptPostingSchema = z.object({
   shifts: z
     .array(acceptShiftSchema.extend({ id: idSchema }))
     .min(1)
-    .max(40),
+    .max(MAX_DATES_PER_POSTING),
 });
 
 export type FeedQuery = z.output<typeof feedQuerySchema>;

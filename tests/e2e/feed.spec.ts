@@ -5,6 +5,23 @@ import { moveNorth } from '@/tests/support/coordinates';
 
 const SHIFT_CARD = /Harbourfront Dental.*Est\./;
 
+test('acceptance: a shift posted 10 km away sends a push and appears in the feed', async ({
+  server,
+  openApp,
+}) => {
+  const candidate = await server.createVerifiedCandidate({ radius: 25 });
+  const officeApp = await openApp(await server.createOffice(moveNorth(TORONTO, 10_000)));
+
+  await officeApp.tapButton('Post shift');
+  await officeApp.page.getByRole('checkbox', { name: 'Wednesday, Jan 13' }).click();
+  await officeApp.fillField('Hourly rate', '58');
+  await officeApp.tapButton('Post shift');
+
+  await expect.poll(() => server.push.sent).toMatchObject([{ userId: candidate.userId }]);
+  const candidateApp = await openApp(candidate);
+  await expect(candidateApp.getButton(SHIFT_CARD)).toContainText('Est. $435.00');
+});
+
 test('acceptance: a shift 40 km away is not in the feed', async ({ server, openApp }) => {
   await server.createShift(await server.createOffice(moveNorth(TORONTO, 10_000)));
   await server.createShift(
@@ -165,12 +182,14 @@ test('mounts only the cards near the viewport in a feed of 1,000 shifts', async 
     ),
   );
   const app = await openApp(await server.createVerifiedCandidate());
-  await app.getButton(SHIFT_CARD).first().hover();
 
   await expect(async () => {
-    await app.page.mouse.wheel(0, 1500);
+    await app
+      .getButton('Accept')
+      .last()
+      .evaluate((button) => button.scrollIntoView());
     expect(await app.getButton(/Jan 18/).count()).toBeGreaterThan(0);
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 40_000 });
 
   await expect.poll(() => app.getButton('Accept').count()).toBeLessThan(25);
 });

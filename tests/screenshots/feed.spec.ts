@@ -29,7 +29,7 @@ async function createSampleFeed(server: TestHarness) {
   });
   await server.createBookedShift(harbourfront, candidate, { date: '2027-01-21' });
   for (const date of ['2026-12-16', '2027-01-05', '2027-01-06']) {
-    await server.createWorkedShift(annex, candidate, { date });
+    await server.createWorkedShift(annex, candidate, { date }, { status: 'approved' });
   }
   await server.createShift(annex, {
     date: '2027-01-13',
@@ -107,14 +107,17 @@ test('skipped shifts', async ({ server, openApp }) => {
   const { candidate, shift } = await createSampleFeed(server);
   await candidate.api.put(`/shifts/${shift.id}/skip`);
   const app = await openApp(candidate);
-  await app.tapButton('Filters');
-  await app.tapButton(/Skipped shifts/);
+  async function openSkippedShifts() {
+    await app.tapButton('Filters');
+    await app.tapButton(/Skipped shifts/);
+  }
+  await openSkippedShifts();
   await app.getButton('Restore').waitFor();
   await captureContent(app, 'candidate/skipped-shifts');
   await app.tapButton('Restore');
   await app.getText('No skipped shifts').waitFor();
   await captureState(app, 'candidate/skipped-shifts-empty');
-  await captureRequestStates(app, 'candidate/skipped-shifts', '/shifts/skipped');
+  await captureRequestStates(app, 'candidate/skipped-shifts', '/shifts/skipped', openSkippedShifts);
 });
 
 test('shift detail', async ({ server, openApp }) => {

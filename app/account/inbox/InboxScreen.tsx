@@ -2,42 +2,55 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import { PushPermissionBanner } from '@/components/notifications/PushPermissionBanner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useBadgeCounts } from '@/hooks/badges';
 import { useInbox, useMarkAllRead, useOpenNotification } from '@/hooks/notifications';
 import { useUser } from '@/hooks/user';
 import { getLocalDate } from '@/shared/rules/calendar';
 
+function UnreadSummary(): ReactNode {
+  const { t } = useTranslation();
+  const { unreadNotifications: count = 0 } = useBadgeCounts();
+  const markAllRead = useMarkAllRead();
+  if (count === 0) return null;
+  return (
+    <Row wrap justify="space-between">
+      <Text variant="overline" isMuted>
+        {t('notifications.unreadCount', { count })}
+      </Text>
+      <Button
+        variant="text"
+        icon="check"
+        label={t('notifications.markAllRead')}
+        isLoading={markAllRead.isPending}
+        onPress={() => markAllRead.run()}
+      />
+    </Row>
+  );
+}
+
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
-  const { unreadNotifications = 0 } = useBadgeCounts();
   const inbox = useInbox();
-  const markAllRead = useMarkAllRead();
   const openNotification = useOpenNotification();
 
   return (
-    <Screen
-      title={t('common.inbox')}
-      isScrollable={false}
-      actions={
-        unreadNotifications > 0 && (
-          <IconButton
-            icon="check"
-            label={t('notifications.markAllRead')}
-            isDisabled={markAllRead.isPending}
-            onPress={() => markAllRead.run()}
-          />
-        )
-      }
-    >
+    <Screen title={t('common.inbox')} isScrollable={false}>
       <PagedList
         list={inbox}
         skeleton="rows"
-        header={<PushPermissionBanner />}
+        header={
+          <>
+            <PushPermissionBanner />
+            <UnreadSummary />
+          </>
+        }
         getDate={(notification) => getLocalDate(notification.createdAt)}
         renderItem={(notification) => (
           <NotificationCard

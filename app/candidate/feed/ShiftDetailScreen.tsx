@@ -2,9 +2,9 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AcceptOutcomeOverlay, type AcceptOutcome } from '@/components/feed/AcceptOutcomeOverlay';
+import { FeedShiftActions } from '@/components/feed/FeedShiftActions';
 import { OfficeNotesCard } from '@/components/feed/OfficeNotesCard';
 import { PostingDates } from '@/components/feed/PostingDates';
-import { FeedShiftActions } from '@/components/feed/FeedShiftActions';
 import { ShiftBadges } from '@/components/feed/ShiftBadges';
 import { ShiftMenu } from '@/components/feed/ShiftMenu';
 import { ShiftPayCard } from '@/components/feed/ShiftPayCard';

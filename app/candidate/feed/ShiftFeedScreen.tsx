@@ -6,9 +6,9 @@ import { AcceptOutcomeOverlay, type AcceptOutcome } from '@/components/feed/Acce
 import { ActiveFiltersBanner } from '@/components/feed/ActiveFiltersBanner';
 import { FeedEmptyState } from '@/components/feed/FeedEmptyState';
 import { FeedFilterSheet } from '@/components/feed/FeedFilterSheet';
+import { FeedShiftActions } from '@/components/feed/FeedShiftActions';
 import { FeedShiftCard } from '@/components/feed/FeedShiftCard';
 import { LaterOffersBanner } from '@/components/feed/LaterOffersBanner';
-import { FeedShiftActions } from '@/components/feed/FeedShiftActions';
 import { SwipeToSkip } from '@/components/feed/SwipeToSkip';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { PushPermissionBanner } from '@/components/notifications/PushPermissionBanner';

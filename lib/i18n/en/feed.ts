@@ -10,6 +10,7 @@ export const feed = {
   skip: 'Skip',
   decline: 'Decline',
   booked: 'You’re booked',
+  bookedToast: 'Added to My shifts',
   laterOffers_one: 'You have {{count}} offer for a later date.',
   laterOffers_other: 'You have {{count}} offers for later dates.',
   badges: {

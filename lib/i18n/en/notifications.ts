@@ -2,6 +2,8 @@ export const notifications = {
   channelName: 'Shifts and updates',
   markAllRead: 'Mark all as read',
   unread: 'Unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
   empty: {
     title: 'You’re all caught up',
     candidate: 'Shift alerts, offers and news about your bookings will show up here.',

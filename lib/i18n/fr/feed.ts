@@ -10,6 +10,7 @@ export const feed: typeof en.feed = {
   skip: 'Passer',
   decline: 'Refuser',
   booked: 'C’est réservé',
+  bookedToast: 'Ajouté à Mes quarts',
   laterOffers_one: 'Vous avez {{count}} offre pour une date ultérieure.',
   laterOffers_other: 'Vous avez {{count}} offres pour des dates ultérieures.',
   badges: {

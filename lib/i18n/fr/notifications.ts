@@ -3,7 +3,9 @@ import type * as en from '../en/notifications';
 export const notifications: typeof en.notifications = {
   channelName: 'Quarts et suivis',
   markAllRead: 'Tout marquer comme lu',
-  unread: 'Non lu',
+  unread: 'Non lue',
+  unreadCount_one: '{{count}} non lue',
+  unreadCount_other: '{{count}} non lues',
   empty: {
     title: 'Vous êtes à jour',
     candidate: 'Les alertes, les offres et le suivi de vos quarts s’afficheront ici.',

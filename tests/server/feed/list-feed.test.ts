@@ -72,14 +72,12 @@ describe('matching', () => {
     async (blockedBy) => {
       await server.createShift(office);
       await server.createShift(office, { offeredToId: candidate.userId });
-      await server.db
-        .insert(userBlocks)
-        .values({
-          candidateId: candidate.userId,
-          officeId: office.id,
-          blockedBy,
-          createdAt: server.clock.now(),
-        });
+      await server.db.insert(userBlocks).values({
+        candidateId: candidate.userId,
+        officeId: office.id,
+        blockedBy,
+        createdAt: server.clock.now(),
+      });
 
       expect(await listFeedIds()).toEqual([]);
     },

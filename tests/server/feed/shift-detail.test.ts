@@ -57,14 +57,12 @@ describe.each([
   [
     'a shift of an office that blocked the candidate',
     async () => {
-      await server.db
-        .insert(userBlocks)
-        .values({
-          candidateId: candidate.userId,
-          officeId: office.id,
-          blockedBy: 'office',
-          createdAt: server.clock.now(),
-        });
+      await server.db.insert(userBlocks).values({
+        candidateId: candidate.userId,
+        officeId: office.id,
+        blockedBy: 'office',
+        createdAt: server.clock.now(),
+      });
       return server.createShift(office);
     },
   ],

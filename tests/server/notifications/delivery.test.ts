@@ -4,8 +4,8 @@ import { notifications } from '@/drizzle/schema/notifications';
 import { deliverNotifications } from '@/server/notifications/deliver-notifications';
 import { readUnsubscribeToken } from '@/server/notifications/unsubscribe-token';
 import { MINUTE_MS } from '@/shared/rules/time';
-import { setUpTestServer } from '@/tests/support/test-server';
 import { insertNotifications } from '@/tests/support/notifications';
+import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
 
