@@ -1,8 +1,8 @@
-import escapeHtml from 'escape-html';
-import sharp from 'sharp';
 import type { CredentialRow } from '@/drizzle/schema/credentials';
 import { FORMATTERS } from '@/shared/format';
 import { PROFESSION_NAMES } from '@/shared/profession-names';
+import escapeHtml from 'escape-html';
+import sharp from 'sharp';
 
 type CardValues = Pick<CredentialRow, 'type' | 'profession' | 'region' | 'number' | 'expiresOn'>;
 

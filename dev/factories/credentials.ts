@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { credentials, type CredentialRow } from '@/drizzle/schema/credentials';
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import type { Context } from '@/server/core/context';
 import { getSingleRow } from '@/server/core/database';
 import { attachFile, storeFile } from '@/server/credentials/store-file';
 import { getFullName } from '@/server/profiles/serialize-candidate';
+import { eq } from 'drizzle-orm';
 import { drawCredentialImage } from './credential-image';
 
 /** Inserts a verified license unless `values` says otherwise. Writes no file. */

@@ -59,26 +59,29 @@ function FooterButtons({ gaps }: GapProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actionableGap = findActionableGap(gaps);
-  const addButtonProps = {
-    label: t('credentials.list.add'),
-    onPress: () => navigation.navigate('AddCredential', { type: actionableGap?.type ?? 'license' }),
-  };
-
-  if (gaps.length === 0) return <Button {...addButtonProps} size="large" icon="plus" />;
+  const hasGaps = gaps.length > 0;
+  const isUnderReview = hasGaps && !actionableGap;
+  const nextType = actionableGap?.type ?? 'license';
   return (
     <Row wrap>
+      {hasGaps && (
+        <Button
+          fill
+          size="large"
+          variant={isUnderReview ? 'primary' : 'secondary'}
+          label={t('credentials.list.browseShifts')}
+          onPress={() =>
+            navigation.navigate('CandidateTabs', { screen: 'ShiftFeed' }, { pop: true })
+          }
+        />
+      )}
       <Button
         fill
         size="large"
-        variant={actionableGap ? 'secondary' : 'primary'}
-        label={t('credentials.list.browseShifts')}
-        onPress={() => navigation.navigate('CandidateTabs', { screen: 'ShiftFeed' }, { pop: true })}
-      />
-      <Button
-        {...addButtonProps}
-        fill
-        size="large"
-        variant={actionableGap ? 'primary' : 'secondary'}
+        variant={isUnderReview ? 'secondary' : 'primary'}
+        icon={hasGaps ? undefined : 'plus'}
+        label={t('credentials.list.add')}
+        onPress={() => navigation.navigate('AddCredential', { type: nextType })}
       />
     </Row>
   );

@@ -1,5 +1,5 @@
-import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import type { CameraProps } from '@/lib/device/documents-camera';
+import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import { convertCanvasToJpeg } from './local-documents';
 
 function drawSpecimenCard(): HTMLCanvasElement {
