@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Language, Profession, Role } from '@/shared/enums';
 import { createTextSchema, pageQuerySchema } from './common';
 import type { Credential } from './credentials';
