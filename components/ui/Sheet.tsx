@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handleArea: { alignItems: 'center', padding: spacing.md },
   handle: { width: sizes.touchTarget, height: spacing.xs, borderRadius: radii.full },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
