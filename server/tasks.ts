@@ -28,13 +28,15 @@ const SCHEDULED_TASKS: TaskMap = {
   createMatchAlerts,
 };
 
+export const ALL_TASKS: TaskMap = { ...SCHEDULED_TASKS, deliverNotifications };
+
 async function runScheduledTasks(context: Context): Promise<void> {
   await runTasks(context, SCHEDULED_TASKS);
 }
 
 /** Runs every task once, and throws if any failed. */
 export async function runAllTasks(context: Context): Promise<void> {
-  const { failedTaskNames } = await runTasks(context, { ...SCHEDULED_TASKS, deliverNotifications });
+  const { failedTaskNames } = await runTasks(context, ALL_TASKS);
   if (failedTaskNames.length > 0) throw new Error(`tasks failed: ${failedTaskNames.join(', ')}`);
 }
 
