@@ -107,8 +107,10 @@ test('sends a queued tap after the next sign-in when the session has expired', a
   const scenario = await createBookingScenario(server);
   const app = await openMyShifts(openApp, scenario);
   await app.setTime(START);
-  await server.db.delete(sessions);
+  await app.updateDevice({ isOnline: false });
   await app.tapButton('Clock in');
+  await server.db.delete(sessions);
+  await app.updateDevice({ isOnline: true });
 
   await signIn(app, 'candidate', scenario.candidate.user.email);
 
