@@ -23,8 +23,8 @@ interface FeedFilterSheetProps {
   onClose: () => void;
 }
 
-/** Monday to Friday, then the weekend. */
-const WEEKDAY_ROWS = [ISO_WEEKDAYS.slice(0, 5), ISO_WEEKDAYS.slice(5)];
+/** Seven chips do not fit one row, and four fit a 320 pt screen. */
+const WEEKDAY_ROWS = [ISO_WEEKDAYS.slice(0, 4), ISO_WEEKDAYS.slice(4)];
 
 export function FeedFilterSheet({ filters, onChange, onClose }: FeedFilterSheetProps): ReactNode {
   const { t } = useTranslation();
