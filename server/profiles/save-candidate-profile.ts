@@ -59,14 +59,12 @@ async function updateAvailabilityBlocks(
 
   // The exclusion constraint is checked per row, so an UPDATE would fail on adjacent blocks.
   await tx.delete(availabilityBlocks).where(ownerCondition);
-  await tx
-    .insert(availabilityBlocks)
-    .values(
-      blocks.map((block) => ({
-        ...block,
-        ...reinterpretTimeRange(block, previous.timezone, timezone),
-      })),
-    );
+  await tx.insert(availabilityBlocks).values(
+    blocks.map((block) => ({
+      ...block,
+      ...reinterpretTimeRange(block, previous.timezone, timezone),
+    })),
+  );
 }
 
 /** Creates or updates the profile. Drizzle leaves a column unchanged when its value is undefined. */

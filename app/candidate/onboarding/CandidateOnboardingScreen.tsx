@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { HomeLocationFields } from '@/components/profiles/HomeLocationFields';
@@ -12,7 +13,6 @@ import { getDeviceCountry } from '@/lib/i18n/device-country';
 import { DISTANCE_UNIT_BY_COUNTRY } from '@/shared/rules/country';
 import { locationSchema, type GeocodedLocation } from '@/shared/schemas/geo';
 import { candidateIdentitySchema } from '@/shared/schemas/profiles';
-import { useForm } from 'react-hook-form';
 
 const DEFAULT_RADIUS = 25;
 

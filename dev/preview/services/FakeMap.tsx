@@ -1,8 +1,8 @@
-import { useId, useState, type MouseEvent, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import type { MapProps } from '@/lib/device/map';
 import { DARK_COLORS, LIGHT_COLORS } from '@/shared/colors';
 import type { Coordinates } from '@/shared/rules/distance';
+import { useId, useState, type MouseEvent, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 
 const LIGHT_PALETTE = {
   land: '#E6EDE5',
