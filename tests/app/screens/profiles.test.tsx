@@ -14,7 +14,7 @@ const location = {
 
 async function pressText(text) {
   const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 async function fillField(label, text) {
