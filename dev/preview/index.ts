@@ -1,3 +1,4 @@
+import './disable-idle-callback';
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { cancelClickAfterDrag } from './cancel-click-after-drag';
