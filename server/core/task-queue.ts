@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { Logger as WorkerLogger, run } from 'graphile-worker';
+import { Logger as WorkerLogger, run, type JobHelpers } from 'graphile-worker';
 import type { Context } from './context';
 import { createPool, type Queryable } from './database';
 
@@ -7,7 +7,7 @@ import { createPool, type Queryable } from './database';
  * A task finds its work in the tables and takes no payload. It is idempotent, safe on several
  * instances at once, and catches up after downtime.
  */
-export type Task = (context: Context) => Promise<void>;
+export type Task = (context: Context, shutdownSignal?: AbortSignal) => Promise<void>;
 
 /** Tasks by name, in execution order. */
 export type TaskMap = Record<string, Task>;
@@ -30,11 +30,12 @@ export async function enqueueTask(
 export async function runTasks(
   context: Context,
   tasks: TaskMap,
+  shutdownSignal?: AbortSignal,
 ): Promise<{ failedTaskNames: string[] }> {
   const failedTaskNames: string[] = [];
   for (const [name, task] of Object.entries(tasks)) {
     try {
-      await task(context);
+      await task(context, shutdownSignal);
     } catch (error) {
       context.logger.error({ err: error, task: name }, 'task failed');
       failedTaskNames.push(name);
@@ -54,6 +55,7 @@ export async function startTaskRunner(
     pgPool,
     concurrency: RUNNER_CONCURRENCY,
     noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 1,
     ...(crontab ? { crontab } : { parsedCronItems: [] }),
     logger: new WorkerLogger(() => (level: string, message: string) => {
       if (level === 'error') context.logger.error(message);
@@ -61,8 +63,8 @@ export async function startTaskRunner(
     taskList: Object.fromEntries(
       Object.entries(tasks).map(([name, task]) => [
         name,
-        async (): Promise<void> => {
-          await runTasks(context, { [name]: task });
+        async (_payload: unknown, { abortSignal }: JobHelpers): Promise<void> => {
+          await runTasks(context, { [name]: task }, abortSignal);
         },
       ]),
     ),

@@ -24,11 +24,14 @@ async function sendNotification(
 }
 
 /** Sends each new notification at most once. One whose send fails remains in the inbox. */
-export async function deliverNotifications(context: Context): Promise<void> {
+export async function deliverNotifications(
+  context: Context,
+  shutdownSignal?: AbortSignal,
+): Promise<void> {
   const batchSize = context.pushGateway ? PUSH_BATCH_SIZE : EMAIL_BATCH_SIZE;
   let batch: ClaimedNotification[];
   do {
     batch = await claimNotifications(context, batchSize);
     await Promise.all(batch.map((notification) => sendNotification(context, notification)));
-  } while (batch.length === batchSize);
+  } while (batch.length === batchSize && !shutdownSignal?.aborted);
 }

@@ -1,6 +1,8 @@
+import { isNull } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { bookings } from '@/drizzle/schema/bookings';
 import { credentials } from '@/drizzle/schema/credentials';
+import { notifications } from '@/drizzle/schema/notifications';
 import { shifts } from '@/drizzle/schema/shifts';
 import { DAY_MS, MINUTE_MS } from '@/shared/rules/time';
 import { setUpTestServer } from '@/tests/support/test-server';
@@ -88,5 +90,24 @@ it('sends each alert once after SIGKILL during a fan-out', { timeout: 3 * MINUTE
 
   expect(server.emails.map(({ to }) => to).sort()).toEqual(
     candidates.map(({ user }) => user.email).sort(),
+  );
+});
+
+it('leaves a backlog of e-mails to the next instance on SIGTERM', async () => {
+  const deployment = await createDeployment(server);
+  const instance = await deployment.startInstance();
+  await Promise.all(Array.from({ length: 40 }, () => server.createCandidate()));
+  deployment.smtp.mode = 'stall';
+  await instance
+    .createClient(await server.createOffice())
+    .post('/shifts')
+    .send(createPostingBody());
+  await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
+
+  const exitCode = await instance.sendSignal('SIGTERM');
+
+  expect(exitCode).toBe(0);
+  expect(await server.db.$count(notifications, isNull(notifications.attemptedAt))).toBeGreaterThan(
+    0,
   );
 });
