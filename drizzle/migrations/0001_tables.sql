@@ -424,6 +424,7 @@ CREATE INDEX "support_tickets_subject_index" ON "support_tickets" USING btree ("
 CREATE INDEX "time_entries_office_index" ON "time_entries" USING btree ("office_id","shift_starts_at","id");--> statement-breakpoint
 CREATE INDEX "time_entries_office_status_index" ON "time_entries" USING btree ("office_id","status","shift_starts_at","id");--> statement-breakpoint
 CREATE INDEX "time_entries_candidate_index" ON "time_entries" USING btree ("candidate_id","shift_starts_at","id");--> statement-breakpoint
+CREATE INDEX "time_entries_status_index" ON "time_entries" USING btree ("status","shift_starts_at","id");--> statement-breakpoint
 CREATE INDEX "time_entries_submitted_index" ON "time_entries" USING btree ("submitted_at") WHERE status = 'submitted';--> statement-breakpoint
 CREATE INDEX "time_entries_open_index" ON "time_entries" USING btree ("shift_starts_at") WHERE clock_out_at IS NULL;--> statement-breakpoint
 CREATE INDEX "time_entries_disputed_index" ON "time_entries" USING btree ("disputed_at","id") WHERE status = 'disputed';--> statement-breakpoint

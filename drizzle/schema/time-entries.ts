@@ -79,6 +79,7 @@ export const timeEntries = pgTable(
       table.id,
     ),
     index('time_entries_candidate_index').on(table.candidateId, table.shiftStartsAt, table.id),
+    index('time_entries_status_index').on(table.status, table.shiftStartsAt, table.id),
     index('time_entries_submitted_index')
       .on(table.submittedAt)
       .where(sql`status = 'submitted'`),
