@@ -17,6 +17,9 @@ const REQUEST_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
 // Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors.
 const CONNECTION_ERROR_CODE_PATTERN = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|08|53|57P)/;
+const DEADLOCK_DETECTED = '40P01';
+const FOREIGN_KEY_VIOLATION = '23503';
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 const MIGRATION_LOCK_KEY = 1;
 // Two levels below the project root both as source (server/core) and as a bundle (dist/server).
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle/migrations', import.meta.url));
@@ -34,16 +37,37 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize: number)
   return pool;
 }
 
+/** The SQLSTATE of a failed statement. Drizzle wraps the driver's error. */
+function getSqlState(error: unknown): string | undefined {
+  return error instanceof Error && error.cause instanceof pg.DatabaseError
+    ? error.cause.code
+    : undefined;
+}
+
+/** Whether a statement referred to a row that a concurrent transaction deleted. */
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getSqlState(error) === FOREIGN_KEY_VIOLATION;
+}
+
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(databaseUrl, logger, REQUEST_POOL_SIZE);
   const db = drizzle(pool, DRIZZLE_OPTIONS);
   // Drizzle never releases a pooled connection whose BEGIN fails, so outages would drain the pool.
   db.transaction = async (runStatements, config) => {
-    const client = await pool.connect();
-    try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
-    } finally {
-      client.release();
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      const client = await pool.connect();
+      try {
+        return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
+      } catch (error) {
+        // Suspension and deletion change rows of every feature, partly through cascades that
+        // follow no lock order. A transaction that loses against one is run again.
+        const isRetryable =
+          getSqlState(error) === DEADLOCK_DETECTED || isForeignKeyViolation(error);
+        if (!isRetryable || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
+        logger.warn({ err: error, attemptCount }, 'retrying transaction');
+      } finally {
+        client.release();
+      }
     }
   };
   return db;
@@ -83,15 +107,6 @@ export function getSingleRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('expected 1 row, received 0');
   return row;
-}
-
-/** Whether `error` is a violation of the constraint. Drizzle wraps the driver's error. */
-export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return (
-    error instanceof Error &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.constraint === constraintName
-  );
 }
 
 /** Whether `error` or its cause means that the database is unreachable, not that a statement is wrong. */

@@ -1,7 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import { ZodError } from 'zod';
 import { getFieldErrors, type ErrorBody } from '@/shared/schemas/field-errors';
-import { isConnectionError } from './database';
+import { isConnectionError, isForeignKeyViolation } from './database';
 import { HttpError, ValidationError } from './errors';
 
 /** Express and its body parser mark a malformed request with a 4xx `status`. */
@@ -21,6 +21,8 @@ export function convertToHttpError(error: unknown): HttpError {
     const code = error.status === 413 ? 'payload_too_large' : 'invalid_input';
     return new HttpError(error.status, code, error.message);
   }
+  if (isForeignKeyViolation(error))
+    return new HttpError(404, 'not_found', 'a referenced record was deleted during the request');
   if (isConnectionError(error))
     return new HttpError(503, 'unavailable', 'the database does not answer');
   return new HttpError(500, 'internal_error', 'the request failed; the server log has the cause');

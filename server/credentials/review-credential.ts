@@ -49,8 +49,10 @@ async function releaseDependentBookings(
   credential: CredentialRow,
   now: Date,
 ): Promise<void> {
-  for (const dependent of await listDependentShifts(tx, credential, now)) {
-    const { shift, office } = await lockShift(tx, dependent.shift.id);
+  const dependents = await listDependentShifts(tx, credential, now);
+  // Several shifts are locked in id order, as in Accept and suspension.
+  for (const shiftId of dependents.map(({ shift }) => shift.id).sort()) {
+    const { shift, office } = await lockShift(tx, shiftId);
     if (shift.status === 'filled' && shift.candidateId === credential.candidateId) {
       await releaseBooking(tx, { shift, office }, 'released', now);
     }
