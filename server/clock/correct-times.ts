@@ -12,6 +12,7 @@ import {
   type WorkedTimes,
 } from '@/server/timesheets/worked-times';
 import type { TimeEntryFlag } from '@/shared/enums';
+import { hasCorrectionPeriodStarted } from '@/shared/rules/corrections';
 import { getCorrectionDeadline } from '@/shared/rules/deadlines';
 import { countMinutesBetween } from '@/shared/rules/time';
 import type { CorrectionInput } from '@/shared/schemas/clock';
@@ -21,6 +22,10 @@ import { saveTimeEntry } from './save-time-entry';
 function assertCorrectable({ shift, entry }: LockedBooking, now: Date): void {
   if (entry?.status === 'resolved') {
     throw new ConflictError('correction_after_resolution', `time entry (${entry.id}) is resolved`);
+  }
+  if (!hasCorrectionPeriodStarted(shift, entry, now)) {
+    const message = `without a clock-out, endsAt (${shift.endsAt.toISOString()}) must have passed`;
+    throw new ConflictError('correction_too_early', message);
   }
   const deadline = getCorrectionDeadline(shift.endsAt);
   if (now > deadline) {

@@ -5,6 +5,7 @@ export type ClockErrorCode =
   | 'clock_out_too_early'
   | 'clock_out_too_late'
   | 'clock_event_id_in_use'
+  | 'correction_too_early'
   | 'correction_period_ended'
   | 'correction_after_resolution'
   | 'correction_unchanged'

@@ -1,5 +1,6 @@
 import type { BookingEndReason, TimeEntryStatus } from '@/shared/enums';
 import type { Booking } from '@/shared/schemas/bookings';
+import type { Instant } from './time';
 
 export function isFinalEntry({ status }: { status: TimeEntryStatus }): boolean {
   return status === 'approved' || status === 'resolved';
@@ -17,11 +18,20 @@ export function isChangeDisputed(
   return entry ? entry.status === 'disputed' || isFinalEntry(entry) : isEndedByPerson(booking);
 }
 
+/** Times can be corrected after the clock-out, and missed hours entered after the shift's end. */
+export function hasCorrectionPeriodStarted(
+  shift: { endsAt: Instant },
+  entry: { clockOutAt: Instant | null } | null | undefined,
+  now: Date,
+): boolean {
+  return Boolean(entry?.clockOutAt) || now >= new Date(shift.endsAt);
+}
+
 /** Whether the app offers Correct times, or Enter missed hours for a booking without an entry. */
 export function canCorrectTimes(
   { shift, timeEntry, correctionDeadlineAt }: Booking,
   now: Date,
 ): boolean {
   if (now > new Date(correctionDeadlineAt) || timeEntry?.status === 'resolved') return false;
-  return Boolean(timeEntry?.clockOutAt) || now >= new Date(shift.endsAt);
+  return hasCorrectionPeriodStarted(shift, timeEntry, now);
 }

@@ -65,6 +65,7 @@ export const clockErrors: Record<ClockErrorCode, string> = {
   clock_out_too_late:
     'Clock-out closed at {{limit, time}}, so your timesheet shows the scheduled end. Correct it if needed.',
   clock_event_id_in_use: 'We couldn’t match it to this shift. Enter the hours that you worked.',
+  correction_too_early: 'You can enter your hours once the shift has ended.',
   correction_period_ended:
     'Times can be changed for 7 days after a shift. Contact the coordinator.',
   correction_after_resolution: 'The coordinator has set the final times for this shift.',

@@ -66,6 +66,7 @@ export const clockErrors: typeof en.clockErrors = {
     'Le pointage a fermé à {{limit, time}} : votre feuille de temps indique la fin prévue. Corrigez-la au besoin.',
   clock_event_id_in_use:
     'Ce pointage ne correspond pas à ce quart. Saisissez vos heures travaillées.',
+  correction_too_early: 'Vous pourrez saisir vos heures une fois le quart terminé.',
   correction_period_ended:
     'Les heures sont modifiables pendant 7 jours après un quart. Contactez la coordination.',
   correction_after_resolution: 'La coordination a fixé les heures définitives de ce quart.',

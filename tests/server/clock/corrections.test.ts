@@ -90,6 +90,19 @@ it.each([
   expect(body.error.fields[field].code).toBe(expectedCode);
 });
 
+it.each([
+  ['08:00:00', 'correction_too_early'],
+  ['16:59:59', 'correction_too_early'],
+  ['17:00:00', undefined],
+])('missed hours entered at %s on the day have the error code %s', async (time, expectedCode) => {
+  const scenario = await createBookingScenario(server);
+  server.clock.set(createTimestamp(time));
+
+  const { body } = await postCorrection(scenario, { startTime: '02:00', endTime: '07:00' });
+
+  expect(body.error?.code).toBe(expectedCode);
+});
+
 it('reverses no_clock_in for missed hours', async () => {
   const scenario = await createBookingScenario(server);
   await scenario.runTasksAt(NEXT_DAY);
