@@ -6,6 +6,7 @@ import type { Context } from '@/server/core/context';
 import { ConflictError } from '@/server/core/errors';
 import { enqueueTask } from '@/server/core/task-queue';
 import { getPrivateOfferDeadline } from '@/server/offers/create-offer';
+import { assertProfileActive } from '@/server/profiles/lock-profile';
 import type { ShiftEditInput } from '@/shared/schemas/postings';
 import { lockOfficeShift } from './lock-shift';
 import { assertStartInRange, resolveShiftTerms, type ShiftTerms } from './resolve-shift-terms';
@@ -41,6 +42,7 @@ export async function editShift(
     if (isUnchanged) return;
 
     const now = clock.now();
+    assertProfileActive(office);
     if (shift.status !== 'open') {
       throw new ConflictError('shift_not_editable', `status (${shift.status}) must be open`);
     }

@@ -57,6 +57,17 @@ it('returns 409 for a filled shift', async () => {
   expect(body.error.code).toBe('shift_not_editable');
 });
 
+it('returns 409 for a new date of a started shift after a deletion request', async () => {
+  const office = await server.createOffice();
+  const shift = await server.createShift(office);
+  server.clock.set(shift.startsAt);
+  await office.api.post('/me/deletion-request');
+
+  const { body } = await editShift(office, shift, { date: '2027-01-18' }).expect(409);
+
+  expect(body.error.code).toBe('deletion_pending');
+});
+
 it('returns 404 for the shift of another office', async () => {
   const shift = await server.createShift(await server.createOffice());
 
