@@ -1,4 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { bookings } from '@/drizzle/schema/bookings';
 import { offices, type CandidateRow, type OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { countAvailableCandidates } from '@/server/availability/count-available-candidates';
@@ -8,6 +9,7 @@ import type { ShiftStatus } from '@/shared/enums';
 import type { Page } from '@/shared/schemas/common';
 import type { ShiftListQuery } from '@/shared/schemas/postings';
 import type { CandidateShift, OfficeShiftListItem } from '@/shared/schemas/shifts';
+import { IS_LATEST_BOOKING } from './latest-booking';
 import { serializeOfficeShifts } from './serialize-office-shifts';
 import { serializeCandidateShift } from './serialize-shift';
 
@@ -44,20 +46,22 @@ export async function listOfficeShifts(
   };
 }
 
-/** The shifts that the candidate holds or worked. */
+/** The shifts that the candidate holds, worked, or held until they were cancelled. */
 export async function listCandidateShifts(
   { db }: Context,
   candidate: CandidateRow,
   { status, cursor }: ShiftListQuery,
 ): Promise<Page<CandidateShift>> {
-  const keyset = createKeyset([shifts.startsAt, shifts.id], getSortDirection(status), cursor);
+  const keyset = createKeyset([bookings.startsAt, bookings.id], getSortDirection(status), cursor);
   const rows = await db
-    .select({ shift: shifts, office: offices })
-    .from(shifts)
+    .select({ booking: bookings, shift: shifts, office: offices })
+    .from(bookings)
+    .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
     .innerJoin(offices, eq(offices.id, shifts.officeId))
     .where(
       and(
-        eq(shifts.candidateId, candidate.userId),
+        eq(bookings.candidateId, candidate.userId),
+        IS_LATEST_BOOKING,
         inArray(shifts.status, status),
         keyset.condition,
       ),
@@ -66,7 +70,7 @@ export async function listCandidateShifts(
     .limit(PAGE_QUERY_LIMIT);
   return createPage(
     rows,
-    ({ shift }) => [shift.startsAt, shift.id],
+    ({ booking }) => [booking.startsAt, booking.id],
     (row) => serializeCandidateShift(row, candidate),
   );
 }

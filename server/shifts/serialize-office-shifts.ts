@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, exists, inArray } from 'drizzle-orm';
 import { bookings } from '@/drizzle/schema/bookings';
 import { candidateProfiles, type OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
@@ -12,6 +12,7 @@ import {
 } from '@/server/profiles/serialize-candidate';
 import { serializeTimeEntry } from '@/server/timesheets/serialize-time-entry';
 import type { CandidateReference, OfficeBooking, OfficeShift } from '@/shared/schemas/shifts';
+import { IS_LATEST_BOOKING } from './latest-booking';
 import { serializeShift } from './serialize-shift';
 
 async function loadBookingsByShiftId(
@@ -35,15 +36,7 @@ async function loadBookingsByShiftId(
     .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
     .leftJoin(candidateProfiles, eq(candidateProfiles.userId, bookings.candidateId))
     .leftJoin(timeEntries, eq(timeEntries.bookingId, bookings.id))
-    .where(
-      and(
-        inArray(bookings.shiftId, shiftIds),
-        or(
-          isNull(bookings.endedAt),
-          inArray(bookings.endReason, ['office_cancelled', 'no_show', 'no_clock_in']),
-        ),
-      ),
-    );
+    .where(and(inArray(bookings.shiftId, shiftIds), IS_LATEST_BOOKING));
   return new Map(
     rows.map(({ booking, shift, candidate, entry, hasCancellationRequest }) => [
       booking.shiftId,

@@ -32,14 +32,10 @@ export async function listTimesheets(
 /** The coordinator's queue, longest wait first. It holds disputed entries only. */
 export async function listDisputes(
   { db }: Context,
-  { status: statuses, cursor }: TimeEntryQuery,
+  cursor: string | undefined,
 ): Promise<Page<Timesheet>> {
   const keyset = createKeyset([timeEntries.disputedAt, timeEntries.id], 'asc', cursor);
-  const condition = and(
-    eq(timeEntries.status, 'disputed'),
-    statuses && inArray(timeEntries.status, statuses),
-    keyset.condition,
-  );
+  const condition = and(eq(timeEntries.status, 'disputed'), keyset.condition);
   return createPage(
     await selectTimesheets(db, condition, keyset.order),
     ({ entry }) => [entry.disputedAt ?? entry.shiftStartsAt, entry.id],

@@ -31,9 +31,10 @@ export function createTimesheetRouter(context: Context): Router {
   router.get('/time-entries', async (request, response) => {
     const viewer = await requireUser(context, request);
     const query = timeEntryQuerySchema.parse(request.query);
+    const { status: statuses = ['disputed'], cursor } = query;
     response.json(
-      viewer.user.role === 'coordinator'
-        ? await listDisputes(context, query)
+      viewer.user.role === 'coordinator' && statuses.every((status) => status === 'disputed')
+        ? await listDisputes(context, cursor)
         : await listTimesheets(context, viewer, query),
     );
   });

@@ -60,6 +60,24 @@ describe('GET /shifts', () => {
     expect(getIds(body.items)).toEqual([shift.id]);
   });
 
+  it('gives a candidate the shifts that were cancelled while they held them', async () => {
+    const { office, candidate, shift } = await createFilledShift();
+    await office.api.post(`/shifts/${shift.id}/cancel`);
+
+    const { body } = await candidate.api.get('/shifts?status=cancelled');
+
+    expect(getIds(body.items)).toEqual([shift.id]);
+  });
+
+  it('does not give a candidate a shift that their cancellation reopened', async () => {
+    const { candidate, shift } = await createFilledShift();
+    await candidate.api.post(`/shifts/${shift.id}/cancel`);
+
+    const { body } = await candidate.api.get('/shifts');
+
+    expect(body.items).toEqual([]);
+  });
+
   it('returns 400 for an unknown status', async () => {
     const office = await server.createOffice();
 

@@ -95,6 +95,16 @@ describe('GET /time-entries', () => {
     expect(getIds(body)).toEqual([older.entry.id, newer.entry.id]);
   });
 
+  it('gives a coordinator the entries of another status', async () => {
+    const { entry } = await createTimesheet(server);
+    await createTimesheet(server, { entry: DISPUTED_ENTRY });
+    const coordinator = await server.createCoordinator();
+
+    const { body } = await coordinator.api.get('/time-entries?status=submitted');
+
+    expect(getIds(body)).toEqual([entry.id]);
+  });
+
   it.each(['status=paid', 'cursor=x', 'startDate=2027-02-30'])(
     'returns 400 for %s',
     async (query) => {
