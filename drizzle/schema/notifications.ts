@@ -36,6 +36,9 @@ export const notifications = pgTable(
     index('notifications_unattempted_index')
       .on(isMatchAlert, table.createdAt)
       .where(sql`attempted_at IS NULL`),
+    index('notifications_match_alert_index')
+      .on(table.createdAt)
+      .where(sql`type = 'match_alert'`),
     index('notifications_subject_index')
       .on(table.subjectUserId)
       .where(sql`subject_user_id IS NOT NULL`),
