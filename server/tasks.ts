@@ -8,6 +8,7 @@ import { deleteExpiredRateLimits } from './core/rate-limit';
 import { runTasks, startTaskRunner, type TaskMap, type TaskRunner } from './core/task-queue';
 import { credentialTasks } from './credentials/tasks';
 import { deliverNotifications } from './notifications/deliver-notifications';
+import { notificationTasks } from './notifications/tasks';
 import { offerTasks } from './offers/tasks';
 import { privacyTasks } from './privacy/tasks';
 import { shiftTasks } from './shifts/tasks';
@@ -23,6 +24,7 @@ const SCHEDULED_TASKS: TaskMap = {
   ...timesheetTasks,
   ...privacyTasks,
   ...availabilityTasks,
+  ...notificationTasks,
   ...authTasks,
   deleteExpiredRateLimits,
   createMatchAlerts,
