@@ -7,7 +7,7 @@ import { createPool, type Queryable } from './database';
  * A task finds its work in the tables and takes no payload. It is idempotent, safe on several
  * instances at once, and catches up after downtime.
  */
-export type Task = (context: Context, shutdownSignal?: AbortSignal) => Promise<void>;
+type Task = (context: Context, shutdownSignal?: AbortSignal) => Promise<void>;
 
 /** Tasks by name, in execution order. */
 export type TaskMap = Record<string, Task>;
