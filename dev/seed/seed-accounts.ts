@@ -1,140 +1,103 @@
 import type { Context } from '@/server/core/context';
 import { getDateInZone } from '@/server/core/time-zone';
-import { addDays } from '@/shared/rules/calendar';
-import { HOUR_MS, addMilliseconds } from '@/shared/rules/time';
+import { DAY_MS } from '@/shared/rules/time';
 import {
   insertCandidate,
   insertOffice,
   type CandidateAccount,
-  type CandidateValues,
   type OfficeAccount,
-  type OfficeValues,
 } from '../factories/accounts';
-import { insertCredentialWithFile } from '../factories/credentials';
-import type { CityData } from './cities';
+import type { CandidateData, CityCandidates } from './data/candidates';
+import type { CityData } from './data/cities';
+import { PRACTICE_DETAILS, type CityOffices, type OfficeData } from './data/offices';
+import { backdateContext } from './seed-time';
 
-export interface SeededCity {
-  /** The test logins. They are also the first items of `offices` and `hygienists`. */
-  office: OfficeAccount;
-  hygienist: CandidateAccount;
-  otherOffice: OfficeAccount;
-  otherHygienist: CandidateAccount;
-  offices: OfficeAccount[];
-  hygienists: CandidateAccount[];
-  assistant: CandidateAccount;
-  hourlyRateCents: number;
-  /** The local date that is `dayOffset` days from today. */
-  getDate: (dayOffset: number) => string;
+type SeededOffice = OfficeAccount & Pick<OfficeData, 'shiftNotes'>;
+
+export interface SeededCity
+  extends CityData, CityOffices<SeededOffice>, CityCandidates<CandidateAccount> {
+  /** The current date in the city's zone. */
+  today: string;
 }
 
-const AREA_CODES = { CA: '416', US: '512' };
+/** Greater than the age of every other seeded record. */
+export const ACCOUNT_AGE_MS = 90 * DAY_MS;
 
-const PRACTICE_DETAILS: OfficeValues[] = [
-  {
-    software: 'Dentrix',
-    parking: 'free',
-    dressCode: 'Navy scrubs',
-    minutesPerPatient: 50,
-    paymentMethod: 'transfer',
-    paymentTiming: 'same_day',
-  },
-  {
-    software: 'Open Dental',
-    parking: 'street',
-    minutesPerPatient: 60,
-    paymentMethod: 'direct_deposit',
-    paymentTiming: 'within_week',
-  },
-];
-
-const EXPERIENCE: CandidateValues[] = [
-  {
-    yearsOfExperience: 7,
-    software: ['Dentrix', 'Open Dental'],
-    introduction: 'Gentle with anxious patients, and comfortable with a full perio day.',
-  },
-  {
-    yearsOfExperience: 12,
-    software: ['Eaglesoft'],
-    introduction: 'Happy to take early starts and short-notice days.',
-  },
-  { yearsOfExperience: 2 },
-];
-
-function createEmailAddress(name = ''): string {
+function createEmailAddress(name: string): string {
   return `${name.toLowerCase().replaceAll(' ', '.')}@cuspday.test`;
 }
 
-export async function seedAccounts(context: Context, city: CityData): Promise<SeededCity> {
-  const { location } = city;
-  const now = context.clock.now();
-  const getDate = (dayOffset: number): string =>
-    addDays(getDateInZone(now, location.timezone), dayOffset);
-  const getPhone = (index: number): string => `+1${AREA_CODES[location.country]}55501${40 + index}`;
+async function seedOffices(
+  context: Context,
+  { location, areaCode, officeData }: CityData,
+): Promise<CityOffices<SeededOffice>> {
+  let officeCount = 0;
 
-  function seedOffice(values: OfficeValues, index: number): Promise<OfficeAccount> {
-    const details = PRACTICE_DETAILS[index % PRACTICE_DETAILS.length];
-    return insertOffice(context, {
+  async function seedOffice({ shiftNotes, ...values }: OfficeData): Promise<SeededOffice> {
+    const index = officeCount++;
+    const office = await insertOffice(context, {
       ...location,
-      ...details,
+      ...PRACTICE_DETAILS[index % PRACTICE_DETAILS.length],
       email: createEmailAddress(values.name),
-      contactPhone: getPhone(index),
+      contactPhone: `+1${areaCode}55501${40 + index}`,
       ...values,
     });
+    return { ...office, shiftNotes };
   }
 
-  async function seedCandidate(
-    values: CandidateValues,
-    index: number,
-    licenseStatus: 'verified' | 'pending' = 'verified',
-  ): Promise<CandidateAccount> {
-    const candidate = await insertCandidate(context, {
-      ...location,
-      ...EXPERIENCE[index],
-      email: createEmailAddress(values.firstName),
-      phone: getPhone(10 + index),
-      broadcastOn: licenseStatus === 'verified',
-      ...values,
-    });
-    const createdAt = addMilliseconds(now, -3 * HOUR_MS);
-    await insertCredentialWithFile(context, candidate, {
-      number: `0${18_452 + index * 1175}`,
-      status: licenseStatus,
-      createdAt,
-    });
-    await insertCredentialWithFile(context, candidate, {
-      type: 'cpr',
-      number: `BLS-${70_310 + index}`,
-      expiresOn: getDate(25 + index * 60),
-      createdAt,
-    });
-    return candidate;
-  }
-
-  const offices = await Promise.all(city.offices.map(seedOffice));
-  const hygienists = await Promise.all(
-    city.hygienists.map((values, index) => seedCandidate(values, index)),
-  );
-  const assistant = await seedCandidate(
-    { ...city.assistant, profession: 'assistant' },
-    hygienists.length,
-  );
-  await seedCandidate(city.unverifiedHygienist, hygienists.length + 1, 'pending');
-
-  const [office, otherOffice] = offices;
-  const [hygienist, otherHygienist] = hygienists;
-  if (!office || !otherOffice || !hygienist || !otherHygienist) {
-    throw new Error(`${location.city} needs at least 2 offices and 2 hygienists`);
-  }
   return {
-    office,
-    hygienist,
-    otherOffice,
-    otherHygienist,
-    offices,
-    hygienists,
-    assistant,
-    hourlyRateCents: city.hygienistRateCents,
-    getDate,
+    office: await seedOffice(officeData.office),
+    otherOffice: await seedOffice(officeData.otherOffice),
+    blockedOffice: await seedOffice(officeData.blockedOffice),
+    additionalOffices: await Promise.all(officeData.additionalOffices.map(seedOffice)),
+  };
+}
+
+async function seedCandidates(
+  context: Context,
+  { location, areaCode, candidateData }: CityData,
+): Promise<CityCandidates<CandidateAccount>> {
+  let candidateCount = 0;
+
+  function seedCandidate(values: CandidateData): Promise<CandidateAccount> {
+    const index = candidateCount++;
+    return insertCandidate(context, {
+      ...location,
+      email: createEmailAddress(values.firstName),
+      phone: `+1${areaCode}55501${50 + index}`,
+      broadcastOn: values !== candidateData.unverifiedHygienist,
+      ...values,
+    });
+  }
+
+  return {
+    hygienist: await seedCandidate(candidateData.hygienist),
+    otherHygienist: await seedCandidate(candidateData.otherHygienist),
+    noShowHygienist: await seedCandidate(candidateData.noShowHygienist),
+    unverifiedHygienist: await seedCandidate(candidateData.unverifiedHygienist),
+    assistant: await seedCandidate(candidateData.assistant),
+    blockedCandidate: await seedCandidate(candidateData.blockedCandidate),
+    deletionRequester: await seedCandidate(candidateData.deletionRequester),
+    additionalCandidates: await Promise.all(candidateData.additionalCandidates.map(seedCandidate)),
+  };
+}
+
+export function listOffices(city: SeededCity): SeededOffice[] {
+  return [city.office, city.otherOffice, ...city.additionalOffices, city.blockedOffice];
+}
+
+/** The verified candidates that the office test login finds in its search. */
+export function listBookableCandidates(city: SeededCity): CandidateAccount[] {
+  const { hygienist, otherHygienist, noShowHygienist, assistant, additionalCandidates } = city;
+  return [hygienist, otherHygienist, noShowHygienist, assistant, ...additionalCandidates];
+}
+
+export async function seedAccounts(context: Context, cityData: CityData): Promise<SeededCity> {
+  const signUpContext = backdateContext(context, ACCOUNT_AGE_MS);
+  return {
+    ...cityData,
+    ...(await seedOffices(signUpContext, cityData)),
+    ...(await seedCandidates(signUpContext, cityData)),
+    today: getDateInZone(context.clock.now(), cityData.location.timezone),
   };
 }

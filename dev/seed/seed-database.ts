@@ -1,29 +1,41 @@
-import { supportTickets } from '@/drizzle/schema/support';
 import type { Context } from '@/server/core/context';
+import { requestDeletion } from '@/server/privacy/request-deletion';
 import { runAllTasks } from '@/server/tasks';
+import { DAY_MS, HOUR_MS } from '@/shared/rules/time';
 import { insertUser } from '../factories/accounts';
-import { insertApplication, insertJob } from '../factories/jobs';
+import { insertFavorite, insertUserBlock } from '../factories/availability';
+import { insertSupportTicket } from '../factories/support';
 import { TEST_LOGINS } from '../test-logins';
-import { CITIES } from './cities';
+import { CITIES } from './data/cities';
 import { seedAccounts, type SeededCity } from './seed-accounts';
+import { seedAvailability } from './seed-availability';
+import { seedBookings } from './seed-bookings';
+import { seedCredentials } from './seed-credentials';
 import { seedHistory } from './seed-history';
-import { seedWeek } from './seed-week';
+import { seedJobs } from './seed-jobs';
+import { seedOpenShifts } from './seed-open-shifts';
+import { backdateContext } from './seed-time';
 
-async function seedJobs(
-  context: Context,
-  { office, otherOffice, hygienist, otherHygienist }: SeededCity,
-): Promise<void> {
-  await insertApplication(context, await insertJob(context, office), otherHygienist);
-  const partTimeJob = await insertJob(context, otherOffice, {
-    title: 'Part-time hygienist',
-    schedule: 'part_time',
-    salaryPeriod: 'year',
-    salaryMinCents: 4_800_000,
-    salaryMaxCents: 5_600_000,
-    description:
-      'Tuesdays, Fridays and one Saturday a month in a family practice with a long-standing team.',
+async function seedFavoritesAndBlocks(context: Context, city: SeededCity): Promise<void> {
+  await insertFavorite(context, city.office, city.hygienist);
+  const blockContext = backdateContext(context, DAY_MS);
+  await insertUserBlock(blockContext, city.office, city.blockedCandidate, 'office');
+  await insertUserBlock(blockContext, city.blockedOffice, city.hygienist, 'candidate');
+}
+
+async function seedCoordinatorRequests(context: Context, city: SeededCity): Promise<void> {
+  const { assistant, hygienist, blockedOffice, deletionRequester, texts } = city;
+  await insertSupportTicket(backdateContext(context, 5 * HOUR_MS), assistant, {
+    message: texts.contactMessage,
   });
-  await insertApplication(context, partTimeJob, hygienist, { status: 'shortlisted' });
+  await insertSupportTicket(backdateContext(context, DAY_MS), hygienist, {
+    type: 'report',
+    message: texts.reportMessage,
+    subjectType: 'office',
+    subjectId: blockedOffice.id,
+    subjectUserId: blockedOffice.user.id,
+  });
+  await requestDeletion(backdateContext(context, 6 * DAY_MS), deletionRequester.userId);
 }
 
 /** A week in each city, relative to the clock's current time. */
@@ -31,15 +43,14 @@ export async function seedDatabase(context: Context): Promise<void> {
   await insertUser(context, 'coordinator', TEST_LOGINS.coordinator);
   for (const cityData of CITIES) {
     const city = await seedAccounts(context, cityData);
+    await seedCredentials(context, city);
     await seedHistory(context, city);
-    await seedWeek(context, city);
+    await seedBookings(context, city);
+    await seedAvailability(context, city);
+    await seedOpenShifts(context, city);
     await seedJobs(context, city);
-    await context.db.insert(supportTickets).values({
-      type: 'contact',
-      userId: city.assistant.userId,
-      message: 'My certificate has my previous last name on it. Is that a problem?',
-      createdAt: context.clock.now(),
-    });
+    await seedFavoritesAndBlocks(context, city);
+    await seedCoordinatorRequests(context, city);
   }
   await runAllTasks(context);
 }
