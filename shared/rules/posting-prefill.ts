@@ -1,7 +1,8 @@
 import type { ShiftTermsValues } from '@/shared/schemas/postings';
 import type { Shift } from '@/shared/schemas/shifts';
+import type { Interval } from './availability';
 import { applyOffsetOf, getLocalDate, getLocalTime } from './calendar';
-import { MIN_SHIFT_MINUTES, getEarliestStart } from './posting';
+import { MAX_SHIFT_MINUTES, MIN_SHIFT_MINUTES, getEarliestStart } from './posting';
 import { MINUTE_MS, addMilliseconds, calculateWorkedMinutes } from './time';
 
 export type PostingPrefill = Partial<ShiftTermsValues> & { date?: string };
@@ -15,9 +16,9 @@ const FIRST_POSTING_TERMS: ShiftTermsValues = {
   notes: '',
 };
 
-const REPOST_START_STEP_MS = 15 * MINUTE_MS;
+const SUGGESTED_START_STEP_MS = 15 * MINUTE_MS;
 /** The suggested start stays valid for at least this long, while the user reads the form. */
-const REPOST_MARGIN_MS = 5 * MINUTE_MS;
+const SUGGESTED_START_MARGIN_MS = 5 * MINUTE_MS;
 
 /** A shift's terms as form values, without its date. */
 export function getShiftTermsValues(shift: Shift): Required<ShiftTermsValues> {
@@ -46,19 +47,30 @@ export function getInitialPostingValues(
   };
 }
 
+/** The date and times of the part of `interval` that can be posted. Empty if too little remains. */
+export function getPostableTimes(interval: Interval, now: Date, breakMinutes = 0): PostingPrefill {
+  const earliestStart = getEarliestStart(
+    addMilliseconds(now, SUGGESTED_START_MARGIN_MS),
+    SUGGESTED_START_STEP_MS,
+  );
+  const isStartTooSoon = new Date(interval.startsAt) < earliestStart;
+  const remainingMinutes = calculateWorkedMinutes(earliestStart, interval.endsAt, breakMinutes);
+  if (isStartTooSoon && remainingMinutes < MIN_SHIFT_MINUTES) return {};
+
+  const startsAt = isStartTooSoon
+    ? applyOffsetOf(interval.startsAt, earliestStart)
+    : interval.startsAt;
+  const latestEnd = addMilliseconds(startsAt, MAX_SHIFT_MINUTES * MINUTE_MS);
+  const isTooLong = new Date(interval.endsAt) > latestEnd;
+  const endsAt = isTooLong ? applyOffsetOf(interval.endsAt, latestEnd) : interval.endsAt;
+  return {
+    date: getLocalDate(startsAt),
+    startTime: getLocalTime(startsAt),
+    endTime: getLocalTime(endsAt),
+  };
+}
+
 /** The part of a cancelled shift that can still be posted, or only its terms if too little remains. */
 export function getRepostPrefill(shift: Shift, now: Date): PostingPrefill {
-  const terms = getShiftTermsValues(shift);
-  const earliestStart = getEarliestStart(
-    addMilliseconds(now, REPOST_MARGIN_MS),
-    REPOST_START_STEP_MS,
-  );
-  if (new Date(shift.startsAt) >= earliestStart) {
-    return { ...terms, date: getLocalDate(shift.startsAt) };
-  }
-  if (calculateWorkedMinutes(earliestStart, shift.endsAt, shift.breakMinutes) < MIN_SHIFT_MINUTES) {
-    return terms;
-  }
-  const startsAt = applyOffsetOf(shift.startsAt, earliestStart);
-  return { ...terms, date: getLocalDate(startsAt), startTime: getLocalTime(startsAt) };
+  return { ...getShiftTermsValues(shift), ...getPostableTimes(shift, now, shift.breakMinutes) };
 }
