@@ -1,7 +1,13 @@
 // The only module that converts between instants and local times. It uses moment-timezone's
 // bundled rules: those in Node, PostgreSQL and phones are outdated for western Canada.
 import moment from 'moment-timezone';
-import { addDays, formatWithOffset, getEndDate, getLocalDate } from '@/shared/rules/calendar';
+import {
+  addDays,
+  formatWithOffset,
+  getEndDate,
+  getLocalDate,
+  type OffsetTransition,
+} from '@/shared/rules/calendar';
 import { ValidationError } from './errors';
 
 interface LocalTimeRange {
@@ -15,12 +21,16 @@ export interface TimeRange {
   endsAt: Date;
 }
 
+function getZone(timezone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timezone);
+  if (!zone) throw new Error(`timezone (${timezone}) is not in the time zone data`);
+  return zone;
+}
+
 /** "2027-01-15T08:00:00-07:00" */
 export function formatTimestamp(instant: Date, timezone: string): string {
   // A page of shifts has over 100 timestamps, and a moment object for each is several times slower.
-  const zone = moment.tz.zone(timezone);
-  if (!zone) throw new Error(`timezone (${timezone}) is not in the time zone data`);
-  return formatWithOffset(instant, -zone.utcOffset(instant.getTime()));
+  return formatWithOffset(instant, -getZone(timezone).utcOffset(instant.getTime()));
 }
 
 export function getDateInZone(instant: Date, timezone: string): string {
@@ -66,4 +76,21 @@ export function resolveDateRange(startDate: string, endDate: string, timezone: s
     startsAt: moment.tz(startDate, timezone).toDate(),
     endsAt: moment.tz(addDays(endDate, 1), timezone).toDate(),
   };
+}
+
+export function listOffsetTransitions(
+  { startsAt, endsAt }: TimeRange,
+  timezone: string,
+): OffsetTransition[] {
+  const zone = getZone(timezone);
+  return zone.untils
+    .filter((timeMs) => timeMs >= startsAt.getTime() && timeMs < endsAt.getTime())
+    .map((timeMs) => {
+      const previousOffset = -zone.utcOffset(timeMs - 1);
+      const nextOffset = -zone.utcOffset(timeMs);
+      return {
+        localDateTime: formatWithOffset(new Date(timeMs), previousOffset).slice(0, 16),
+        offsetChangeMinutes: nextOffset - previousOffset,
+      };
+    });
 }

@@ -2,10 +2,10 @@ import { and, desc, eq, gt, gte, inArray, lt } from 'drizzle-orm';
 import type { OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
-import { getDateInZone, resolveDateRange } from '@/server/core/time-zone';
+import { getDateInZone, listOffsetTransitions, resolveDateRange } from '@/server/core/time-zone';
 import type { ShiftStatus } from '@/shared/enums';
 import { addDays } from '@/shared/rules/calendar';
-import { MAX_SHIFT_MINUTES } from '@/shared/rules/posting';
+import { MAX_SHIFT_MINUTES, getLatestPostingDate } from '@/shared/rules/posting';
 import { MINUTE_MS, addMilliseconds } from '@/shared/rules/time';
 import type { OfficeShift, Shift, ShiftSummary } from '@/shared/schemas/shifts';
 import { serializeOfficeShifts } from './serialize-office-shifts';
@@ -49,10 +49,14 @@ async function findLastPostedShift({ db }: Context, office: OfficeRow): Promise<
 }
 
 export async function loadShiftSummary(context: Context, office: OfficeRow): Promise<ShiftSummary> {
+  const today = getDateInZone(context.clock.now(), office.timezone);
+  const latestEndDate = addDays(getLatestPostingDate(today), 1);
+  const postingRange = resolveDateRange(today, latestEndDate, office.timezone);
   return {
     openCount: await countShifts(context, office, ['open']),
     filledCount: await countShifts(context, office, ['filled', 'in_progress']),
     weekShifts: await listWeekShifts(context, office),
     lastPostedShift: await findLastPostedShift(context, office),
+    offsetTransitions: listOffsetTransitions(postingRange, office.timezone),
   };
 }

@@ -1,6 +1,14 @@
 // Arithmetic on local dates ("2027-01-15") and times ("08:00"). Nothing here uses time zone data.
 import { DAY_MS, MINUTE_MS, addMilliseconds, type Instant } from './time';
 
+/** A change of a zone's UTC offset. */
+export interface OffsetTransition {
+  /** "2027-03-14T02:00", in the offset that ends. */
+  localDateTime: string;
+  /** 60 when daylight saving time starts, and -60 when it ends. */
+  offsetChangeMinutes: number;
+}
+
 export function addDays(date: string, dayCount: number): string {
   return getLocalDate(addMilliseconds(date, dayCount * DAY_MS).toISOString());
 }

@@ -1,11 +1,17 @@
-import { addDays, getMinuteOfDay, getMonthStart } from './calendar';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+import { addDays, getEndDate, getMonthStart, type OffsetTransition } from './calendar';
+import { HOUR_MS, MINUTE_MS, countMinutesBetween } from './time';
+
+interface LocalSchedule {
+  date: string;
+  startTime: string;
+  endTime: string;
+  breakMinutes: number;
+}
 
 export const MAX_DATES_PER_POSTING = 40;
 export const MIN_SHIFT_MINUTES = 60;
 export const MAX_SHIFT_MINUTES = 14 * 60;
 const MIN_LEAD_TIME_MS = HOUR_MS;
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 
 /** The first multiple of `stepMs` at which a shift that is posted at `now` may start. */
 export function getEarliestStart(now: Date, stepMs = MINUTE_MS): Date {
@@ -17,12 +23,17 @@ export function getLatestPostingDate(today: string): string {
   return addDays(getMonthStart(today, 12), Number(today.slice(8)) - 1);
 }
 
-/** Paid minutes between two "HH:mm" times, on a day without a clock change. */
+/** The paid minutes that the server will compute for a shift, for a form's live total. */
 export function estimatePaidMinutes(
-  startTime: string,
-  endTime: string,
-  breakMinutes: number,
+  { date, startTime, endTime, breakMinutes }: LocalSchedule,
+  offsetTransitions: OffsetTransition[],
 ): number {
-  const minuteDifference = getMinuteOfDay(endTime) - getMinuteOfDay(startTime);
-  return Math.max(0, ((minuteDifference + MINUTES_PER_DAY) % MINUTES_PER_DAY) - breakMinutes);
+  const start = `${date}T${startTime}`;
+  const end = `${getEndDate(date, startTime, endTime)}T${endTime}`;
+  const transition = offsetTransitions.find(
+    ({ localDateTime }) => start < localDateTime && localDateTime <= end,
+  );
+  const elapsedMinutes =
+    countMinutesBetween(`${start}Z`, `${end}Z`) - (transition?.offsetChangeMinutes ?? 0);
+  return Math.max(0, elapsedMinutes - breakMinutes);
 }

@@ -5,6 +5,7 @@ import type {
   Profession,
   ShiftStatus,
 } from '@/shared/enums';
+import type { OffsetTransition } from '@/shared/rules/calendar';
 import type { VerifiedCredential } from './credentials';
 import type { CandidateSummary, Office } from './profiles';
 import type { CandidateReliability } from './reliability';
@@ -90,4 +91,6 @@ export interface ShiftSummary {
   /** The shifts of today and the next 6 days, without cancelled ones. */
   weekShifts: OfficeShift[];
   lastPostedShift: Shift | null;
+  /** Those of the office's zone, over the dates that a posting can name. */
+  offsetTransitions: OffsetTransition[];
 }

@@ -3,12 +3,27 @@ import { estimatePaidMinutes, getLatestPostingDate } from '@/shared/rules/postin
 import { getInitialPostingValues, getRepostPrefill } from '@/shared/rules/posting-prefill';
 import { shift } from '@/tests/app/support/fixtures';
 
-it.each([
-  ['09:00', '17:00', 450],
-  ['22:00', '06:00', 450],
-  ['09:00', '09:15', 0],
-])('estimates %s to %s with a break of 30 min as %i min', (startTime, endTime, expectedMinutes) => {
-  expect(estimatePaidMinutes(startTime, endTime, 30)).toBe(expectedMinutes);
+describe('estimatePaidMinutes with a break of 30 min', () => {
+  const offsetTransitions = [
+    { localDateTime: '2027-03-14T02:00', offsetChangeMinutes: 60 },
+    { localDateTime: '2027-11-07T02:00', offsetChangeMinutes: -60 },
+  ];
+
+  it.each([
+    ['2027-01-15', '09:00', '17:00', 450],
+    ['2027-01-15', '09:00', '09:15', 0],
+    ['2027-01-31', '22:00', '06:00', 450],
+    ['2027-03-13', '22:00', '06:00', 390],
+    ['2027-03-14', '03:00', '11:00', 450],
+    ['2027-11-06', '22:00', '06:00', 510],
+    ['2027-11-06', '22:00', '01:30', 180],
+    ['2027-11-06', '22:00', '02:00', 270],
+    ['2027-11-07', '02:00', '10:00', 450],
+  ])('on %s from %s to %s is %i', (date, startTime, endTime, expectedMinutes) => {
+    const schedule = { date, startTime, endTime, breakMinutes: 30 };
+
+    expect(estimatePaidMinutes(schedule, offsetTransitions)).toBe(expectedMinutes);
+  });
 });
 
 it('allows postings until Mar 1 of the next year on a leap day', () => {

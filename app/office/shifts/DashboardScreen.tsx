@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DashboardJobs } from '@/components/jobs/DashboardJobs';
 import { UnreadMessageBanners } from '@/components/messages/UnreadMessageBanners';
@@ -20,7 +20,9 @@ import { useOfficeShifts, useShiftSummary } from '@/hooks/shifts';
 import { useOffice } from '@/hooks/user';
 import type { ShiftStatus } from '@/shared/enums';
 
-type Segment = 'open' | 'filled' | 'completed';
+const SEGMENT_NAMES = ['open', 'filled', 'completed'] as const;
+
+type Segment = (typeof SEGMENT_NAMES)[number];
 
 const SEGMENTS: Record<Segment, { statuses: ShiftStatus[]; icons: IllustrationProps['icons'] }> = {
   open: { statuses: ['open'], icons: ['calendar', 'plus', 'bell'] },
@@ -28,11 +30,13 @@ const SEGMENTS: Record<Segment, { statuses: ShiftStatus[]; icons: IllustrationPr
   completed: { statuses: ['completed'], icons: ['check-circle', 'clock', 'repeat'] },
 };
 
-export function DashboardScreen(): ReactNode {
+export function DashboardScreen({
+  route,
+}: StaticScreenProps<{ segment: Segment } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const office = useOffice();
-  const [segment, setSegment] = useState<Segment>('open');
+  const segment = SEGMENT_NAMES.find((name) => name === route.params?.segment) ?? 'open';
   const { data: summary, refetch: refetchSummary } = useShiftSummary();
   const list = useOfficeShifts(SEGMENTS[segment].statuses);
 
@@ -63,7 +67,7 @@ export function DashboardScreen(): ReactNode {
           createOption('completed'),
         ]}
         value={segment}
-        onChange={setSegment}
+        onChange={(value) => navigation.setParams({ segment: value })}
       />
       {segment === 'completed' && (
         <ListGroup>

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { ShiftFormFooter } from '@/components/shifts/form/ShiftFormFooter';
@@ -28,6 +28,7 @@ function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
     onSuccess: () => navigation.goBack(),
   });
   useDiscardGuard(form);
+  const date = useWatch({ control: form.control, name: 'date' });
 
   return (
     <FormProvider {...form}>
@@ -35,7 +36,7 @@ function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
         title={t('shifts.edit')}
         footer={
           <ShiftFormFooter
-            shiftCount={1}
+            dates={[date]}
             submitLabel={t('common.save')}
             isPending={form.isPending}
             onSubmit={form.submit}
@@ -43,6 +44,7 @@ function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
         }
       >
         <ShiftTermsFields
+          dates={[date]}
           dateField={<DateField control={form.control} name="date" label={t('shifts.form.date')} />}
         />
       </Screen>

@@ -41,12 +41,17 @@ function PostShiftForm({
       if (shift && otherShifts.length === 0) {
         navigation.dispatch(StackActions.replace('OfficeShift', { id: shift.id }));
       } else {
-        navigation.goBack();
+        navigation.navigate(
+          'OfficeTabs',
+          { screen: 'Dashboard', params: { segment: 'open' } },
+          { pop: true },
+        );
       }
     },
   });
   useDiscardGuard(form);
-  const shiftCount = Math.max(1, useWatch({ control: form.control, name: 'dates' }).length);
+  const dates = useWatch({ control: form.control, name: 'dates' });
+  const shiftCount = Math.max(1, dates.length);
 
   return (
     <FormProvider {...form}>
@@ -54,7 +59,7 @@ function PostShiftForm({
         title={offerTo ? t('shifts.form.offerTitle') : t('shifts.post')}
         footer={
           <ShiftFormFooter
-            shiftCount={shiftCount}
+            dates={dates}
             submitLabel={
               offerTo ? t('shifts.form.sendOffer') : t('shifts.form.submit', { count: shiftCount })
             }
@@ -72,6 +77,7 @@ function PostShiftForm({
         )}
         <ShiftTermsFields
           isProfessionFixed={Boolean(offerTo && prefill.profession)}
+          dates={dates}
           dateField={<DatesField control={form.control} />}
         />
       </Screen>

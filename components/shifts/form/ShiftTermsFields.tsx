@@ -1,20 +1,21 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipField } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
 import { TimeRangeField } from '@/components/form/TimeRangeField';
 import { Banner } from '@/components/ui/Banner';
-import { useProfessionOptions } from '@/hooks/professions';
 import { useRateGuidance } from '@/hooks/shifts';
 import { useOffice } from '@/hooks/user';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { Profession } from '@/shared/enums';
 import type { ShiftTermsValues } from '@/shared/schemas/postings';
 import { BreakField } from './BreakField';
+import { ProfessionField } from './ProfessionField';
 
 interface ShiftTermsFieldsProps {
   dateField: ReactNode;
+  /** The dates that are selected in `dateField`. */
+  dates: string[];
   /** Hides the profession chips, for an offer to one candidate. */
   isProfessionFixed?: boolean;
 }
@@ -33,23 +34,27 @@ function RateGuidanceBanner({ profession }: { profession: Profession }): ReactNo
 /** The fields that posting and editing share. Needs a FormProvider above it. */
 export function ShiftTermsFields({
   dateField,
+  dates,
   isProfessionFixed,
 }: ShiftTermsFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useOffice();
-  const professionOptions = useProfessionOptions();
-  const { control } = useFormContext<ShiftTermsValues>();
-  const profession = useWatch({ control, name: 'profession' });
+  const { control, clearErrors } = useFormContext<ShiftTermsValues>();
+  const [profession, startTime, endTime] = useWatch({
+    control,
+    name: ['profession', 'startTime', 'endTime'],
+  });
+
+  // The server's error on a time or the break is often corrected in another schedule field.
+  const scheduleKey = [...dates, startTime, endTime].join();
+  useEffect(
+    () => clearErrors(['startTime', 'endTime', 'breakMinutes']),
+    [scheduleKey, clearErrors],
+  );
+
   return (
     <>
-      {!isProfessionFixed && (
-        <ChipField
-          control={control}
-          name="profession"
-          label={t('shifts.form.profession')}
-          options={professionOptions}
-        />
-      )}
+      {!isProfessionFixed && <ProfessionField />}
       {dateField}
       <TimeRangeField control={control} startName="startTime" endName="endTime" />
       <BreakField control={control} />
