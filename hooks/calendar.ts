@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/lib/device/services';
+import { formatAddress } from '@/shared/rules/address';
 import type { Shift } from '@/shared/schemas/shifts';
 import { useFeedback } from './feedback';
 
@@ -14,7 +15,7 @@ export function useAddToCalendar(): (shift: Shift) => void {
       title: t('feed.calendar.eventTitle', { name: office.name }),
       startDate: new Date(startsAt),
       endDate: new Date(endsAt),
-      location: `${office.address}, ${office.city}, ${office.region} ${office.postalCode}`,
+      location: formatAddress(office),
       notes,
     });
     if (result === 'saved') showToast({ message: t('feed.calendar.saved'), type: 'success' });

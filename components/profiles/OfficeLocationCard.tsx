@@ -9,11 +9,12 @@ import { useDistanceUnit } from '@/hooks/user';
 import { useServices } from '@/lib/device/services';
 import { useFormat } from '@/lib/i18n/use-format';
 import { sizes } from '@/lib/theme/tokens';
+import { formatAddress } from '@/shared/rules/address';
 import type { Office } from '@/shared/schemas/profiles';
 
 /** Uses the street address, because unconfirmed coordinates are only a postal centroid. */
-function createDirectionsUrl({ address, city, region, postalCode }: Office): string {
-  const destination = encodeURIComponent(`${address}, ${city}, ${region} ${postalCode}`);
+function createDirectionsUrl(office: Office): string {
+  const destination = encodeURIComponent(formatAddress(office));
   return Platform.OS === 'ios'
     ? `https://maps.apple.com/?daddr=${destination}`
     : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;

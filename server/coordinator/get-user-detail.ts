@@ -4,6 +4,7 @@ import { getAccountTimezone } from '@/server/auth/serialize-user';
 import type { Context } from '@/server/core/context';
 import { loadCredentials } from '@/server/credentials/load-credentials';
 import { serializeCredential } from '@/server/credentials/serialize-credential';
+import { formatAddress } from '@/shared/rules/address';
 import type { UserDetail } from '@/shared/schemas/users';
 import { listUpcomingShiftIds } from './list-upcoming-shifts';
 import { loadAccount } from './load-accounts';
@@ -17,7 +18,7 @@ export async function getUserDetail({ db, clock }: Context, userId: string): Pro
   return {
     ...serializeUserSummary(account),
     phone: candidate?.phone ?? office?.contactPhone ?? null,
-    address: office && `${office.address}, ${office.city}, ${office.region} ${office.postalCode}`,
+    address: office && formatAddress(office),
     language: user.language,
     createdAt: formatCoordinatorTimestamp(user.createdAt),
     suspensionReason: user.suspensionReason,
