@@ -8,7 +8,7 @@ import {
 import type { Booking, BookingListQuery } from '@/shared/schemas/bookings';
 import type { CorrectionValues } from '@/shared/schemas/clock';
 import type { ReasonBody } from '@/shared/schemas/common';
-import type { TimeEntry } from '@/shared/schemas/time-entries';
+import type { DisputeReplyInput, TimeEntry } from '@/shared/schemas/time-entries';
 import { useApiAction, type ApiAction } from './api-action';
 import {
   prependCachedItem,
@@ -16,13 +16,14 @@ import {
   useApiList,
   useApiQuery,
   useCachedListItem,
+  useCachedListItems,
   type ApiList,
   type ApiQuery,
 } from './api-query';
 import { useClockQueue, useLocalClockEvents } from './clock-queue';
 
 /** Shows a changed booking on every screen before the refetch returns. */
-export function updateCachedBooking(queryClient: QueryClient, booking: Booking): void {
+function updateCachedBooking(queryClient: QueryClient, booking: Booking): void {
   queryClient.setQueryData([`/bookings/${booking.id}`], booking);
   updateCachedLists<Booking>(queryClient, '/bookings', (items) =>
     items.map((item) => (item.id === booking.id ? booking : item)),
@@ -30,6 +31,16 @@ export function updateCachedBooking(queryClient: QueryClient, booking: Booking):
   if (booking.endReason || booking.timeEntry?.clockOutAt) {
     prependCachedItem(queryClient, '/bookings', booking, { period: 'past' });
   }
+}
+
+/** Returns a function that puts a changed time entry in its cached booking. */
+export function useCacheTimeEntry(): (timeEntry: TimeEntry) => void {
+  const queryClient = useQueryClient();
+  const bookings = useCachedListItems<Booking>('/bookings');
+  return (timeEntry) => {
+    const booking = bookings.find(({ id }) => id === timeEntry.bookingId);
+    if (booking) updateCachedBooking(queryClient, { ...booking, timeEntry });
+  };
 }
 
 /** The items include the effect of queued clock events, so a current one can be in any phase. */
@@ -107,5 +118,14 @@ export function useCorrectTimes(booking: Booking): ApiAction<CorrectionValues, T
         if (bookingId === booking.id && status === 'refused') void queue.removeEvent(eventId);
       }
     },
+  });
+}
+
+export function useReplyToDispute(timeEntryId: string): ApiAction<DisputeReplyInput, TimeEntry> {
+  const { t } = useTranslation();
+  return useApiAction<DisputeReplyInput, TimeEntry>({
+    request: (api, input) => api.post(`/time-entries/${timeEntryId}/reply`, input),
+    successMessage: t('timesheets.reply.success'),
+    onSuccess: useCacheTimeEntry(),
   });
 }

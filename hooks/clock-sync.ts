@@ -5,11 +5,9 @@ import { AppState } from 'react-native';
 import type { LocalClockEvent } from '@/lib/clock-queue/clock-queue';
 import { flushClockEventQueue } from '@/lib/clock-queue/flush-clock-queue';
 import { useServices } from '@/lib/device/services';
-import type { Booking } from '@/shared/schemas/bookings';
 import type { ClockEventBody } from '@/shared/schemas/clock';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
-import { useCachedListItems } from './api-query';
-import { updateCachedBooking, useBookingList } from './bookings';
+import { useBookingList, useCacheTimeEntry } from './bookings';
 import { useClockQueue, useLocalClockEvents } from './clock-queue';
 import { useFeedback } from './feedback';
 import { useIsOnline } from './network';
@@ -50,7 +48,7 @@ export function useClockEventSync(): void {
   const queue = useClockQueue();
   const isOnline = useIsOnline();
   useBookingList('current');
-  const bookings = useCachedListItems<Booking>('/bookings');
+  const cacheTimeEntry = useCacheTimeEntry();
   const hasQueuedEvents = useLocalClockEvents().some(({ status }) => status === 'queued');
 
   async function sendEvent(event: LocalClockEvent): Promise<void> {
@@ -58,8 +56,7 @@ export function useClockEventSync(): void {
     const timeEntry = await api.post<TimeEntry>('/time-entries', body);
     // A response that was requested before this write would overwrite the cache update.
     await queryClient.cancelQueries({ queryKey: ['/bookings'] });
-    const booking = bookings?.find(({ id }) => id === timeEntry.bookingId);
-    if (booking) updateCachedBooking(queryClient, { ...booking, timeEntry });
+    cacheTimeEntry(timeEntry);
     void queryClient.invalidateQueries();
   }
 

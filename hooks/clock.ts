@@ -1,29 +1,27 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import type { LocalClockEvent } from '@/lib/clock-queue/clock-queue';
+import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
 import { useServices } from '@/lib/device/services';
 import type { ClockEventType } from '@/shared/enums';
 import { applyOffsetOf } from '@/shared/rules/calendar';
-import { getLocationFlags } from '@/shared/rules/clock';
+import { getLocationFlags, isEarlyClockOut } from '@/shared/rules/clock';
 import { calculateDistanceMeters } from '@/shared/rules/distance';
-import { countMinutesBetween } from '@/shared/rules/time';
-import type { Booking } from '@/shared/schemas/bookings';
 import { useClockQueue } from './clock-queue';
 import { useFeedback } from './feedback';
 
-/** A clock-out further than this from the shift's end is confirmed, since it cannot be undone. */
-const EARLY_CLOCK_OUT_MINUTES = 60;
-
-function createDraft({ id, shift }: Booking, type: ClockEventType, now: Date): LocalClockEvent {
+function createDraft(booking: TrackedBooking, type: ClockEventType, now: Date): LocalClockEvent {
+  const { id, shift, clockInAt } = booking;
+  const { name, lat, lng, coordinatesConfirmed } = shift.office;
   return {
     eventId: randomUUID(),
     bookingId: id,
     shiftId: shift.id,
-    officeName: shift.office.name,
-    coordinatesConfirmed: shift.office.coordinatesConfirmed,
+    office: { name, lat, lng, coordinatesConfirmed },
     type,
     occurredAt: applyOffsetOf(type === 'clock_in' ? shift.startsAt : shift.endsAt, now),
     status: 'draft',
+    needsConfirmation: clockInAt !== undefined && isEarlyClockOut(clockInAt, shift.endsAt, now),
   };
 }
 
@@ -36,6 +34,25 @@ export function useQueueDraft(): (draft: LocalClockEvent) => Promise<void> {
     await queue.updateEvent(eventId, { status: 'queued', position, reason });
     const messageKey = position ? 'done' : 'doneWithoutLocation';
     showToast({ message: t(`clock.${type}.${messageKey}`, { time: occurredAt }), type: 'success' });
+  };
+}
+
+/** Returns a function that adds the phone's position to a draft, and queues it unless it is off site. */
+export function useLocateDraft(): (draft: LocalClockEvent) => Promise<void> {
+  const { location } = useServices();
+  const queue = useClockQueue();
+  const queueDraft = useQueueDraft();
+  return async (draft) => {
+    if (draft.needsConfirmation)
+      await queue.updateEvent(draft.eventId, { needsConfirmation: false });
+    const result = await location.getCurrentLocation();
+    if (result.status !== 'found') return queueDraft(draft);
+
+    const distanceMeters = calculateDistanceMeters(draft.office, result.coordinates);
+    const position = { ...result.coordinates, distanceMeters };
+    const needsReason = getLocationFlags(distanceMeters).includes('off_site');
+    if (needsReason) return queue.updateEvent(draft.eventId, { position });
+    return queueDraft({ ...draft, position });
   };
 }
 
@@ -56,34 +73,12 @@ export function useDiscardClockEvent(event: LocalClockEvent): () => Promise<void
   };
 }
 
-/** Returns the handler of Clock in or Clock out. An off-site tap stays a draft for OffSiteSheet. */
-export function useRecordTap(booking: Booking, type: ClockEventType): () => Promise<void> {
-  const { t } = useTranslation();
-  const { clock, location } = useServices();
-  const { requestConfirmation } = useFeedback();
+/** Returns the handler of Clock in or Clock out. It stores the draft before it awaits anything. */
+export function useRecordTap(booking: TrackedBooking, type: ClockEventType): () => Promise<void> {
+  const { clock } = useServices();
   const queue = useClockQueue();
-  const queueDraft = useQueueDraft();
-  const { endsAt, office } = booking.shift;
-
-  function confirmEarlyClockOut(): Promise<boolean> {
-    return requestConfirmation({
-      title: t('clock.earlyClockOut.title'),
-      body: t('clock.earlyClockOut.body', { time: endsAt }),
-      confirmLabel: t('clock.earlyClockOut.confirm'),
-    });
-  }
-
-  async function readPosition(): Promise<LocalClockEvent['position']> {
-    const result = await location.getCurrentLocation();
-    if (result.status !== 'found') return undefined;
-    const { lat, lng } = result.coordinates;
-    return { lat, lng, distanceMeters: calculateDistanceMeters(office, { lat, lng }) };
-  }
-
+  const locateDraft = useLocateDraft();
   return async () => {
-    const isEarly = countMinutesBetween(clock.now(), endsAt) > EARLY_CLOCK_OUT_MINUTES;
-    if (type === 'clock_out' && isEarly && !(await confirmEarlyClockOut())) return;
-
     const isDoubleTap = queue
       .getEvents()
       .some(({ bookingId, status }) => bookingId === booking.id && status === 'draft');
@@ -91,10 +86,6 @@ export function useRecordTap(booking: Booking, type: ClockEventType): () => Prom
 
     const draft = createDraft(booking, type, clock.now());
     await queue.addEvent(draft);
-
-    const position = await readPosition();
-    const needsReason = getLocationFlags(position?.distanceMeters).includes('off_site');
-    if (needsReason) await queue.updateEvent(draft.eventId, { position });
-    else await queueDraft({ ...draft, position });
+    if (!draft.needsConfirmation) await locateDraft(draft);
   };
 }

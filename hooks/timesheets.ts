@@ -7,7 +7,6 @@ import { addByteOrderMark, getExportFileName } from '@/shared/rules/timesheet-ex
 import type { ReasonBody } from '@/shared/schemas/common';
 import type {
   BulkApprovalResult,
-  DisputeReplyInput,
   ExportRange,
   ResolutionValues,
   TimeEntry,
@@ -89,14 +88,6 @@ export function useDisputeTimesheet({ id, version }: TimeEntry): ApiAction<Reaso
       api.post<Timesheet>(`${PATH}/${id}/dispute`, { reason, expectedVersion: version }),
     successMessage: t('timesheets.dispute.success'),
     onSuccess: useCacheTimesheet(),
-  });
-}
-
-export function useReplyToDispute(id: string): ApiAction<DisputeReplyInput, Timesheet> {
-  const { t } = useTranslation();
-  return useApiAction({
-    request: (api, input: DisputeReplyInput) => api.post<Timesheet>(`${PATH}/${id}/reply`, input),
-    successMessage: t('timesheets.reply.success'),
   });
 }
 

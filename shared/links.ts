@@ -29,6 +29,7 @@ export const LINK_PATHS = {
   // Coordinator
   CredentialQueue: 'coordinator/credentials',
   DisputeQueue: 'coordinator/disputes',
+  Dispute: 'coordinator/disputes/:id',
   SupportQueue: 'coordinator/requests',
   DeletionQueue: 'coordinator/deletions',
   CoordinatorAccount: 'coordinator/account',

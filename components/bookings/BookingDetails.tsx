@@ -7,7 +7,6 @@ import { ShiftPayCard } from '@/components/feed/ShiftPayCard';
 import { ContactRows } from '@/components/messages/ContactRows';
 import { OfficeLocationCard } from '@/components/profiles/OfficeLocationCard';
 import { CandidateTimeEntryCard } from '@/components/timesheets/CandidateTimeEntryCard';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -17,6 +16,7 @@ import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
 import { useFormat } from '@/lib/i18n/use-format';
 import { canCorrectTimes } from '@/shared/rules/corrections';
 import { CancellationControl, isCancellable } from './CancellationControl';
+import { EndReasonBanner } from './EndReasonBanner';
 
 export function BookingDetails({ booking }: { booking: TrackedBooking }): ReactNode {
   const { t } = useTranslation();
@@ -35,10 +35,10 @@ export function BookingDetails({ booking }: { booking: TrackedBooking }): ReactN
         body={phase === 'past' ? schedule : undefined}
       />
       <ClockEventNotices bookingId={id} />
-      {endReason && <Banner icon="x-circle" title={t(`bookings.endReasons.${endReason}`)} />}
+      <EndReasonBanner endReason={endReason} />
       {phase !== 'past' && <ShiftPayCard shift={shift} />}
       {timeEntry && <CandidateTimeEntryCard entry={timeEntry} />}
-      {canCorrectTimes(booking, now) && !booking.hasUnsentEvents && (
+      {phase !== 'upcoming' && canCorrectTimes(booking, now) && !booking.hasUnsentEvents && (
         <ListGroup>
           <CorrectionRow booking={booking} />
         </ListGroup>

@@ -1,5 +1,4 @@
 import type { BookingPhase, TrackedBooking } from '@/lib/clock-queue/track-booking';
-import { getClockInWindowState } from '@/shared/rules/clock';
 import { countMinutesBetween } from '@/shared/rules/time';
 
 const SUMMARY_DISPLAY_MINUTES = 60;
@@ -16,7 +15,7 @@ export function selectFeaturedBooking(
   if (segment === 'past') return undefined;
   const segmentBookings = bookings.filter(({ phase }) => phase === segment);
   if (segment === 'upcoming') {
-    return segmentBookings.find(({ shift }) => getClockInWindowState(shift, now) !== 'closed');
+    return segmentBookings.find(({ shift }) => now < new Date(shift.endsAt));
   }
   return (
     segmentBookings.pop() ??

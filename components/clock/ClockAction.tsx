@@ -19,17 +19,23 @@ export function hasClockAction({ phase, shift }: TrackedBooking, now: Date): boo
 export function ClockAction({ booking }: { booking: TrackedBooking }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const windowState = getClockInWindowState(booking.shift, useNow());
+  const now = useNow();
+  const windowState = getClockInWindowState(booking.shift, now);
 
   if (booking.phase === 'in_progress') return <ClockButton booking={booking} type="clock_out" />;
-  if (windowState === 'closed') {
+  if (now >= new Date(booking.shift.endsAt)) {
     return (
-      <Button
-        size="large"
-        icon="edit-3"
-        label={t('clock.correction.enterMissed')}
-        onPress={() => navigation.navigate('CorrectTimes', { id: booking.id })}
-      />
+      <>
+        <Button
+          size="large"
+          icon="edit-3"
+          label={t('clock.correction.enterMissed')}
+          onPress={() => navigation.navigate('CorrectTimes', { id: booking.id })}
+        />
+        {windowState === 'open' && (
+          <ClockButton booking={booking} type="clock_in" variant="secondary" />
+        )}
+      </>
     );
   }
   return (

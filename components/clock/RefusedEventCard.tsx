@@ -50,7 +50,7 @@ export function RefusedEventCard({ event }: { event: LocalClockEvent }): ReactNo
       <CardHeader
         leading={<IconTile icon="alert-triangle" tone="error" />}
         title={t(`clock.${event.type}.refused`, { time: event.occurredAt })}
-        subtitle={`${event.officeName} · ${formatDate(event.occurredAt, 'medium')}`}
+        subtitle={`${event.office.name} · ${formatDate(event.occurredAt, 'short')}`}
       />
       {event.error && <Text role="alert">{translateError(event.error)}</Text>}
       <Row wrap>

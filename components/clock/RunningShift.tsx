@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EndReasonBanner } from '@/components/bookings/EndReasonBanner';
 import { ContactRows } from '@/components/messages/ContactRows';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -39,10 +40,11 @@ export function RunningShift({ booking, clockInAt }: RunningShiftProps): ReactNo
   const breakText =
     shift.breakMinutes > 0
       ? t('clock.unpaidBreak', { duration: formatDuration(shift.breakMinutes) })
-      : t('clock.noBreak');
+      : t('timesheets.times.noBreak');
 
   return (
     <>
+      <EndReasonBanner endReason={booking.endReason} />
       <Card variant="brand" gap="md">
         <Row wrap justify="space-between">
           <Text variant="overline" isMuted>

@@ -6,7 +6,7 @@ import { TimesCaption } from '@/components/timesheets/TimesCaption';
 import { WorkedTimesFields } from '@/components/timesheets/WorkedTimesFields';
 import { useApiForm } from '@/hooks/api-form';
 import { useResolveDispute } from '@/hooks/timesheets';
-import { getLocalTime } from '@/shared/rules/calendar';
+import { getWorkedTimesValues } from '@/shared/rules/worked-times';
 import { resolutionSchema, type Timesheet } from '@/shared/schemas/time-entries';
 
 interface ResolveSheetProps {
@@ -23,9 +23,7 @@ export function ResolveSheet({ timesheet, onClose, onResolved }: ResolveSheetPro
   const form = useApiForm({
     schema: resolutionSchema,
     defaultValues: {
-      startTime: getLocalTime(clockInAt),
-      endTime: getLocalTime(clockOutAt ?? shift.endsAt),
-      breakMinutes: String(breakMinutes),
+      ...getWorkedTimesValues({ clockInAt, clockOutAt: clockOutAt ?? shift.endsAt, breakMinutes }),
       note: '',
     },
     action: useResolveDispute(id, openedVersion ?? timesheet.version),

@@ -15,19 +15,19 @@ function CurrencyTotal({ total }: { total: EarningsTotal }): ReactNode {
   const { currency, pay, pendingPay, workedMinutes, shiftCount } = total;
   return (
     <Column>
-      <Row wrap gap="xxs" justify="space-between" align="baseline">
+      <Row wrap align="baseline">
         <Text variant="display">{formatMoney(pay)}</Text>
-        <Text variant="cardTitle">{formatDuration(workedMinutes)}</Text>
+        <Text isMuted>{currency}</Text>
       </Row>
-      <Row justify="space-between" align="flex-start">
-        <Text variant="caption" isMuted>
-          {Number(pendingPay) > 0
-            ? `${currency} · ${t('earnings.pendingPay', { amount: formatMoney(pendingPay) })}`
-            : currency}
+      <Row wrap gap="xxs" justify="space-between" align="baseline">
+        <Text variant="label">
+          {`${formatDuration(workedMinutes)} · ${t('earnings.shiftCount', { count: shiftCount })}`}
         </Text>
-        <Text variant="caption" isMuted>
-          {t('earnings.shiftCount', { count: shiftCount })}
-        </Text>
+        {Number(pendingPay) > 0 && (
+          <Text variant="caption" isMuted>
+            {t('earnings.pendingPay', { amount: formatMoney(pendingPay) })}
+          </Text>
+        )}
       </Row>
     </Column>
   );
@@ -42,9 +42,7 @@ export function EarningsTotals({ totals }: { totals: EarningsTotal[] | undefined
         <Text variant="display" isMuted>
           –
         </Text>
-        <Text variant="caption" isMuted>
-          {currency}
-        </Text>
+        <Text isMuted>{currency}</Text>
       </Column>
     );
   }

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
+import { Banner } from '@/components/ui/Banner';
 import { useApiForm } from '@/hooks/api-form';
-import { useReplyToDispute } from '@/hooks/timesheets';
+import { useReplyToDispute } from '@/hooks/bookings';
 import { disputeReplySchema, type TimeEntry } from '@/shared/schemas/time-entries';
 
 interface DisputeReplySheetProps {
@@ -28,6 +29,13 @@ export function DisputeReplySheet({ entry, onClose }: DisputeReplySheetProps): R
       submitLabel={t('timesheets.reply.submit')}
       onClose={onClose}
     >
+      {entry.disputeReason !== null && (
+        <Banner
+          icon="home"
+          tone="neutral"
+          body={t('timesheets.quote', { text: entry.disputeReason })}
+        />
+      )}
       <TextField
         control={form.control}
         name="reply"

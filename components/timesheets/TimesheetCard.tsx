@@ -19,8 +19,8 @@ import { useEntryFormat } from './use-entry-format';
 export function TimesheetCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPay } = useEntryFormat();
-  const { id, status, shift, original } = timesheet;
+  const { formatBreak, formatPay } = useEntryFormat();
+  const { id, status, shift, original, breakMinutes } = timesheet;
   const isSubmitted = status === 'submitted';
   const statusBadge = <TimeEntryStatusBadge status={status} />;
   return (
@@ -37,6 +37,11 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }): ReactNod
       <Divider />
       <Column gap="xs">
         <TimeEntryStats entry={timesheet} />
+        {breakMinutes !== shift.breakMinutes && (
+          <Text variant="badge">
+            {t('timesheets.times.changedBreak', { breakSummary: formatBreak(breakMinutes) })}
+          </Text>
+        )}
         <TimesCaption
           label={t('timesheets.times.scheduled')}
           clockInAt={shift.startsAt}

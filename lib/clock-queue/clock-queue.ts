@@ -2,19 +2,20 @@ import type { KeyValueStorage } from '@/lib/device/storage';
 import type { ClockEventType } from '@/shared/enums';
 import type { Coordinates } from '@/shared/rules/distance';
 import type { ErrorDetail } from '@/shared/schemas/field-errors';
+import type { Office } from '@/shared/schemas/profiles';
 
 /** A tap on Clock in or Clock out that the server has not accepted yet. */
 export interface LocalClockEvent {
   eventId: string;
   bookingId: string;
   shiftId: string;
-  officeName: string;
-  coordinatesConfirmed: boolean;
+  office: Pick<Office, 'name' | 'lat' | 'lng' | 'coordinatesConfirmed'>;
   type: ClockEventType;
   /** The phone's time of the tap, with the office's offset. */
   occurredAt: string;
-  /** A draft awaits its position or its reason. */
+  /** A draft awaits its confirmation, its position or its reason. */
   status: 'draft' | 'queued' | 'refused';
+  needsConfirmation: boolean;
   position?: Coordinates & { distanceMeters: number };
   reason?: string;
   /** The error of the latest attempt to send the event. */
@@ -72,6 +73,7 @@ function createClockQueue(storage: KeyValueStorage, userId: string): ClockQueue 
     return lastWrite;
   }
 
+  // The first synchronization restores the stored events.
   void saveEvents([]);
   return {
     getEvents: () => events,

@@ -1,10 +1,12 @@
 import type { TimeEntryFlag } from '@/shared/enums';
 import { getClockInCloseTime, getClockInOpenTime } from './deadlines';
-import { MINUTE_MS, addMilliseconds, type Instant } from './time';
+import { MINUTE_MS, addMilliseconds, countMinutesBetween, type Instant } from './time';
 
 const MAX_ON_SITE_DISTANCE_METERS = 300;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_SEND_DELAY_MS = 5 * MINUTE_MS;
+const MAX_USUAL_REMAINING_MINUTES = 60;
+const MIN_USUAL_ELAPSED_MINUTES = 5;
 
 export function getClockInWindowState(
   { startsAt, endsAt }: { startsAt: Instant; endsAt: Instant },
@@ -12,6 +14,14 @@ export function getClockInWindowState(
 ): 'not_open' | 'open' | 'closed' {
   if (time < getClockInOpenTime(startsAt)) return 'not_open';
   return time <= getClockInCloseTime(endsAt) ? 'open' : 'closed';
+}
+
+/** A clock-out that may be a mistake: long before the shift's end, or a double tap on Clock in. */
+export function isEarlyClockOut(clockInAt: Instant, endsAt: Instant, time: Instant): boolean {
+  return (
+    countMinutesBetween(time, endsAt) > MAX_USUAL_REMAINING_MINUTES ||
+    countMinutesBetween(clockInAt, time) < MIN_USUAL_ELAPSED_MINUTES
+  );
 }
 
 /** `distanceMeters` is from the office, and undefined for an event without a position. */

@@ -14,6 +14,29 @@ interface Schedule {
   endsAt: string;
 }
 
+interface RecordedTimes {
+  clockInAt: string;
+  clockOutAt: string;
+  breakMinutes: number;
+}
+
+/**
+ * Converts timestamps to a form's local times. An automatic clock-out can precede the clock-in,
+ * which a form would read as the next day, so the clock-in replaces it.
+ */
+export function getWorkedTimesValues({
+  clockInAt,
+  clockOutAt,
+  breakMinutes,
+}: RecordedTimes): Record<'startTime' | 'endTime' | 'breakMinutes', string> {
+  const isReversed = new Date(clockOutAt) < new Date(clockInAt);
+  return {
+    startTime: getLocalTime(clockInAt),
+    endTime: getLocalTime(isReversed ? clockInAt : clockOutAt),
+    breakMinutes: String(breakMinutes),
+  };
+}
+
 /**
  * The local date of a typed clock-in time: the one nearest to the middle of the shift.
  * For a 22:00 to 06:00 shift, "00:15" is on the second day.

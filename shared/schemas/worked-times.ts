@@ -8,7 +8,8 @@ export const workedTimesSchema = z.object({
   startTime: timeSchema,
   endTime: timeSchema,
   breakMinutes: z
-    .union([z.number(), z.string().trim().min(1).regex(/^\d+$/).transform(Number)])
+    .union([z.number(), z.string().trim().min(1).regex(/^\d+$/)])
+    .transform(Number)
     .pipe(z.number().int().min(0).max(MAX_BREAK_MINUTES)),
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getCancellationMode } from '@/shared/rules/cancellation';
-import { getLocationFlags, resolveEventTime } from '@/shared/rules/clock';
+import { getLocationFlags, isEarlyClockOut, resolveEventTime } from '@/shared/rules/clock';
 import { MINUTE_MS, addMilliseconds } from '@/shared/rules/time';
 
 const now = new Date('2027-01-15T14:00:00Z');
@@ -15,6 +15,23 @@ describe('getLocationFlags', () => {
   ])('maps a distance of %s m to %j', (distanceMeters, expectedFlags) => {
     expect(getLocationFlags(distanceMeters)).toEqual(expectedFlags);
   });
+});
+
+describe('isEarlyClockOut', () => {
+  it.each([
+    [420, 60, false],
+    [420, 61, true],
+    [5, 55, false],
+    [4, 56, true],
+  ])(
+    'with %i minutes elapsed and %i remaining is %s',
+    (elapsedMinutes, remainingMinutes, expected) => {
+      const clockInAt = addMilliseconds(now, -elapsedMinutes * MINUTE_MS);
+      const endsAt = addMilliseconds(now, remainingMinutes * MINUTE_MS);
+
+      expect(isEarlyClockOut(clockInAt, endsAt, now)).toBe(expected);
+    },
+  );
 });
 
 describe('resolveEventTime', () => {

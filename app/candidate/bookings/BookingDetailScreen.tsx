@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BookingDetails } from '@/components/bookings/BookingDetails';
 import { BookingMenu } from '@/components/bookings/BookingMenu';
 import { ClockAction, hasClockAction } from '@/components/clock/ClockAction';
-import { OffSiteSheet } from '@/components/clock/OffSiteSheet';
+import { ClockDraftSheet } from '@/components/clock/ClockDraftSheet';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useBooking } from '@/hooks/bookings';
@@ -23,7 +23,7 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ id: string }>
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(data) => <BookingDetails booking={data} />}</QueryView>
-      <OffSiteSheet />
+      <ClockDraftSheet />
     </Screen>
   );
 }

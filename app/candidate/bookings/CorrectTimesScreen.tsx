@@ -15,8 +15,8 @@ import { useBooking, useCorrectTimes } from '@/hooks/bookings';
 import { useLocalClockEvents } from '@/hooks/clock-queue';
 import type { LocalClockEvent } from '@/lib/clock-queue/clock-queue';
 import { useFormat } from '@/lib/i18n/use-format';
-import { getLocalTime } from '@/shared/rules/calendar';
 import { isChangeDisputed } from '@/shared/rules/corrections';
+import { getWorkedTimesValues } from '@/shared/rules/worked-times';
 import type { Booking } from '@/shared/schemas/bookings';
 import { correctionSchema, type CorrectionValues } from '@/shared/schemas/clock';
 
@@ -28,12 +28,12 @@ function getDefaultValues(
   const unmatchedClockOut = events.find(
     ({ bookingId, error }) => bookingId === id && error?.code === 'clock_in_missing',
   );
-  return {
-    startTime: getLocalTime(timeEntry?.clockInAt ?? shift.startsAt),
-    endTime: getLocalTime(timeEntry?.clockOutAt ?? unmatchedClockOut?.occurredAt ?? shift.endsAt),
-    breakMinutes: String((timeEntry ?? shift).breakMinutes),
-    reason: '',
-  };
+  const times = getWorkedTimesValues({
+    clockInAt: timeEntry?.clockInAt ?? shift.startsAt,
+    clockOutAt: timeEntry?.clockOutAt ?? unmatchedClockOut?.occurredAt ?? shift.endsAt,
+    breakMinutes: (timeEntry ?? shift).breakMinutes,
+  });
+  return { ...times, reason: '' };
 }
 
 function CorrectionForm({ booking }: { booking: Booking }): ReactNode {

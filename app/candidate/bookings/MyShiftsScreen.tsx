@@ -47,7 +47,7 @@ export function MyShiftsScreen(): ReactNode {
       actions={
         <IconButton
           icon="bar-chart-2"
-          label={t('bookings.earnings')}
+          label={t('earnings.title')}
           onPress={() => navigation.navigate('Earnings')}
         />
       }

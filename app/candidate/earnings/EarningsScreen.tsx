@@ -77,7 +77,7 @@ export function EarningsScreen(): ReactNode {
             title={t(`earnings.empty.${unit}`)}
             body={t('earnings.empty.body')}
             action={{
-              label: t('earnings.empty.action'),
+              label: t('bookings.findShifts'),
               onPress: () =>
                 navigation.navigate('CandidateTabs', { screen: 'ShiftFeed' }, { pop: true }),
             }}

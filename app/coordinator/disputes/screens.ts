@@ -1,5 +1,6 @@
+import { LINK_PATHS } from '@/shared/links';
 import { DisputeScreen } from './DisputeScreen';
 
 export const disputeScreens = {
-  Dispute: DisputeScreen,
+  Dispute: { screen: DisputeScreen, linking: LINK_PATHS.Dispute },
 };

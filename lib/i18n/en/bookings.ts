@@ -1,12 +1,11 @@
 import type { BookingErrorCode } from '@/shared/error-codes/bookings';
 
 export const bookings = {
-  earnings: 'Hours and earnings',
   phases: { upcoming: 'Upcoming', in_progress: 'In progress', past: 'Past' },
   empty: {
     upcoming: {
       title: 'No upcoming shifts',
-      body: 'Accept a shift and it shows up here, with its clock-in.',
+      body: 'The shifts you accept show up here. On the day, this is where you clock in.',
     },
     in_progress: {
       title: 'You’re off the clock',
@@ -47,8 +46,6 @@ export const bookings = {
     title: 'Your shift',
     addToCalendar: 'Add to calendar',
     contactCoordinator: 'Contact the coordinator',
-    report: 'Report this office',
-    block: 'Block this office',
   },
   cancel: {
     deadline: 'You can cancel until',
@@ -67,7 +64,7 @@ export const bookings = {
       family: 'Family emergency',
       transport: 'No way to get there',
     },
-    submit: 'Ask to cancel',
+    submit: 'Send request',
     done: 'Request sent to the coordinator',
     open: {
       title: 'Cancellation requested.',

@@ -13,6 +13,5 @@ export const earnings = {
     month: 'No hours in this month',
     year: 'No hours in this year',
     body: 'Your hours and pay show here as soon as you clock out of a shift.',
-    action: 'Find a shift',
   },
 };

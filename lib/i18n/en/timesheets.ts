@@ -15,6 +15,7 @@ export const timesheets = {
     break: 'Unpaid break',
     minuteUnit: 'min',
     breakSummary: '{{duration}}\u00a0break',
+    changedBreak: 'Changed: {{breakSummary}}',
     noBreak: 'no break',
     noClockOut: 'no clock-out',
     scheduled: 'Scheduled',

@@ -1,12 +1,11 @@
 import type * as en from '../en/bookings';
 
 export const bookings: typeof en.bookings = {
-  earnings: 'Heures et revenus',
   phases: { upcoming: 'À venir', in_progress: 'En cours', past: 'Passés' },
   empty: {
     upcoming: {
       title: 'Aucun quart à venir',
-      body: 'Acceptez un quart et il s’affichera ici, avec son pointage.',
+      body: 'Les quarts acceptés s’affichent ici. C’est aussi ici que vous pointez, le jour venu.',
     },
     in_progress: {
       title: 'Aucun quart en cours',
@@ -47,8 +46,6 @@ export const bookings: typeof en.bookings = {
     title: 'Votre quart',
     addToCalendar: 'Ajouter au calendrier',
     contactCoordinator: 'Contacter la coordination',
-    report: 'Signaler cette clinique',
-    block: 'Bloquer cette clinique',
   },
   cancel: {
     deadline: 'Annulation possible jusqu’au',
@@ -61,13 +58,13 @@ export const bookings: typeof en.bookings = {
   request: {
     hint: 'Dans moins de 24 h. Contactez la coordination pour annuler.',
     title: 'Contacter la coordination',
-    body: 'Ce quart commence dans moins de 24 heures : la coordination doit vous libérer. Nous préviendrons la clinique dès maintenant. Cela comptera comme une annulation tardive.',
+    body: 'Ce quart commence dans moins de 24 heures\u00a0: la coordination doit vous libérer. Nous préviendrons la clinique dès maintenant. Cela comptera comme une annulation tardive.',
     suggestions: {
       illness: 'Je suis malade',
       family: 'Urgence familiale',
       transport: 'Aucun transport',
     },
-    submit: 'Demander l’annulation',
+    submit: 'Envoyer la demande',
     done: 'Demande envoyée à la coordination',
     open: {
       title: 'Annulation demandée.',

@@ -5,7 +5,7 @@ export const earnings: typeof en.earnings = {
   units: { week: 'Semaine', month: 'Mois', year: 'Année' },
   shiftCount_one: '{{count}} quart',
   shiftCount_other: '{{count}} quarts',
-  pendingPay: '{{amount}} en attente d’approbation',
+  pendingPay: '{{amount}} à approuver',
   barsShowHours: 'Barres en heures',
   earlier: 'Avant',
   later: 'Après',
@@ -15,6 +15,5 @@ export const earnings: typeof en.earnings = {
     month: 'Aucune heure pour ce mois',
     year: 'Aucune heure pour cette année',
     body: 'Vos heures et votre paie s’affichent ici dès que vous pointez le départ.',
-    action: 'Trouver un quart',
   },
 };

@@ -15,6 +15,7 @@ export const timesheets: typeof en.timesheets = {
     break: 'Pause non payée',
     minuteUnit: 'min',
     breakSummary: 'pause\u00a0de\u00a0{{duration}}',
+    changedBreak: 'Modification\u00a0: {{breakSummary}}',
     noBreak: 'sans pause',
     noClockOut: 'départ non pointé',
     scheduled: 'Prévu',
