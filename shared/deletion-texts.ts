@@ -14,7 +14,7 @@ const en = {
       'Candidates no longer find you. Your upcoming shifts are cancelled and your jobs are closed. Booked candidates are told.',
     removed:
       'Your e-mail address, street address, phone number, pin, jobs, shift notes, favorites, messages and notifications.',
-    kept: 'Your practice name, city and time zone, with the times and pay of worked shifts, so that candidates keep their hours.',
+    kept: 'Your practice name, city, country and time zone, with the times and pay of your shifts, so that candidates keep their hours.',
   },
 };
 
@@ -24,7 +24,7 @@ const fr = {
     immediate:
       'Les alertes cessent et les cliniques ne vous trouvent plus. Vos quarts à venir sont libérés, et ces cliniques en sont avisées.',
     removed:
-      'Votre profil, votre courriel, vos permis et cartes de RCR avec leurs fichiers, vos disponibilités, candidatures, messages et notifications.',
+      'Votre profil, votre courriel, vos permis et certificats de RCR avec leurs fichiers, vos disponibilités, candidatures, messages et notifications.',
     kept: 'Les heures et la paie de vos quarts travaillés, pour les registres des cliniques. Votre nom, vos positions et vos commentaires en sont retirés.',
   },
   office: {
@@ -32,9 +32,9 @@ const fr = {
       'Les candidats ne vous trouvent plus. Vos quarts à venir sont annulés et vos offres d’emploi, fermées. Les personnes réservées en sont avisées.',
     removed:
       'Votre courriel, votre adresse, votre téléphone, votre repère, vos offres d’emploi, notes de quart, favoris, messages et notifications.',
-    kept: 'Le nom, la ville et le fuseau horaire de la clinique, avec les heures et la paie des quarts travaillés, pour que les candidats gardent leurs relevés.',
+    kept: 'Le nom, la ville, le pays et le fuseau horaire de la clinique, avec les heures et la paie de ses quarts, pour que les candidats gardent leurs relevés.',
   },
 };
 
-/** What a deletion does, as the app and the public pages explain it. */
+/** What a deletion does, as the app, the public pages and the final e-mail explain it. */
 export const DELETION_TEXTS: Record<Language, typeof en> = { en, fr };

@@ -1,4 +1,5 @@
 import type { Language } from '@/shared/enums';
+import { FORMATTERS } from '@/shared/format';
 import { html } from './html';
 import { renderPage } from './render-page';
 import { PAGE_TEXTS } from './texts';
@@ -7,6 +8,9 @@ export interface LegalDocument {
   introduction: string;
   sections: { title: string; items: string[] }[];
 }
+
+/** The date of the latest change to the privacy policy or the terms of use. */
+const REVISION_DATE = '2027-01-08';
 
 export function renderLegalDocument(
   language: Language,
@@ -27,6 +31,7 @@ export function renderLegalDocument(
     { title: texts[name], body: introduction, url: { path: `/${name}` } },
     html`${sectionMarkup}
       <h2>${texts.contactTitle}</h2>
-      <p>${texts.contactBody} <a href="mailto:${supportEmail}">${supportEmail}</a>.</p>`,
+      <p>${texts.contactBody} <a href="mailto:${supportEmail}">${supportEmail}</a>.</p>
+      <p>${texts.lastUpdated} ${FORMATTERS[language].formatDate(REVISION_DATE, 'withYear')}</p>`,
   );
 }

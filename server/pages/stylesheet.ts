@@ -12,7 +12,7 @@ export const STYLESHEET = `
 * { box-sizing: border-box; margin: 0; }
 body {
   background: linear-gradient(var(--brand) 140px, var(--background) 0) no-repeat var(--background);
-  color: var(--onSurface); font: 1rem/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
+  color: var(--onSurface); font: 1rem/1.5 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere;
   padding: 0 16px;
 }
 header, main, footer { max-width: 640px; margin: auto; }

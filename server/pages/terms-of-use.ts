@@ -62,7 +62,7 @@ const fr: LegalDocument = {
       title: 'Votre compte',
       items: [
         'Fournissez des renseignements exacts, tenez-les à jour et n’utilisez que votre propre compte.',
-        'Pour accepter un quart, il faut un permis et une carte de RCR vérifiés et valides à sa date. Lorsqu’aucun permis n’est délivré, un certificat, un diplôme ou une lettre de référence est vérifié à la place.',
+        'Pour accepter un quart, il faut un permis et un certificat de RCR vérifiés et valides à sa date. Lorsqu’aucun permis n’est délivré, un certificat, un diplôme ou une lettre de référence est vérifié à la place.',
         'Vérifié signifie que la coordination a examiné le document téléversé. Les cliniques restent responsables des vérifications exigées par leur ordre professionnel.',
       ],
     },

@@ -7,6 +7,7 @@ const en = {
   terms: 'Terms of use',
   contactTitle: 'Questions',
   contactBody: 'Contact the coordinator in the app, or write to',
+  lastUpdated: 'Last updated',
   failure: { title: 'Something went wrong', body: 'Please try again in a moment.' },
   invalidLink: {
     title: 'This link doesn’t work',
@@ -55,6 +56,7 @@ const fr: typeof en = {
   terms: 'Conditions d’utilisation',
   contactTitle: 'Questions',
   contactBody: 'Écrivez à la coordination dans l’application ou à',
+  lastUpdated: 'Dernière mise à jour le',
   failure: { title: 'Un problème est survenu', body: 'Veuillez réessayer dans un instant.' },
   invalidLink: {
     title: 'Ce lien ne fonctionne pas',

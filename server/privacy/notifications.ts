@@ -5,6 +5,7 @@ import type { Email } from '@/server/core/mailer';
 import { renderEmail } from '@/server/core/render-email';
 import { getDateInZone } from '@/server/core/time-zone';
 import type { NotificationContent } from '@/server/notifications/notify-user';
+import { DELETION_TEXTS } from '@/shared/deletion-texts';
 import { FORMATTERS } from '@/shared/format';
 import { createLink } from '@/shared/links';
 import { getDeletionDueTime } from '@/shared/rules/deletion';
@@ -12,11 +13,13 @@ import { getDeletionDueTime } from '@/shared/rules/deletion';
 const COMPLETION_TEXTS = {
   en: {
     title: 'Your Cuspday account was deleted',
-    body: 'Your profile, files and messages are gone. Only anonymous pay records remain. This is our last e-mail, and you’re welcome to sign up again at any time.',
+    body: 'Your profile, files and messages are gone. Here is what we keep:',
+    footer: 'This is our last e-mail, and you’re welcome to sign up again at any time.',
   },
   fr: {
     title: 'Votre compte Cuspday a été supprimé',
-    body: 'Votre profil, vos fichiers et vos messages sont supprimés. Seuls des registres de paie anonymes sont conservés. Ceci est notre dernier courriel, et vous pouvez vous réinscrire en tout temps.',
+    body: 'Votre profil, vos fichiers et vos messages sont supprimés. Voici ce que nous conservons\u00a0:',
+    footer: 'Ceci est notre dernier courriel, et vous pouvez vous réinscrire en tout temps.',
   },
 };
 
@@ -41,7 +44,12 @@ export function createDeletionRequestNotification(
   };
 }
 
-export function createDeletionCompletedEmail({ email, language }: UserRow): Email {
-  const content = COMPLETION_TEXTS[language];
-  return { to: email, subject: content.title, ...renderEmail({ ...content, language }) };
+export function createDeletionCompletedEmail({ email, language, role }: UserRow): Email {
+  const { title, body, footer } = COMPLETION_TEXTS[language];
+  const { kept } = DELETION_TEXTS[language][role === 'office' ? 'office' : 'candidate'];
+  return {
+    to: email,
+    subject: title,
+    ...renderEmail({ language, title, body: `${body}\n\n${kept}`, footer }),
+  };
 }

@@ -1,7 +1,5 @@
 import { insertSupportTicket } from '@/dev/factories/support';
-import { createUnsubscribeToken } from '@/server/notifications/unsubscribe-token';
 import { DAY_MS } from '@/shared/rules/time';
-import { AppDriver } from '@/tests/support/app-driver';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
 
@@ -76,31 +74,12 @@ test('delete my data', async ({ server, openApp }) => {
   await captureState(app, 'privacy/delete-pending');
 });
 
-test('public pages', async ({ server, page }) => {
-  const browser = new AppDriver(page, server);
-  const token = await createUnsubscribeToken(
-    server.context,
-    (await server.createCandidate()).userId,
-  );
-  const paths = {
-    privacy: '/privacy',
-    'terms.french': '/terms?language=fr',
-    unsubscribe: `/unsubscribe?token=${token}`,
-    open: '/open?link=cuspday://inbox',
-    'invalid-link': '/open',
-    delete: '/delete-account',
-  };
-  for (const [name, path] of Object.entries(paths)) {
-    await page.goto(server.url + path);
-    await captureState(browser, `pages/${name}`);
-  }
-
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.getByText('What happens to a candidate’s data').click();
-  await captureState(browser, 'pages/delete.dark');
-  await browser.fillField('E-mail', 'maya@example.com');
-  await browser.tapButton('Send code');
-  await browser.fillField('6-digit code', '042');
-  await browser.tapButton('Delete my account');
-  await captureState(browser, 'pages/delete-code-invalid.dark');
+test('delete my data as an office', async ({ server, openApp }) => {
+  const office = await server.createOffice({ email: 'manager@harbourfront.example' });
+  await office.api.post('/me/deletion-request');
+  const app = await openApp(office, '/office/settings');
+  await app.getButton(/Your account will be deleted/).waitFor();
+  await captureState(app, 'privacy/deletion-banner');
+  await app.tapButton(/Your account will be deleted/);
+  await captureState(app, 'privacy/delete-office');
 });

@@ -93,6 +93,12 @@ describe('POST /deletion-requests/:userId/complete', () => {
     ]);
   });
 
+  it('tells an office by e-mail that its practice name is kept', async () => {
+    await postCompletion(await requestDeletion(await server.createOffice()));
+
+    expect(server.emails[0].text).toContain('Your practice name, city');
+  });
+
   it('removes the files in the next task run when the file store fails', async () => {
     const { fileStore } = server.context;
     const candidate = await requestDeletion(await server.createCandidate());
