@@ -28,8 +28,12 @@ export function useCredentialQueue(status: CredentialStatus): ApiList<QueuedCred
   return useApiList(getQueuePath(status));
 }
 
-export function useCredentialReview(id: string): ApiQuery<CredentialReview> {
-  const queued = useCachedListItem<QueuedCredential>(getQueuePath('pending'), id);
+/** `status` names the cached list that supplies the data until the response arrives. */
+export function useCredentialReview(
+  id: string,
+  status: CredentialStatus,
+): ApiQuery<CredentialReview> {
+  const queued = useCachedListItem<QueuedCredential>(getQueuePath(status), id);
   return useApiQuery<CredentialReview>(`/credentials/${id}`, {
     placeholder: queued && { ...queued, previousRejectReason: null, history: [] },
   });

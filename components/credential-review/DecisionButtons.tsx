@@ -13,6 +13,8 @@ interface DecisionButtonsProps {
   onDecided: () => void;
 }
 
+const SUGGESTED_REASONS = ['unreadable', 'mismatch', 'name'] as const;
+
 /** Reject and Verify, for a pending credential. */
 export function DecisionButtons({
   credential,
@@ -25,7 +27,7 @@ export function DecisionButtons({
   const rejection = useReviewCredential(credential, 'reject');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Row>
+    <Row wrap>
       <Button
         size="large"
         variant="secondary"
@@ -47,7 +49,10 @@ export function DecisionButtons({
           tone="error"
           title={t('credentials.review.rejectTitle')}
           body={t('credentials.review.rejectBody', { name: credential.candidateName })}
-          suggestions={Object.values(t('credentials.review.reasons', { returnObjects: true }))}
+          fieldLabel={t(`credentials.review.reasonLabel.${credential.candidateLanguage}`)}
+          suggestions={SUGGESTED_REASONS.map((reason) =>
+            t(`credentials.review.reasons.${reason}`, { lng: credential.candidateLanguage }),
+          )}
           submitLabel={t('credentials.review.rejectSubmit')}
           isDestructive
           action={rejection}

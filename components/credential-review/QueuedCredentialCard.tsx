@@ -15,15 +15,16 @@ import { ReviewHeader } from './ReviewHeader';
 export function QueuedCredentialCard({ credential }: { credential: QueuedCredential }): ReactNode {
   const navigation = useNavigation();
   const { title, details } = useCredentialText(credential);
+  const { id, status, type } = credential;
   return (
     <Card
       gap="md"
-      tone={CREDENTIAL_STATUS_STYLES[credential.status].tone}
-      onPress={() => navigation.navigate('CredentialReview', { id: credential.id })}
+      tone={CREDENTIAL_STATUS_STYLES[status].tone}
+      onPress={() => navigation.navigate('CredentialReview', { id, status })}
     >
       <ReviewHeader credential={credential} subtitle={title} />
       <Row>
-        <Icon name={CREDENTIAL_TYPE_ICONS[credential.type]} isMuted />
+        <Icon name={CREDENTIAL_TYPE_ICONS[type]} isMuted />
         <Column fill>
           <Text variant="label">{details}</Text>
         </Column>

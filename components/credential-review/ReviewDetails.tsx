@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DocumentFrame } from '@/components/documents/DocumentFrame';
+import { DocumentFrame, type ImageSize } from '@/components/documents/DocumentFrame';
 import { DocumentPage } from '@/components/documents/DocumentPage';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
@@ -20,9 +20,17 @@ export function ReviewDetails({ review, onDocumentLoad }: ReviewDetailsProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pageCount, rejectReason, previousRejectReason } = review;
+  const [imageSize, setImageSize] = useState<ImageSize>();
+
+  function handleDocumentLoad(size: ImageSize): void {
+    setImageSize(size);
+    onDocumentLoad();
+  }
+
   return (
     <>
       <DocumentFrame
+        imageSize={imageSize}
         controls={
           <>
             {pageCount > 1 && (
@@ -40,7 +48,7 @@ export function ReviewDetails({ review, onDocumentLoad }: ReviewDetailsProps): R
           key={review.fileKey}
           credentialId={review.id}
           pageNumber={1}
-          onLoad={onDocumentLoad}
+          onLoad={handleDocumentLoad}
         />
       </DocumentFrame>
       {rejectReason !== null && (

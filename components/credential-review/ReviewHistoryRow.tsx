@@ -20,9 +20,9 @@ export function ReviewHistoryRow({ review }: { review: CredentialReview }): Reac
   const [isOpen, setIsOpen] = useState(false);
   const [latest] = review.history;
 
-  function openReview(id: string): void {
+  function openReview({ id, status }: Credential): void {
     setIsOpen(false);
-    navigation.dispatch(StackActions.push('CredentialReview', { id }));
+    navigation.dispatch(StackActions.push('CredentialReview', { id, status }));
   }
 
   return (
@@ -49,7 +49,7 @@ export function ReviewHistoryRow({ review }: { review: CredentialReview }): Reac
             <CredentialCard
               key={credential.id}
               credential={credential}
-              onPress={() => openReview(credential.id)}
+              onPress={() => openReview(credential)}
             />
           ))}
         </Sheet>

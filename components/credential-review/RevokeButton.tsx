@@ -24,6 +24,7 @@ export function RevokeButton({ credential }: { credential: QueuedCredential }): 
           tone="error"
           title={t('credentials.review.revokeTitle')}
           body={t('credentials.review.revokeBody', { name: credential.candidateName })}
+          fieldLabel={t(`credentials.review.reasonLabel.${credential.candidateLanguage}`)}
           submitLabel={t('credentials.review.revokeSubmit')}
           isDestructive
           action={revocation}

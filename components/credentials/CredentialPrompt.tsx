@@ -5,16 +5,16 @@ import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCredentialGaps } from '@/hooks/credentials';
-import { findActionableGap } from '@/shared/rules/credentials';
+import { findPrimaryGap } from '@/shared/rules/credentials';
 import { CredentialGapRow } from './CredentialGapRow';
 
 /** Renders nothing once the candidate has a valid license and CPR card. */
 export function CredentialPrompt(): ReactNode {
   const { t } = useTranslation();
   const gaps = useCredentialGaps() ?? [];
-  if (gaps.length === 0) return null;
+  const primaryGap = findPrimaryGap(gaps);
+  if (!primaryGap) return null;
 
-  const isUnderReview = !findActionableGap(gaps);
   return (
     <Card padding="none" gap="none">
       <Column gap="xxs" padding="lg">
@@ -22,7 +22,7 @@ export function CredentialPrompt(): ReactNode {
           {t('credentials.prompt.overline')}
         </Text>
         <Text role="heading" variant="title">
-          {isUnderReview ? t('credentials.prompt.pendingTitle') : t('credentials.prompt.title')}
+          {t(`credentials.prompt.${primaryGap.reason}`)}
         </Text>
       </Column>
       {gaps.map((gap) => (

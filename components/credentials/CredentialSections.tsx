@@ -43,7 +43,7 @@ export function CredentialSections({ credentials, gaps }: CredentialSectionsProp
               key={credential.id}
               credential={credential}
               needsRenewal={
-                isDueForRenewal(credential, credentials, today) &&
+                isDueForRenewal(credential, credentials, { profession, today }) &&
                 !hasRenewal(credential, credentials, 'pending')
               }
             />

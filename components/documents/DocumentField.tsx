@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import type { LocalDocument } from '@/lib/device/documents-photo';
 import { MAX_FILE_BYTES } from '@/shared/rules/documents';
 import { addFieldError } from '@/shared/schemas/field-errors';
-import { DocumentFrame } from './DocumentFrame';
+import { DocumentFrame, type ImageSize } from './DocumentFrame';
 import { DocumentSources } from './DocumentSources';
 
 interface SelectedDocumentProps {
@@ -32,6 +32,7 @@ export const localDocumentSchema = z.custom<LocalDocument>().superRefine((file, 
 
 function SelectedDocument({ file, onRemove }: SelectedDocumentProps): ReactNode {
   const { t } = useTranslation();
+  const [imageSize, setImageSize] = useState<ImageSize>();
   const removeButton = (
     <IconButton icon="trash-2" label={t('credentials.form.removeFile')} onPress={onRemove} />
   );
@@ -44,13 +45,14 @@ function SelectedDocument({ file, onRemove }: SelectedDocumentProps): ReactNode 
     );
   }
   return (
-    <DocumentFrame controls={removeButton}>
+    <DocumentFrame imageSize={imageSize} controls={removeButton}>
       <Image
         source={file.uri}
         accessible
         accessibilityLabel={t('credentials.form.selectedPhoto')}
         contentFit="contain"
         cachePolicy="none"
+        onLoad={({ source }) => setImageSize(source)}
         style={StyleSheet.absoluteFill}
       />
     </DocumentFrame>

@@ -8,11 +8,12 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/session';
 import { useColors } from '@/lib/theme/use-colors';
+import type { ImageSize } from './DocumentFrame';
 
 interface DocumentPageProps {
   credentialId: string;
   pageNumber: number;
-  onLoad?: () => void;
+  onLoad?: (imageSize: ImageSize) => void;
 }
 
 /** One page of a credential's file, filling a navy parent. Each page needs its own `key`. */
@@ -54,9 +55,9 @@ export function DocumentPage({ credentialId, pageNumber, onLoad }: DocumentPageP
         cachePolicy="none"
         // Keeps the full resolution for zooming.
         allowDownscaling={false}
-        onLoad={() => {
+        onLoad={(event) => {
           setStatus('loaded');
-          onLoad?.();
+          onLoad?.(event.source);
         }}
         onError={() => setStatus('failed')}
         style={StyleSheet.absoluteFill}

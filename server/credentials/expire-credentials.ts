@@ -5,7 +5,7 @@ import type { Context } from '@/server/core/context';
 import { getDateInZone } from '@/server/core/time-zone';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { addDays } from '@/shared/rules/calendar';
-import { EXPIRY_REMINDER_DAYS, hasRenewal } from '@/shared/rules/credentials';
+import { EXPIRY_REMINDER_DAYS, hasRenewal, isForProfession } from '@/shared/rules/credentials';
 import { loadCredentials } from './load-credentials';
 import { createCredentialNotification } from './notifications';
 
@@ -21,13 +21,17 @@ interface ExpiryStep {
 const BATCH_SIZE = 200;
 const OWNER_JOIN_CONDITION = eq(candidateProfiles.userId, credentials.candidateId);
 
-/** Returns the number of updated credentials. A verified renewal suppresses the notification. */
+/** Returns the number of updated credentials. Notifies only about those that need a renewal. */
 function processBatch({ db, clock }: Context, step: ExpiryStep, timezone: string): Promise<number> {
   const now = clock.now();
   const lastDueDate = addDays(getDateInZone(now, timezone), step.dayOffset);
   return db.transaction(async (tx) => {
     const rows = await tx
-      .select({ credential: credentials, isActive: candidateProfiles.isActive })
+      .select({
+        credential: credentials,
+        isActive: candidateProfiles.isActive,
+        profession: candidateProfiles.profession,
+      })
       .from(credentials)
       .innerJoin(candidateProfiles, OWNER_JOIN_CONDITION)
       .where(
@@ -46,10 +50,11 @@ function processBatch({ db, clock }: Context, step: ExpiryStep, timezone: string
 
     const candidateIds = rows.map(({ credential }) => credential.candidateId);
     const batchCredentials = await loadCredentials(tx, candidateIds);
-    for (const { credential, isActive } of rows) {
+    for (const { credential, isActive, profession } of rows) {
+      if (!isActive || !isForProfession(credential, profession)) continue;
       const { candidateId } = credential;
       const ownCredentials = batchCredentials.filter((row) => row.candidateId === candidateId);
-      if (!isActive || hasRenewal(credential, ownCredentials, 'verified')) continue;
+      if (hasRenewal(credential, ownCredentials, 'verified')) continue;
       await notifyUser(tx, candidateId, createCredentialNotification(step.event, credential), now);
     }
     return rows.length;

@@ -28,10 +28,11 @@ async function findPreviousRejectReason(
 }
 
 export async function getCredentialReview({ db }: Context, id: string): Promise<CredentialReview> {
-  const { credential, candidate } = await loadCredential(db, id);
+  const row = await loadCredential(db, id);
+  const { credential, candidate } = row;
   const allCredentials = await loadCredentials(db, [candidate.userId]);
   return {
-    ...serializeQueuedCredential({ credential, candidate }),
+    ...serializeQueuedCredential(row),
     previousRejectReason: await findPreviousRejectReason(db, credential),
     history: allCredentials
       .filter((other) => other.id !== id)

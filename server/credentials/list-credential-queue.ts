@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { credentials } from '@/drizzle/schema/credentials';
 import { candidateProfiles } from '@/drizzle/schema/profiles';
+import { users } from '@/drizzle/schema/users';
 import type { Context } from '@/server/core/context';
 import { PAGE_QUERY_LIMIT, createKeyset, createPage } from '@/server/core/pagination';
 import type { Page } from '@/shared/schemas/common';
@@ -15,9 +16,14 @@ export async function listCredentialQueue(
   const direction = status === 'pending' ? 'asc' : 'desc';
   const keyset = createKeyset([credentials.createdAt, credentials.id], direction, cursor);
   const rows = await db
-    .select({ credential: credentials, candidate: candidateProfiles })
+    .select({
+      credential: credentials,
+      candidate: candidateProfiles,
+      candidateLanguage: users.language,
+    })
     .from(credentials)
     .innerJoin(candidateProfiles, eq(candidateProfiles.userId, credentials.candidateId))
+    .innerJoin(users, eq(users.id, credentials.candidateId))
     .where(and(eq(credentials.status, status), keyset.condition))
     .orderBy(...keyset.order)
     .limit(PAGE_QUERY_LIMIT);

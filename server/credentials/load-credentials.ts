@@ -1,6 +1,7 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import { credentials, type CredentialRow } from '@/drizzle/schema/credentials';
 import { candidateProfiles } from '@/drizzle/schema/profiles';
+import { users } from '@/drizzle/schema/users';
 import type { Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
 import type { CredentialWithCandidate } from './serialize-credential';
@@ -16,9 +17,14 @@ export function loadCredentials(db: Queryable, candidateIds: string[]): Promise<
 
 export async function loadCredential(db: Queryable, id: string): Promise<CredentialWithCandidate> {
   const [row] = await db
-    .select({ credential: credentials, candidate: candidateProfiles })
+    .select({
+      credential: credentials,
+      candidate: candidateProfiles,
+      candidateLanguage: users.language,
+    })
     .from(credentials)
     .innerJoin(candidateProfiles, eq(candidateProfiles.userId, credentials.candidateId))
+    .innerJoin(users, eq(users.id, credentials.candidateId))
     .where(eq(credentials.id, id));
   if (!row) throw new NotFoundError('credential', id);
   return row;

@@ -93,6 +93,6 @@ export async function reviewCredential(
       createdAt: now,
     });
     await notifyUser(tx, candidateId, createCredentialNotification(action, credential), now);
-    return serializeQueuedCredential({ credential, candidate: current.candidate });
+    return serializeQueuedCredential({ ...current, credential });
   });
 }

@@ -2,6 +2,7 @@ import type { CredentialRow } from '@/drizzle/schema/credentials';
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import { formatTimestamp } from '@/server/core/time-zone';
 import { getFullName } from '@/server/profiles/serialize-candidate';
+import type { Language } from '@/shared/enums';
 import type {
   Credential,
   QueuedCredential,
@@ -11,6 +12,7 @@ import type {
 export interface CredentialWithCandidate {
   credential: CredentialRow;
   candidate: CandidateRow;
+  candidateLanguage: Language;
 }
 
 export function serializeVerifiedCredential(credential: CredentialRow): VerifiedCredential {
@@ -33,9 +35,11 @@ export function serializeCredential(credential: CredentialRow, timezone: string)
 export function serializeQueuedCredential({
   credential,
   candidate,
+  candidateLanguage,
 }: CredentialWithCandidate): QueuedCredential {
   return {
     ...serializeCredential(credential, candidate.timezone),
     candidateName: getFullName(candidate),
+    candidateLanguage,
   };
 }

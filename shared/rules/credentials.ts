@@ -67,13 +67,19 @@ function getStatusOnDate(credential: CredentialFacts, date: string): CredentialS
   return status !== 'rejected' && expiresOn < date ? 'expired' : status;
 }
 
+/** False for a license that was uploaded before a change of profession. */
+export function isForProfession(credential: CredentialFacts, profession: Profession): boolean {
+  return credential.type === 'cpr' || credential.profession === profession;
+}
+
 function isApplicable(
   credential: CredentialFacts,
   { profession, region }: Omit<CredentialRequirement, 'date'>,
 ): boolean {
-  if (credential.type === 'cpr') return true;
-  if (credential.profession !== profession) return false;
-  return region === null || !isLicensedProfession(profession) || credential.region === region;
+  if (!isForProfession(credential, profession)) return false;
+  return (
+    region === null || getCredentialKind(credential) !== 'license' || credential.region === region
+  );
 }
 
 /** One gap for each credential type that does not meet `requirement`. No gap allows Accept. */
@@ -99,11 +105,13 @@ export function findCredentialGaps<Item extends CredentialFacts>(
   });
 }
 
-/** The first gap that needs an upload from the candidate, and not a coordinator's review. */
-export function findActionableGap<Item>(
-  gaps: CredentialGap<Item>[],
-): CredentialGap<Item> | undefined {
-  return gaps.find(({ reason }) => reason !== 'pending');
+/** A missing credential, else one that needs another upload, else one that awaits review. */
+export function findPrimaryGap<Item>(gaps: CredentialGap<Item>[]): CredentialGap<Item> | undefined {
+  return (
+    gaps.find(({ reason }) => reason === 'missing') ??
+    gaps.find(({ reason }) => reason !== 'pending') ??
+    gaps[0]
+  );
 }
 
 /** Whether `credentials` has one with `status` that replaces `credential` after its expiry. */
@@ -125,9 +133,10 @@ export function hasRenewal(
 export function isDueForRenewal(
   credential: CredentialFacts,
   credentials: CredentialFacts[],
-  today: string,
+  { profession, today }: { profession: Profession; today: string },
 ): boolean {
   return (
+    isForProfession(credential, profession) &&
     (credential.status === 'verified' || credential.status === 'expired') &&
     countDaysBetween(today, credential.expiresOn) <= EXPIRY_REMINDER_DAYS &&
     !hasRenewal(credential, credentials, 'verified')

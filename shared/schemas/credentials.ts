@@ -3,6 +3,7 @@ import {
   CREDENTIAL_STATUSES,
   type CredentialStatus,
   type CredentialType,
+  type Language,
   type Profession,
 } from '@/shared/enums';
 import { isRegionCode } from '@/shared/regions';
@@ -96,6 +97,7 @@ export interface Credential extends VerifiedCredential {
 /** An item of the coordinator's queue. */
 export interface QueuedCredential extends Credential {
   candidateName: string;
+  candidateLanguage: Language;
 }
 
 export interface CredentialReview extends QueuedCredential {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   findCredentialGaps,
+  findPrimaryGap,
   getPresetExpiryDate,
   isDueForRenewal,
 } from '@/shared/rules/credentials';
@@ -65,12 +66,25 @@ describe('findCredentialGaps', () => {
   });
 });
 
+describe('findPrimaryGap', () => {
+  it.each([
+    [['expired', 'missing'], 'missing'],
+    [['pending', 'rejected'], 'rejected'],
+    [['pending'], 'pending'],
+    [[], undefined],
+  ])('among %j returns %s', (reasons, expectedReason) => {
+    expect(findPrimaryGap(reasons.map((reason) => ({ reason })))?.reason).toBe(expectedReason);
+  });
+});
+
 describe('isDueForRenewal', () => {
+  const { profession } = license;
+
   it.each([
     ['2027-05-30', false],
     ['2027-05-31', true],
   ])('on %s returns %s for an expiry on June 30', (today, expected) => {
-    expect(isDueForRenewal(license, [license], today)).toBe(expected);
+    expect(isDueForRenewal(license, [license], { profession, today })).toBe(expected);
   });
 
   it.each([
@@ -79,7 +93,15 @@ describe('isDueForRenewal', () => {
   ])('with a later verified license from %s returns %s', (region, expected) => {
     const laterLicense = { ...license, region, expiresOn: '2028-06-30' };
 
-    expect(isDueForRenewal(license, [license, laterLicense], '2027-06-15')).toBe(expected);
+    expect(
+      isDueForRenewal(license, [license, laterLicense], { profession, today: '2027-06-15' }),
+    ).toBe(expected);
+  });
+
+  it('returns false for the license of a previous profession', () => {
+    const today = '2027-06-15';
+
+    expect(isDueForRenewal(license, [license], { profession: 'assistant', today })).toBe(false);
   });
 });
 

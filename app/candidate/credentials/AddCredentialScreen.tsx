@@ -88,6 +88,14 @@ export function AddCredentialScreen({ route }: AddCredentialScreenProps): ReactN
         />
       }
     >
+      {prefill.rejectReason && (
+        <Banner
+          icon="x-circle"
+          tone="error"
+          title={t('credentials.form.rejected')}
+          body={prefill.rejectReason}
+        />
+      )}
       <SegmentedControl
         options={CREDENTIAL_TYPES.map((value) => ({
           value,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CredentialGapRow } from '@/components/credentials/CredentialGapRow';
 import { CredentialSections } from '@/components/credentials/CredentialSections';
-import { ExpiryBanner } from '@/components/credentials/ExpiryBanner';
+import { useExpiryNotice } from '@/components/credentials/use-expiry-notice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { useCredentialGaps, useCredentials } from '@/hooks/credentials';
-import { findActionableGap, type CredentialGap } from '@/shared/rules/credentials';
+import { findPrimaryGap, type CredentialGap } from '@/shared/rules/credentials';
 import type { Credential } from '@/shared/schemas/credentials';
 
 interface GapProps {
@@ -26,7 +26,7 @@ function EmptyCredentials({ gaps }: GapProps): ReactNode {
     <>
       <EmptyState
         icons={['shield', 'award', 'heart']}
-        title={t('credentials.prompt.title')}
+        title={t('credentials.prompt.missing')}
         body={t('credentials.list.emptyBody')}
       />
       <ListGroup>
@@ -40,9 +40,11 @@ function EmptyCredentials({ gaps }: GapProps): ReactNode {
 
 function GapBanner({ gaps }: GapProps): ReactNode {
   const { t } = useTranslation();
-  if (gaps.length === 0) return null;
-  if (findActionableGap(gaps)) {
-    return <Banner icon="shield" tone="info" title={t('credentials.prompt.title')} />;
+  const reason = findPrimaryGap(gaps)?.reason;
+  if (!reason) return null;
+  if (reason !== 'pending') {
+    const tone = reason === 'missing' ? 'info' : 'warning';
+    return <Banner icon="shield" tone={tone} title={t(`credentials.prompt.${reason}`)} />;
   }
   return (
     <Banner
@@ -58,13 +60,12 @@ function GapBanner({ gaps }: GapProps): ReactNode {
 function FooterButtons({ gaps }: GapProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const actionableGap = findActionableGap(gaps);
-  const hasGaps = gaps.length > 0;
-  const isUnderReview = hasGaps && !actionableGap;
-  const nextType = actionableGap?.type ?? 'license';
+  const primaryGap = findPrimaryGap(gaps);
+  const isUnderReview = primaryGap?.reason === 'pending';
+  const nextType = primaryGap?.type ?? 'license';
   return (
     <Row wrap>
-      {hasGaps && (
+      {primaryGap && (
         <Button
           fill
           size="large"
@@ -79,7 +80,7 @@ function FooterButtons({ gaps }: GapProps): ReactNode {
         fill
         size="large"
         variant={isUnderReview ? 'secondary' : 'primary'}
-        icon={hasGaps ? undefined : 'plus'}
+        icon={primaryGap ? undefined : 'plus'}
         label={t('credentials.list.add')}
         onPress={() => navigation.navigate('AddCredential', { type: nextType })}
       />
@@ -92,6 +93,7 @@ export function CredentialsScreen(): ReactNode {
   const navigation = useNavigation();
   const query = useCredentials();
   const gaps = useCredentialGaps() ?? [];
+  const expiryNotice = useExpiryNotice();
 
   return (
     <Screen
@@ -106,7 +108,7 @@ export function CredentialsScreen(): ReactNode {
           ) : (
             <>
               <GapBanner gaps={gaps} />
-              <ExpiryBanner credentials={credentials} />
+              {expiryNotice && <Banner icon="alert-triangle" {...expiryNotice} />}
               <CredentialSections credentials={credentials} gaps={gaps} />
               <Section title={t('credentials.readers.section')}>
                 <ListGroup>

@@ -68,7 +68,12 @@ function UserSections({ user }: { user: UserDetail }): ReactNode {
             <CredentialCard
               key={credential.id}
               credential={credential}
-              onPress={() => navigation.navigate('CredentialReview', { id: credential.id })}
+              onPress={() =>
+                navigation.navigate('CredentialReview', {
+                  id: credential.id,
+                  status: credential.status,
+                })
+              }
             />
           ))}
         </Section>

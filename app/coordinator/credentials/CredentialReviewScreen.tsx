@@ -8,12 +8,15 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useBadgeCounts } from '@/hooks/badges';
 import { useCredentialQueue, useCredentialReview } from '@/hooks/credential-review';
+import type { Credential } from '@/shared/schemas/credentials';
 
-export function CredentialReviewScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+type CredentialReviewScreenProps = StaticScreenProps<Pick<Credential, 'id' | 'status'>>;
+
+export function CredentialReviewScreen({ route }: CredentialReviewScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id } = route.params;
-  const query = useCredentialReview(id);
+  const { id, status } = route.params;
+  const query = useCredentialReview(id, status);
   const queue = useCredentialQueue('pending').data ?? [];
   const { pendingCredentials = 0 } = useBadgeCounts();
   // Verify waits for the document, so that a double tap cannot verify the next one unseen.
@@ -31,8 +34,11 @@ export function CredentialReviewScreen({ route }: StaticScreenProps<{ id: string
 
   function openNextCredential(): void {
     if (!navigation.isFocused()) return;
-    if (nextCredential) navigation.navigate('CredentialReview', { id: nextCredential.id });
-    else navigation.goBack();
+    if (nextCredential) {
+      navigation.navigate('CredentialReview', { id: nextCredential.id, status: 'pending' });
+    } else {
+      navigation.goBack();
+    }
   }
 
   function renderFooter(): ReactNode {

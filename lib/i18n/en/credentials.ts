@@ -31,8 +31,10 @@ export const credentials = {
   actions: { add: 'Add', uploadAgain: 'Upload again', renew: 'Renew', remove: 'Remove' },
   prompt: {
     overline: 'Get ready to work',
-    title: 'Add your license and CPR to accept shifts',
-    pendingTitle: 'Your cards are being reviewed',
+    missing: 'Add your license and CPR to accept shifts',
+    rejected: 'Upload your card again to accept shifts',
+    expired: 'Renew your expired card to accept shifts',
+    pending: 'Your cards are being reviewed',
   },
   gaps: {
     regionalLicense: '{{region}} license',
@@ -43,7 +45,6 @@ export const credentials = {
     expired: 'Not valid after {{date, date}}',
   },
   needed: {
-    title: 'Credentials needed',
     body: 'This shift needs verified cards that are still valid on {{date, date}}.',
     dismiss: 'Not now',
     open: 'Go to Credentials',
@@ -68,7 +69,7 @@ export const credentials = {
   readers: {
     section: 'Privacy',
     title: 'Who opened my files',
-    subtitle: 'Shared only with offices you book',
+    subtitle: 'Offices that viewed your cards',
     explanation:
       'Our coordinators review your files. An office can open your verified cards from the moment you accept its shift until 30 days after it. A cancellation ends that access.',
     lastRead: 'Last opened {{date, date}} at {{date, time}}',
@@ -76,6 +77,7 @@ export const credentials = {
     emptyBody: 'When an office opens one of your cards, you’ll see it here.',
   },
   form: {
+    rejected: 'Your last upload was rejected:',
     region: 'Issued in',
     regionHint: 'It counts for shifts in this province or state.',
     number: 'Number',
@@ -132,6 +134,7 @@ export const credentials = {
     reject: 'Reject',
     rejectTitle: 'Reject this card?',
     rejectBody: '{{name}} sees your reason and can upload it again.',
+    reasonLabel: { en: 'Reason, in English', fr: 'Reason, in French' },
     rejectSubmit: 'Reject card',
     rejected: 'Card rejected',
     reasons: {

@@ -35,8 +35,10 @@ export const credentials: typeof en.credentials = {
   actions: { add: 'Ajouter', uploadAgain: 'Renvoyer', renew: 'Renouveler', remove: 'Retirer' },
   prompt: {
     overline: 'Avant de commencer',
-    title: 'Ajoutez votre permis et votre RCR pour accepter des quarts',
-    pendingTitle: 'Vos documents sont en cours de vérification',
+    missing: 'Ajoutez votre permis et votre RCR pour accepter des quarts',
+    rejected: 'Renvoyez votre document pour accepter des quarts',
+    expired: 'Renouvelez votre document expiré pour accepter des quarts',
+    pending: 'Vos documents sont en cours de vérification',
   },
   gaps: {
     regionalLicense: 'Permis · {{region}}',
@@ -47,7 +49,6 @@ export const credentials: typeof en.credentials = {
     expired: 'Non valide après le {{date, date}}',
   },
   needed: {
-    title: 'Documents requis',
     body: 'Ce quart exige des documents vérifiés et encore valides le {{date, date}}.',
     dismiss: 'Plus tard',
     open: 'Voir mes documents',
@@ -73,7 +74,7 @@ export const credentials: typeof en.credentials = {
   readers: {
     section: 'Confidentialité',
     title: 'Qui a ouvert mes fichiers',
-    subtitle: 'Réservés aux cliniques de vos quarts',
+    subtitle: 'Les cliniques qui ont vu vos documents',
     explanation:
       'La coordination examine vos fichiers. Une clinique peut ouvrir vos documents vérifiés dès que vous acceptez son quart, et jusqu’à 30 jours après. Une annulation met fin à cet accès.',
     lastRead: 'Dernière ouverture le {{date, date}} à {{date, time}}',
@@ -81,6 +82,7 @@ export const credentials: typeof en.credentials = {
     emptyBody: 'Quand une clinique ouvrira un de vos documents, vous le verrez ici.',
   },
   form: {
+    rejected: 'Votre dernier envoi a été refusé\u00a0:',
     region: 'Lieu de délivrance',
     regionHint: 'Il vaut pour les quarts de cette province ou de cet État.',
     number: 'Numéro',
@@ -111,7 +113,7 @@ export const credentials: typeof en.credentials = {
   },
   viewer: {
     image: 'Document envoyé, page {{page}}',
-    page: 'Page {{page}} de {{pageCount}}',
+    page: 'Page {{page}} sur {{pageCount}}',
     expand: 'Afficher en plein écran',
     previousPage: 'Page précédente',
     nextPage: 'Page suivante',
@@ -128,7 +130,7 @@ export const credentials: typeof en.credentials = {
   },
   review: {
     title: 'Vérification',
-    titleWithPosition: 'Vérification · {{position}} de {{total}}',
+    titleWithPosition: 'Vérification · {{position}} sur {{total}}',
     type: 'Type',
     noNumber: 'Aucun',
     expires: 'Expiration',
@@ -138,6 +140,7 @@ export const credentials: typeof en.credentials = {
     reject: 'Refuser',
     rejectTitle: 'Refuser ce document?',
     rejectBody: '{{name}} verra votre motif et pourra le renvoyer.',
+    reasonLabel: { en: 'Motif, en anglais', fr: 'Motif, en français' },
     rejectSubmit: 'Refuser le document',
     rejected: 'Document refusé',
     reasons: {

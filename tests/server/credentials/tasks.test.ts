@@ -43,6 +43,14 @@ describe('expireCredentials', () => {
 
     expect(await listNotificationTypes()).toEqual(['credential_expired']);
   });
+
+  it('sends no notice for the license of a previous profession', async () => {
+    await server.createCredential(candidate, { profession: 'assistant', expiresOn: '2027-06-30' });
+
+    await runTasksAt('2027-07-01T00:00:00-05:00');
+
+    expect(await listNotificationTypes()).toEqual([]);
+  });
 });
 
 describe('sendExpiryReminders', () => {
