@@ -409,6 +409,7 @@ CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subj
 CREATE INDEX "candidate_profiles_travel_area_index" ON "candidate_profiles" USING gist ("travel_area","profession") WHERE alerts_on AND is_active;--> statement-breakpoint
 CREATE INDEX "shifts_feed_index" ON "shifts" USING btree ("profession","starts_at","id","lat","lng") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_office_index" ON "shifts" USING btree ("office_id","status","starts_at","id");--> statement-breakpoint
+CREATE INDEX "shifts_office_start_index" ON "shifts" USING btree ("office_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "shifts_office_created_index" ON "shifts" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "shifts_rate_guidance_index" ON "shifts" USING btree ("profession","currency","lat","lng","starts_at","office_id","hourly_rate_cents") WHERE status IN ('filled', 'in_progress', 'completed');--> statement-breakpoint
 CREATE INDEX "shifts_posting_index" ON "shifts" USING btree ("posting_id");--> statement-breakpoint

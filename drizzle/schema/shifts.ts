@@ -62,6 +62,7 @@ export const shifts = pgTable(
       .on(table.profession, table.startsAt, table.id, table.lat, table.lng)
       .where(sql`status = 'open'`),
     index('shifts_office_index').on(table.officeId, table.status, table.startsAt, table.id),
+    index('shifts_office_start_index').on(table.officeId, table.startsAt, table.id),
     index('shifts_office_created_index').on(table.officeId, table.createdAt),
     index('shifts_rate_guidance_index')
       .on(
