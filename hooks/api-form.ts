@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import {
   useForm,
@@ -9,13 +8,12 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { ApiError } from '@/lib/api/api-error';
 import { translateError } from '@/lib/i18n';
 import { getFieldErrors } from '@/shared/schemas/field-errors';
 import type { ApiAction } from './api-action';
-import { useFeedback } from './feedback';
+import { useConfirmDiscard, useRemovalGuard } from './discard';
 
 interface FormOptions<Values extends FieldValues, Result> {
   /** The schema that the server applies. The form sends the values as they were typed. */
@@ -56,8 +54,7 @@ export function useApiForm<Values extends FieldValues, Result>({
   onSuccess,
   onError,
 }: FormOptions<Values, Result>): ApiForm<Values> {
-  const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscardInput = useConfirmDiscard();
   const form = useForm<Values>({ defaultValues, resolver: createResolver(schema) });
   const { isDirty } = form.formState;
   // A ref, because `onSuccess` navigates before the next render.
@@ -89,14 +86,7 @@ export function useApiForm<Values extends FieldValues, Result>({
   }
 
   async function confirmDiscard(): Promise<boolean> {
-    if (!isDirty || isSavedRef.current) return true;
-    return requestConfirmation({
-      title: t('common.discard.title'),
-      body: t('common.discard.body'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
+    return !isDirty || isSavedRef.current || confirmDiscardInput();
   }
 
   return { ...form, submit, isPending: action.isPending, confirmDiscard };
@@ -104,10 +94,5 @@ export function useApiForm<Values extends FieldValues, Result>({
 
 /** Asks before the back button or gesture leaves a screen whose form has unsaved input. */
 export function useDiscardGuard<Values extends FieldValues>(form: ApiForm<Values>): void {
-  const navigation = useNavigation();
-  usePreventRemove(form.formState.isDirty, ({ data }) => {
-    void form.confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useRemovalGuard(form.formState.isDirty, form.confirmDiscard);
 }

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Modal } from 'react-native-paper';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -35,33 +34,26 @@ export function BookedConfirmation({
   }, []);
 
   return (
-    <Overlay>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.container}
-      >
-        <Card variant="brand" padding="xxl" gap="lg">
-          <Animated.View
-            entering={CHECK_ANIMATION}
-            style={[styles.check, { backgroundColor: colors.brandAccent }]}
-          >
-            <Icon name="check" size="hero" color="brand" />
-          </Animated.View>
-          <Text role="heading" variant="screenTitle" align="center">
-            {t('feed.booked')}
+    <Overlay onDismiss={onClose} contentStyle={styles.container}>
+      <Card variant="brand" padding="xxl" gap="lg">
+        <Animated.View
+          entering={CHECK_ANIMATION}
+          style={[styles.check, { backgroundColor: colors.brandAccent }]}
+        >
+          <Icon name="check" size="hero" color="brand" />
+        </Animated.View>
+        <Text role="heading" variant="screenTitle" align="center">
+          {t('feed.booked')}
+        </Text>
+        <Column gap="xxs">
+          <Text variant="cardTitle" align="center">
+            {shift.office.name}
           </Text>
-          <Column gap="xxs">
-            <Text variant="cardTitle" align="center">
-              {shift.office.name}
-            </Text>
-            <Text isMuted align="center">
-              {`${formatDate(shift.startsAt, 'medium')} · ${formatShortTimeRange(shift.startsAt, shift.endsAt)}`}
-            </Text>
-          </Column>
-        </Card>
-      </Modal>
+          <Text isMuted align="center">
+            {`${formatDate(shift.startsAt, 'medium')} · ${formatShortTimeRange(shift.startsAt, shift.endsAt)}`}
+          </Text>
+        </Column>
+      </Card>
     </Overlay>
   );
 }

@@ -1,10 +1,10 @@
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { ScrollIntoViewContext } from '@/components/ui/ScrollArea';
-import { Row } from '@/components/ui/Stack';
+import { ScrollControlsContext } from '@/components/ui/ScrollArea';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -37,20 +37,20 @@ export function Field({
 }: FieldProps): ReactNode {
   const { t } = useTranslation();
   const viewRef = useRef<View>(null);
-  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const scrollControls = useContext(ScrollControlsContext);
+  const [controlHeight, setControlHeight] = useState(0);
 
   useEffect(() => {
-    if (error) scrollIntoView(viewRef.current);
-  }, [error, scrollIntoView]);
+    if (!error) return;
+    scrollControls?.scrollIntoView(viewRef.current);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(label ? `${label}, ${error}` : error);
+  }, [error, label, scrollControls]);
 
+  // `controlHeight` changes with each new line of text, and when iOS has measured an inline picker.
   useEffect(() => {
-    if (!hasFocus) return;
-    scrollIntoView(viewRef.current);
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollIntoView(viewRef.current),
-    );
-    return () => subscription.remove();
-  }, [hasFocus, scrollIntoView]);
+    if (hasFocus) return scrollControls?.keepInView(viewRef.current);
+  }, [hasFocus, controlHeight, scrollControls]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
@@ -59,9 +59,11 @@ export function Field({
           {isOptional ? t('common.optionalLabel', { label }) : label}
         </Text>
       )}
-      {children}
+      <Column gap="sm" onLayout={({ nativeEvent }) => setControlHeight(nativeEvent.layout.height)}>
+        {children}
+      </Column>
       {error ? (
-        <Row role="alert" aria-live="polite">
+        <Row role="alert">
           <Icon name="alert-circle" color="error" />
           <Text color="error">{error}</Text>
         </Row>

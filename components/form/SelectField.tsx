@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Option, SelectionProps } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup, OptionRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { normalizeSearchText } from '@/shared/rules/search-text';
@@ -36,10 +35,10 @@ function OptionSheet({ title, options, value, onChange, onClose }: OptionSheetPr
       ) : (
         <ListGroup>
           {matchingOptions.map((option) => (
-            <ListRow
+            <OptionRow
               key={option.value}
               title={option.label}
-              trailing={option.value === value && <Icon name="check" size="large" color="info" />}
+              isSelected={option.value === value}
               onPress={() => {
                 onChange(option.value);
                 onClose();

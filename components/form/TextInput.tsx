@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
   singleLine: { height: sizes.largeControl },
   multilineContent: {
     minHeight: 2 * sizes.largeControl,
+    // Longer text scrolls inside the box, which then still fits above the keyboard.
+    maxHeight: 3 * sizes.largeControl,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },

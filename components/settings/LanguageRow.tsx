@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/components/ui/Icon';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup, ListRow, OptionRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUpdateLanguage } from '@/hooks/settings';
 import { useLanguage } from '@/lib/i18n/use-format';
@@ -38,12 +37,10 @@ export function LanguageRow(): ReactNode {
         >
           <ListGroup>
             {LANGUAGES.map((language) => (
-              <ListRow
+              <OptionRow
                 key={language}
                 title={LANGUAGE_NAMES[language]}
-                trailing={
-                  language === currentLanguage && <Icon name="check" size="large" color="info" />
-                }
+                isSelected={language === currentLanguage}
                 onPress={() => selectLanguage(language)}
               />
             ))}

@@ -30,6 +30,7 @@ export function Chip({ label, isSelected = false, onPress }: ChipProps): ReactNo
       selected={isSelected}
       showSelectedCheck={false}
       maxFontSizeMultiplier={2}
+      rippleColor={isSelected ? colors.brandRipple : undefined}
       onPress={() => onPress()}
       style={[
         styles.chip,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Modal } from 'react-native-paper';
 import type { ConfirmationOptions } from '@/hooks/feedback';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/use-colors';
@@ -25,40 +24,36 @@ export function ConfirmationDialog({
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Overlay>
-      <Modal
-        visible
-        onDismiss={() => onAnswer(false)}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
-        <ScrollView>
-          <Column role="alertdialog" aria-modal aria-label={title} gap="lg" padding="xl">
-            <Column gap="sm">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              <Text isMuted>{body}</Text>
-            </Column>
-            <Column gap="sm">
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={() => onAnswer(true)}
-              />
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="secondary"
-                onPress={() => onAnswer(false)}
-              />
-            </Column>
+    <Overlay
+      onDismiss={() => onAnswer(false)}
+      contentStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+    >
+      <ScrollView>
+        <Column role="alertdialog" aria-modal aria-label={title} gap="lg" padding="xl">
+          <Column gap="sm">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text isMuted>{body}</Text>
           </Column>
-        </ScrollView>
-      </Modal>
+          <Column gap="sm">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={() => onAnswer(false)}
+            />
+          </Column>
+        </Column>
+      </ScrollView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, margin: spacing.xl, borderRadius: radii.sheet },
+  dialog: { margin: spacing.xl, borderRadius: radii.sheet },
 });

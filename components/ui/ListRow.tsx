@@ -24,6 +24,12 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
 }
 
+interface OptionRowProps {
+  title: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
 interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -64,6 +70,16 @@ export function ListRow({ value, trailing, onPress, ...contentProps }: ListRowPr
     <Touchable onPress={onPress} style={styles.row}>
       {content}
       {trailing === undefined && <Icon name="chevron-right" size="large" isMuted />}
+    </Touchable>
+  );
+}
+
+/** One option of a single choice. */
+export function OptionRow({ title, isSelected, onPress }: OptionRowProps): ReactNode {
+  return (
+    <Touchable accessibilityState={{ selected: isSelected }} onPress={onPress} style={styles.row}>
+      <RowContent title={title} />
+      {isSelected && <Icon name="check" size="large" color="info" />}
     </Touchable>
   );
 }

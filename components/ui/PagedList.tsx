@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -27,6 +27,7 @@ interface PagedListProps<Item> {
 type ListRow<Item> = { key: string; item: Item } | { key: string; date: string; items: Item[] };
 
 const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
+const FREEZE_TIMEOUT_MS = 5000;
 
 function createRows<Item extends { id: string }>(
   items: Item[],
@@ -63,6 +64,13 @@ export function PagedList<Item extends { id: string }>({
   // Set during a touch, so that a refetch never moves a card under the finger.
   const [frozenItems, setFrozenItems] = useState<Item[]>();
   const items = frozenItems ?? list.data;
+
+  // No end event reaches the list if the touched view unmounts first, as a banner can.
+  useEffect(() => {
+    if (!frozenItems) return;
+    const timer = setTimeout(() => setFrozenItems(undefined), FREEZE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [frozenItems]);
 
   return (
     <Animated.FlatList
@@ -104,6 +112,8 @@ export function PagedList<Item extends { id: string }>({
       onScrollEndDrag={() => setFrozenItems(undefined)}
       refreshControl={refreshControl}
       itemLayoutAnimation={ROW_TRANSITION}
+      // Android's default detaches rows by their position, which the animation is changing.
+      removeClippedSubviews={false}
       initialNumToRender={8}
       windowSize={3}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,17 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { createContext, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '@/lib/theme/tokens';
 import { useRefreshControl } from './use-refresh-control';
 
-/** Scrolls the enclosing ScrollArea by the least distance that makes `view` visible. */
-export const ScrollIntoViewContext = createContext<(view: View | null) => void>(() => {});
+interface ScrollControls {
+  /** Scrolls by the least distance that makes `view` visible. */
+  scrollIntoView: (view: View | null) => void;
+  /** Also repeats that when the keyboard resizes the viewport. Returns the cleanup function. */
+  keepInView: (view: View | null) => () => void;
+}
+
+/** Null outside a ScrollArea. */
+export const ScrollControlsContext = createContext<ScrollControls | null>(null);
 
 interface ScrollAreaProps {
   onRefresh?: () => Promise<unknown>;
@@ -16,25 +23,39 @@ export function ScrollArea({ onRefresh, children }: ScrollAreaProps): ReactNode 
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const focusedViewRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
   const hasScrolledRef = useRef(false);
 
-  const scrollIntoView = useCallback((view: View | null) => {
-    // When several fields get an error at once, the first one is shown.
-    if (!view || !contentRef.current || hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    queueMicrotask(() => {
-      hasScrolledRef.current = false;
-    });
-
-    view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+  const controls = useMemo<ScrollControls>(() => {
+    function scrollIntoView(view: View | null): void {
       const viewport = viewportRef.current;
-      const minOffset = top + height + spacing.lg - viewport.height;
-      const maxOffset = top - spacing.sm;
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.top))),
+      if (!view || !contentRef.current || viewport.height === 0) return;
+      // When several fields get an error at once, the first one is shown.
+      if (hasScrolledRef.current) return;
+      hasScrolledRef.current = true;
+      queueMicrotask(() => {
+        hasScrolledRef.current = false;
       });
-    });
+
+      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const minOffset = top + height + spacing.lg - viewport.height;
+        const maxOffset = top - spacing.sm;
+        // A view taller than the viewport shows its end, where the caret and the error are.
+        const offset = Math.max(0, minOffset, Math.min(maxOffset, viewport.top));
+        if (offset !== viewport.top) scrollViewRef.current?.scrollTo({ y: offset });
+      });
+    }
+
+    function keepInView(view: View | null): () => void {
+      focusedViewRef.current = view;
+      scrollIntoView(view);
+      return () => {
+        if (focusedViewRef.current === view) focusedViewRef.current = null;
+      };
+    }
+
+    return { scrollIntoView, keepInView };
   }, []);
 
   return (
@@ -43,16 +64,17 @@ export function ScrollArea({ onRefresh, children }: ScrollAreaProps): ReactNode 
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      scrollEventThrottle={50}
+      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.top = nativeEvent.contentOffset.y;
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
+        controls.scrollIntoView(focusedViewRef.current);
       }}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        <ScrollControlsContext value={controls}>{children}</ScrollControlsContext>
       </View>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import { Platform, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useColors } from '@/lib/theme/use-colors';
 import { OnBrandContext } from './Text';
@@ -13,6 +13,7 @@ interface TouchableProps extends AccessibilityProps {
 
 /** The base of every control: a ripple on Android, a highlight on iOS. */
 export function Touchable({
+  role = 'button',
   onPress,
   isDisabled,
   style,
@@ -23,7 +24,8 @@ export function Touchable({
   const isOnBrand = useContext(OnBrandContext);
   return (
     <TouchableRipple
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       borderless
       disabled={isDisabled}
       rippleColor={isOnBrand ? colors.brandRipple : undefined}
