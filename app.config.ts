@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#0A2F45';
 const APPLICATION_ID = 'com.cuspday.app';
+/** Each upload to a store needs a higher number. */
+const BUILD_NUMBER = 1;
 
 const PERMISSION_TEXTS = {
   en: {
@@ -37,6 +39,7 @@ const config: ExpoConfig = {
   locales: { fr: { ios: PERMISSION_TEXTS.fr } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     icon: {
       light: './assets/images/icon.png',
       dark: './assets/images/icon-dark.png',
@@ -47,6 +50,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // The cached profile and the clock queue belong to one phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -60,8 +64,11 @@ const config: ExpoConfig = {
       'WRITE_CALENDAR',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [

@@ -17,6 +17,7 @@ import { createPaperTheme } from '@/lib/theme/library-themes';
 import { ColorsContext, useSystemColors } from '@/lib/theme/use-colors';
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
+import { createLinkHandlers } from './navigation/link-handlers';
 
 /** Fonts, colors, gestures, safe areas and the keyboard. */
 export function InterfaceProviders({ children }: { children: ReactNode }): ReactNode {
@@ -26,7 +27,7 @@ export function InterfaceProviders({ children }: { children: ReactNode }): React
   if (!areFontsLoaded && !fontError) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ColorsContext value={colors}>
@@ -42,6 +43,7 @@ export function InterfaceProviders({ children }: { children: ReactNode }): React
 export function App({ services }: { services: Services }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(services.storage));
+  const [linkHandlers] = useState(createLinkHandlers);
   useRefetchTriggers(services.network);
 
   return (
@@ -52,7 +54,7 @@ export function App({ services }: { services: Services }): ReactNode {
             <FeedbackProvider>
               <SessionProvider>
                 <OverlayHost>
-                  <AppNavigation />
+                  <AppNavigation linkHandlers={linkHandlers} />
                   <ConfirmationOutlet />
                 </OverlayHost>
               </SessionProvider>

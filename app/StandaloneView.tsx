@@ -1,16 +1,23 @@
 import { useEffect, type ReactNode } from 'react';
-import { Column } from '@/components/ui/Stack';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '@/lib/device/services';
-import { useColors } from '@/lib/theme/use-colors';
+import { spacing } from '@/lib/theme/tokens';
 
 /** Centered content that replaces the splash screen when the navigator cannot be shown. */
 export function StandaloneView({ children }: { children: ReactNode }): ReactNode {
-  const colors = useColors();
   const services = useServices();
   useEffect(() => services.hideSplashScreen(), [services]);
   return (
-    <Column fill justify="center" padding="lg" style={{ backgroundColor: colors.background }}>
-      {children}
-    </Column>
+    <SafeAreaView style={styles.view}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+});

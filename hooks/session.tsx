@@ -1,5 +1,5 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createApiClient, type ApiClient } from '@/lib/api/api-client';
 import { useServices } from '@/lib/device/services';
 import { translateError } from '@/lib/i18n';
@@ -15,6 +15,13 @@ interface Session {
   endSession: () => void;
 }
 
+interface TokenState {
+  /** Undefined until the stored token is read. */
+  token?: string | null;
+  /** True when the server ended the session. */
+  hasExpired?: boolean;
+}
+
 const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
@@ -22,12 +29,14 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   const { showToast } = useFeedback();
   const queryClient = useQueryClient();
   const isRestoringCache = useIsRestoring();
-  // Undefined until the stored token is read.
-  const [token, setToken] = useState<string | null>();
+  const [{ token, hasExpired }, setTokenState] = useState<TokenState>({});
 
   useEffect(() => {
-    // Android cannot decrypt a token that was restored from another phone's backup.
-    tokenStore.readToken().then(setToken, () => setToken(null));
+    // Android rejects the read when its keystore has lost the key.
+    tokenStore.readToken().then(
+      (storedToken) => setTokenState({ token: storedToken }),
+      () => setTokenState({ token: null }),
+    );
   }, [tokenStore]);
 
   // An effect runs after the signed-in screens unmount, so none of them refills the cache.
@@ -37,24 +46,30 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
     void tokenStore.deleteToken();
   }, [token, isRestoringCache, queryClient, tokenStore]);
 
-  const handleSessionExpired = useCallback(() => {
-    // A late response to an earlier session's request must not end the current session.
-    setToken((currentToken) => (currentToken === token ? null : currentToken));
+  useEffect(() => {
+    if (!hasExpired) return;
     showToast({ message: translateError({ code: 'unauthenticated' }), type: 'info' });
-  }, [token, showToast]);
+  }, [hasExpired, showToast]);
 
   const session = useMemo<Session>(
     () => ({
       isSignedIn: Boolean(token),
-      api: createApiClient(apiConfig, token ?? null, handleSessionExpired),
+      api: createApiClient(apiConfig, token ?? null, () =>
+        // A late response to an earlier session's request must not end the current session.
+        setTokenState((state) =>
+          state.token === token ? { token: null, hasExpired: true } : state,
+        ),
+      ),
       async startSession(result) {
         await tokenStore.writeToken(result.token);
+        // A write of the previous user may have updated the cache after the sign-out.
+        queryClient.removeQueries();
         queryClient.setQueryData(['/me'], result.user);
-        setToken(result.token);
+        setTokenState({ token: result.token });
       },
-      endSession: () => setToken(null),
+      endSession: () => setTokenState({ token: null }),
     }),
-    [token, apiConfig, handleSessionExpired, queryClient, tokenStore],
+    [token, apiConfig, queryClient, tokenStore],
   );
 
   // The splash screen stays until both are read, so that the first screen is the right one.

@@ -12,19 +12,28 @@ import { LINK_PREFIX } from '@/shared/links';
 import type { User } from '@/shared/schemas/auth';
 import { StandaloneView } from '../StandaloneView';
 import { getFirstScreenName } from './first-screen';
+import type { LinkHandlers } from './link-handlers';
 import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
 
-function UserNavigation({ user }: { user: User | null }): ReactNode {
+interface NavigationProps {
+  linkHandlers: LinkHandlers;
+}
+
+function UserNavigation({
+  user,
+  linkHandlers,
+}: NavigationProps & { user: User | null }): ReactNode {
   const services = useServices();
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
   const initialRouteName = getFirstScreenName(user);
+  const handlers = user ? linkHandlers.signedIn : linkHandlers.signedOut;
   // `initialRouteName` gives a screen that a link opens at launch a screen to go back to.
   const linking = useMemo(
-    () => ({ prefixes: [LINK_PREFIX], config: { initialRouteName } }),
-    [initialRouteName],
+    () => ({ prefixes: [LINK_PREFIX], config: { initialRouteName }, ...handlers }),
+    [initialRouteName, handlers],
   );
 
   return (
@@ -34,7 +43,7 @@ function UserNavigation({ user }: { user: User | null }): ReactNode {
   );
 }
 
-function SignedInNavigation(): ReactNode {
+function SignedInNavigation(props: NavigationProps): ReactNode {
   const { api } = useSession();
   const userQuery = useQuery({ queryKey: ['/me'], queryFn: () => api.get<User>('/me') });
   const language = userQuery.data?.language;
@@ -43,7 +52,7 @@ function SignedInNavigation(): ReactNode {
     if (language) void i18n.changeLanguage(language);
   }, [language]);
 
-  if (userQuery.data) return <UserNavigation user={userQuery.data} />;
+  if (userQuery.data) return <UserNavigation {...props} user={userQuery.data} />;
   return (
     <StandaloneView>
       <QueryFallback query={userQuery} skeleton="cards" />
@@ -51,7 +60,7 @@ function SignedInNavigation(): ReactNode {
   );
 }
 
-export function AppNavigation(): ReactNode {
+export function AppNavigation(props: NavigationProps): ReactNode {
   const { isSignedIn } = useSession();
-  return isSignedIn ? <SignedInNavigation /> : <UserNavigation user={null} />;
+  return isSignedIn ? <SignedInNavigation {...props} /> : <UserNavigation {...props} user={null} />;
 }

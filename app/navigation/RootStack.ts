@@ -6,7 +6,6 @@ import { messageScreens } from '../account/messages/screens';
 import { privacyScreens } from '../account/privacy/screens';
 import { supportScreens } from '../account/support/screens';
 import { authScreens } from '../auth/screens';
-import { availabilityScreens } from '../candidate/availability/screens';
 import { bookingScreens } from '../candidate/bookings/screens';
 import { credentialScreens } from '../candidate/credentials/screens';
 import { earningsScreens } from '../candidate/earnings/screens';
@@ -24,10 +23,13 @@ import { officeSettingsScreens } from '../office/settings/screens';
 import { officeShiftScreens } from '../office/shifts/screens';
 import { timesheetScreens } from '../office/timesheets/screens';
 import { createGroupCondition } from './first-screen';
+import { ScreenLayout } from './ScreenLayout';
 import { CandidateTabs, CoordinatorTabs, OfficeTabs } from './tabs';
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenLayout: ScreenLayout,
+  // iOS 26 would start the back swipe anywhere, also on the radius slider, a map or a zoomed page.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: { if: createGroupCondition('Welcome'), screens: authScreens },
     NewCandidate: {
@@ -42,7 +44,6 @@ export const RootStack = createNativeStackNavigator({
         ...feedScreens,
         ...bookingScreens,
         ...earningsScreens,
-        ...availabilityScreens,
         ...candidateJobScreens,
         ...credentialScreens,
         ...profileScreens,

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@/lib/device/storage';
 import { DAY_MS } from '@/shared/rules/time';
@@ -30,6 +30,12 @@ function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
   return state.data !== undefined && PERSISTED_PATHS.includes(String(queryKey[0]));
 }
 
+/** Android cannot read a stored item over 2 MB, and a launch refetches every stored page in turn. */
+function keepFirstPage(data: Partial<InfiniteData<unknown>>): unknown {
+  if (!data.pages || !data.pageParams) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
 export function createPersistOptions(
   storage: KeyValueStorage,
 ): PersistQueryClientProviderProps['persistOptions'] {
@@ -37,6 +43,6 @@ export function createPersistOptions(
     persister: createAsyncStoragePersister({ storage, key: 'query-cache', throttleTime: 250 }),
     buster: CACHE_VERSION,
     maxAge: 90 * DAY_MS,
-    dehydrateOptions: { shouldDehydrateQuery },
+    dehydrateOptions: { shouldDehydrateQuery, serializeData: keepFirstPage },
   };
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceStorage, deviceTokenStore } from '@/lib/device/storage';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,6 +28,14 @@ it('reads null after the token is deleted', async () => {
   await deviceTokenStore.writeToken('token');
 
   await deviceTokenStore.deleteToken();
+
+  expect(await deviceTokenStore.readToken()).toBeNull();
+});
+
+it('ignores a token that the keychain kept through a reinstall', async () => {
+  await deviceTokenStore.writeToken('token');
+
+  await AsyncStorage.clear();
 
   expect(await deviceTokenStore.readToken()).toBeNull();
 });
