@@ -20,7 +20,7 @@ async function deleteAllRows({ db }: TestHarness) {
   );
 }
 
-async function resetServer(server: TestHarness) {
+export async function resetServer(server: TestHarness) {
   const { fileStore } = server.context;
   await deleteAllRows(server);
   await Promise.all((await fileStore.listKeys()).map((key) => fileStore.remove(key)));

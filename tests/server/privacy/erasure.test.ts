@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '@/shared/rules/time';
+import { dumpTables } from '@/tests/support/dump-tables';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { PERSONAL_VALUES, dumpTables, populateAccounts } from './populate-accounts';
+import { PERSONAL_VALUES, populateAccounts } from './populate-accounts';
 
 const server = setUpTestServer();
 

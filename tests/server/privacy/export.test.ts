@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
+import { dumpTables } from '@/tests/support/dump-tables';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { PERSONAL_VALUES, dumpTables, populateAccounts } from './populate-accounts';
+import { PERSONAL_VALUES, populateAccounts } from './populate-accounts';
 
 const server = setUpTestServer();
 

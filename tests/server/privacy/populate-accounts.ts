@@ -155,17 +155,3 @@ export async function populateAccounts(server: TestHarness) {
     await post(server, '/auth/code', { email: user.email });
   return accounts;
 }
-
-/** The rows of every table in PostgreSQL's catalog as text, by qualified table name. */
-export async function dumpTables({ db }: TestHarness) {
-  const { rows: tables } = await db.$client.query(
-    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
-     WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
-  );
-  const rowsByTable: Record<string, string[]> = {};
-  for (const { name } of tables) {
-    const { rows } = await db.$client.query(`SELECT to_jsonb(t)::text AS text FROM ${name} t`);
-    rowsByTable[name] = rows.map(({ text }) => text);
-  }
-  return rowsByTable;
-}
