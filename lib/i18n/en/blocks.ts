@@ -1,6 +1,14 @@
 export const blocks = {
   block: 'Block',
   unblock: 'Unblock',
+  menuTitle: 'Block {{name}}',
+  reportTitles: {
+    shift: 'Report this shift',
+    job: 'Report this job',
+    office: 'Report this office',
+    candidate: 'Report this candidate',
+    conversation: 'Report this conversation',
+  },
   confirmTitle: 'Block {{name}}?',
   blockedToast: 'You blocked {{name}}',
   unblockedToast: 'You unblocked {{name}}',

@@ -3,6 +3,14 @@ import type * as en from '../en/blocks';
 export const blocks: typeof en.blocks = {
   block: 'Bloquer',
   unblock: 'Débloquer',
+  menuTitle: 'Bloquer {{name}}',
+  reportTitles: {
+    shift: 'Signaler ce quart',
+    job: 'Signaler ce poste',
+    office: 'Signaler cette clinique',
+    candidate: 'Signaler cette personne',
+    conversation: 'Signaler cette conversation',
+  },
   confirmTitle: 'Bloquer {{name}}?',
   blockedToast: 'Vous avez bloqué {{name}}',
   unblockedToast: 'Vous avez débloqué {{name}}',
