@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { useOpenUrl } from '@/hooks/links';
 import { useUnreadMessageCount } from '@/hooks/messages';
 import { useUser } from '@/hooks/user';
-import { formatPhoneNumber } from '@/shared/rules/phone';
+import { CallRow } from './CallRow';
 
 interface ContactRowsProps {
   bookingId: string;
@@ -18,7 +17,6 @@ interface ContactRowsProps {
 export function ContactRows({ bookingId, phone, children }: ContactRowsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
   const count = useUnreadMessageCount(bookingId);
   const isCandidate = useUser().role === 'candidate';
   return (
@@ -30,14 +28,7 @@ export function ContactRows({ bookingId, phone, children }: ContactRowsProps): R
         subtitle={count > 0 ? t('messages.unread', { count }) : undefined}
         onPress={() => navigation.navigate('Conversation', { id: bookingId })}
       />
-      {phone && (
-        <ListRow
-          icon="phone"
-          title={isCandidate ? t('messages.callOffice') : t('messages.callCandidate')}
-          subtitle={formatPhoneNumber(phone)}
-          onPress={() => openUrl(`tel:${phone}`)}
-        />
-      )}
+      {phone && <CallRow phone={phone} />}
       {children}
     </ListGroup>
   );

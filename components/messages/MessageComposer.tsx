@@ -5,6 +5,7 @@ import { TextInput } from '@/components/form/TextInput';
 import { ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
+import { useUnsavedInputGuard } from '@/hooks/discard';
 import { useSendMessage } from '@/hooks/messages';
 import { useUser } from '@/hooks/user';
 import type { SendMessageInput } from '@/shared/schemas/messages';
@@ -21,6 +22,7 @@ export function MessageComposer({ bookingId }: { bookingId: string }): ReactNode
   const senderRole = useUser().role === 'office' ? 'office' : 'candidate';
   const quickReplies = t(`messages.quickReplies.${senderRole}`, { returnObjects: true });
   const canSend = draft.text.trim() !== '' && !sendMessage.isPending;
+  useUnsavedInputGuard(canSend);
 
   function sendDraft(message: SendMessageInput): void {
     setDraft(message);

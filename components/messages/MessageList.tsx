@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryFallback, StaleDataBanner } from '@/components/ui/QueryView';
+import { QueryFallback } from '@/components/ui/QueryView';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import type { ApiList } from '@/hooks/api-query';
 import { spacing } from '@/lib/theme/tokens';
@@ -33,7 +33,6 @@ export function MessageList({ list }: { list: ApiList<Message> }): ReactNode {
       inverted
       data={list.data}
       renderItem={({ item }) => <MessageBubble message={item} />}
-      ListHeaderComponent={<StaleDataBanner query={list} />}
       onEndReached={() => {
         if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
       }}
@@ -44,5 +43,5 @@ export function MessageList({ list }: { list: ApiList<Message> }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,9 +1,8 @@
+import { createBookingScenario } from '@/tests/support/booking-scenario';
 import { expect, test } from '@/tests/support/browser-test';
 
 test('carries a conversation between a candidate and the office', async ({ server, openApp }) => {
-  const office = await server.createOffice();
-  const candidate = await server.createVerifiedCandidate();
-  const { booking } = await server.createBookedShift(office, candidate);
+  const { office, candidate, booking } = await createBookingScenario(server);
   const candidateApp = await openApp(candidate, `/bookings/${booking.id}`);
 
   await candidateApp.tapButton('Message the office');
@@ -16,4 +15,15 @@ test('carries a conversation between a candidate and the office', async ({ serve
   await officeApp.tapButton('Send');
 
   await expect(candidateApp.getText('Use the side door.')).toBeVisible();
+});
+
+test('keeps an unsent message when the discard is declined', async ({ server, openApp }) => {
+  const { candidate, booking } = await createBookingScenario(server);
+  const app = await openApp(candidate, `/messages/${booking.id}`);
+  await app.fillField('Message', 'Is there parking?');
+
+  await app.tapButton('Back');
+  await app.tapButton('Keep editing');
+
+  await expect(app.getField('Message')).toHaveValue('Is there parking?');
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@/shared/rules/time';
+import { createBookingScenario } from '@/tests/support/booking-scenario';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
 
 test('conversation', async ({ server, openApp }) => {
-  const office = await server.createOffice();
-  const candidate = await server.createVerifiedCandidate();
-  const { booking } = await server.createBookedShift(office, candidate, { date: '2027-01-11' });
+  const { office, candidate, booking } = await createBookingScenario(server, {
+    date: '2027-01-11',
+  });
   const path = `/conversations/${booking.id}/messages`;
   const app = await openApp(candidate, `/messages/${booking.id}`);
   await app.getText('No messages yet').waitFor();
@@ -25,10 +26,16 @@ test('conversation', async ({ server, openApp }) => {
   }
   await app.getText('No problem').waitFor();
   await captureContent(app, 'account/conversation');
+  await captureRequestStates(app, 'account/conversation', path);
+});
 
-  await app.setTime('2027-01-20T08:00:00-05:00');
-  await app.restart();
+test('closed conversation', async ({ server, openApp }) => {
+  const { office, candidate, booking } = await createBookingScenario(server);
+  await candidate.api
+    .post(`/conversations/${booking.id}/messages`)
+    .send({ id: randomUUID(), text: 'Where should I park?' });
+  server.clock.set('2027-01-25T08:00:00-05:00');
+  const app = await openApp(office, `/messages/${booking.id}`);
   await app.getText('This conversation is closed.').waitFor();
   await captureState(app, 'account/conversation-closed');
-  await captureRequestStates(app, 'account/conversation', path);
 });

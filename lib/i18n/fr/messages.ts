@@ -6,15 +6,15 @@ export const messages: typeof en.messages = {
   messageCandidate: 'Envoyer un message',
   callOffice: 'Appeler la clinique',
   callCandidate: 'Appeler',
+  sendEmail: 'Envoyer un courriel',
   unread_one: '{{count}} nouveau message',
   unread_other: '{{count}} nouveaux messages',
   from: 'de {{name}}',
   inputLabel: 'Message',
   send: 'Envoyer',
   you: 'Vous',
-  report: 'Signaler cette conversation',
   emptyTitle: 'Aucun message',
-  emptyBody: 'Vous pouvez échanger au sujet de ce quart jusqu’à 7 jours après sa fin.',
+  emptyBody: 'Vous pouvez échanger au sujet de ce quart jusqu’à 7\u00a0jours après sa fin.',
   closed: 'Cette conversation est fermée.',
   quickReplies: {
     candidate: [
