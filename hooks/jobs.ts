@@ -1,9 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { ApplicationStatus, JobStatus } from '@/shared/enums';
+import type { JobStatus } from '@/shared/enums';
 import type {
-  Applicant,
-  Application,
   CandidateApplication,
   CandidateJob,
   JobFeedQuery,
@@ -12,6 +10,7 @@ import type {
 } from '@/shared/schemas/jobs';
 import { useApiAction, type ApiAction } from './api-action';
 import {
+  prependCachedItem,
   updateCachedLists,
   useApiList,
   useApiQuery,
@@ -28,39 +27,12 @@ export function useJobFeed(filters: JobFilters): ApiList<CandidateJob> {
   return useApiList('/jobs/feed', { params: filters });
 }
 
-export function useApplications(): ApiList<CandidateApplication> {
-  return useApiList('/applications');
-}
-
 export function useCandidateJob(jobId: string): ApiQuery<CandidateJob> {
   const feedJob = useCachedListItem<CandidateJob>('/jobs/feed', jobId);
   const application = useCachedListItems<CandidateApplication>('/applications').find(
     (item) => item.jobId === jobId,
   );
   return useApiQuery(`/jobs/${jobId}`, { placeholder: application?.job ?? feedJob });
-}
-
-/** `apply` takes the new application's id, and `withdraw` the existing one's. */
-export function useApplicationActions(
-  job: CandidateJob,
-): Record<'apply' | 'withdraw', ApiAction<string, Application>> {
-  const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  const sharedOptions = {
-    successMessage: ({ status }: Application) => t(`jobs.statusChanged.${status}`),
-    onSuccess: (application: Application) =>
-      void queryClient.setQueryData([`/jobs/${job.id}`], { ...job, application }),
-  };
-  return {
-    apply: useApiAction({
-      ...sharedOptions,
-      request: (api, id) => api.post(`/jobs/${job.id}/applications`, { id }),
-    }),
-    withdraw: useApiAction({
-      ...sharedOptions,
-      request: (api, id) => api.patch(`/applications/${id}`, { status: 'withdrawn' }),
-    }),
-  };
 }
 
 export function useOfficeJobs(status: JobStatus): ApiList<OfficeJob> {
@@ -73,20 +45,29 @@ export function useOfficeJob(jobId: string): ApiQuery<OfficeJob> {
   });
 }
 
-export function useApplicants(jobId: string): ApiList<Applicant> {
-  return useApiList(`/jobs/${jobId}/applications`);
+/** Returns a function that stores a new or changed job, in the list of its status only. */
+function useCacheJob(): (job: OfficeJob) => void {
+  const queryClient = useQueryClient();
+  return (job) => {
+    queryClient.setQueryData([`/jobs/${job.id}`], job);
+    updateCachedLists<OfficeJob>(queryClient, '/jobs', (items) =>
+      items
+        .filter((item) => item.id !== job.id || item.status === job.status)
+        .map((item) => (item.id === job.id ? job : item)),
+    );
+    prependCachedItem(queryClient, '/jobs', job, { status: job.status });
+  };
 }
 
 export function useSaveJob(isNew: boolean): ApiAction<JobFormValues, OfficeJob> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   return useApiAction({
     request: (api, values) =>
       isNew
         ? api.post<OfficeJob>('/jobs', values)
         : api.put<OfficeJob>(`/jobs/${values.id}`, values),
     successMessage: isNew ? t('jobs.office.posted') : t('jobs.office.saved'),
-    onSuccess: (job) => void queryClient.setQueryData([`/jobs/${job.id}`], job),
+    onSuccess: useCacheJob(),
   });
 }
 
@@ -95,8 +76,9 @@ export function useConfirmCloseJob(jobId: string): () => Promise<void> {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
   const closeJob = useApiAction({
-    request: (api) => api.post(`/jobs/${jobId}/close`),
+    request: (api) => api.post<OfficeJob>(`/jobs/${jobId}/close`),
     successMessage: t('jobs.office.closed'),
+    onSuccess: useCacheJob(),
   });
   return async () => {
     const isConfirmed = await requestConfirmation({
@@ -108,20 +90,4 @@ export function useConfirmCloseJob(jobId: string): () => Promise<void> {
     });
     if (isConfirmed) closeJob.run();
   };
-}
-
-export function useDecideApplication({
-  id,
-  jobId,
-}: Applicant): ApiAction<ApplicationStatus, Application> {
-  const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  return useApiAction({
-    request: (api, status) => api.patch<Application>(`/applications/${id}`, { status }),
-    successMessage: ({ status }) => t(`jobs.statusChanged.${status}`),
-    onSuccess: ({ status }) =>
-      updateCachedLists<Applicant>(queryClient, `/jobs/${jobId}/applications`, (items) =>
-        items.map((item) => (item.id === id ? { ...item, status } : item)),
-      ),
-  });
 }

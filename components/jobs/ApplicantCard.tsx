@@ -1,37 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { VerifiedCredentialList } from '@/components/credentials/VerifiedCredentialList';
+import { CallRow } from '@/components/messages/CallRow';
+import { EmailRow } from '@/components/messages/EmailRow';
 import { CandidateOverview } from '@/components/profiles/CandidateOverview';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Stack';
-import { useOpenUrl } from '@/hooks/links';
-import { formatPhoneNumber } from '@/shared/rules/phone';
-import type { Applicant } from '@/shared/schemas/jobs';
+import { ListGroup } from '@/components/ui/ListRow';
 import { ApplicantDecisions, type ApplicantProps } from './ApplicantDecisions';
 import { APPLICATION_STATUS_STYLES, ApplicationStatusBadge } from './ApplicationStatusBadge';
 
-function ContactButtons({ email, phone }: NonNullable<Applicant['contact']>): ReactNode {
-  const openUrl = useOpenUrl();
-  return (
-    <Row wrap gap="none">
-      <Button variant="text" icon="mail" label={email} onPress={() => openUrl(`mailto:${email}`)} />
-      {phone && (
-        <Button
-          variant="text"
-          icon="phone"
-          label={formatPhoneNumber(phone)}
-          onPress={() => openUrl(`tel:${phone}`)}
-        />
-      )}
-    </Row>
-  );
-}
-
 export function ApplicantCard({ applicant, onHired }: ApplicantProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, candidate, contact, credentials } = applicant;
   return (
@@ -41,12 +19,11 @@ export function ApplicantCard({ applicant, onHired }: ApplicantProps): ReactNode
       footer={
         contact && (
           <>
-            {credentials.length > 0 ? (
-              <VerifiedCredentialList credentials={credentials} canOpenFiles={false} />
-            ) : (
-              <Banner icon="shield-off" tone="neutral" body={t('jobs.applicants.noCredentials')} />
-            )}
-            <ContactButtons {...contact} />
+            <VerifiedCredentialList credentials={credentials} />
+            <ListGroup>
+              <EmailRow email={contact.email} />
+              {contact.phone && <CallRow phone={contact.phone} />}
+            </ListGroup>
             <ApplicantDecisions applicant={applicant} onHired={onHired} />
           </>
         )

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import { useDecideApplication } from '@/hooks/applications';
 import { useFeedback } from '@/hooks/feedback';
-import { useDecideApplication } from '@/hooks/jobs';
 import { canChangeApplicationStatus } from '@/shared/rules/applications';
 import type { Applicant } from '@/shared/schemas/jobs';
 

@@ -17,9 +17,6 @@ export function CandidateJobCard({ job }: { job: CandidateJob }): ReactNode {
   const navigation = useNavigation();
   const { office, application } = job;
   const distance = formatDistance(job.distanceMeters, useDistanceUnit());
-  const dateLabel = application
-    ? t('jobs.appliedOn', { date: formatDate(application.createdAt, 'short') })
-    : t('jobs.postedOn', { date: formatDate(job.createdAt, 'short') });
 
   return (
     <Card
@@ -34,7 +31,10 @@ export function CandidateJobCard({ job }: { job: CandidateJob }): ReactNode {
       <SalaryRange job={job} />
       <Row wrap>
         <Badge icon="clock" label={t(`jobs.schedules.${job.schedule}`)} />
-        <Badge icon="calendar" label={dateLabel} />
+        <Badge
+          icon="calendar"
+          label={t('jobs.postedOn', { date: formatDate(job.createdAt, 'short') })}
+        />
         {job.status === 'closed' && <Badge icon="lock" label={t('jobs.office.closed')} />}
       </Row>
     </Card>

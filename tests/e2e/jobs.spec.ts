@@ -11,6 +11,16 @@ async function applyInApp(server, openApp) {
   return { candidateApp, officeApp: await openApp(office, `/office/jobs/${job.id}`) };
 }
 
+/** Leaves each later GET of `apiPath` unanswered, so that the screen has only its cache. */
+function suspendReads(app, apiPath) {
+  return app.page.route(
+    (url) => url.origin === app.server.url && url.pathname === apiPath,
+    async (route) => {
+      if (route.request().method() !== 'GET') await route.continue();
+    },
+  );
+}
+
 test('acceptance: an application appears in Applicants with status applied', async ({
   server,
   openApp,
@@ -35,8 +45,10 @@ test('shortlists and hires an applicant, then closes the job', async ({ server, 
   await expect(candidateApp.getText('no longer taking applications')).toBeVisible();
 });
 
-test('lists a job after the office posts it', async ({ server, openApp }) => {
+test('lists a posted job before the list is refetched', async ({ server, openApp }) => {
   const app = await openApp(await server.createOffice(), '/office/jobs');
+  await app.getText('Hiring for the long term?').waitFor();
+  await suspendReads(app, '/jobs');
   await app.tapButton('Post job');
   await app.fillField('Job title', 'Lead hygienist');
   await app.tapButton('Per year');
@@ -47,6 +59,36 @@ test('lists a job after the office posts it', async ({ server, openApp }) => {
   await app.tapButton('Post job');
 
   await expect(app.getButton(/Lead hygienist.*\$85,000 – \$95,000/)).toBeVisible();
+});
+
+test('shows an edited job in the list', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  await insertJob(server.context, office);
+  const app = await openApp(office, '/office/jobs');
+  await app.tapButton(/Hygienist, 4 days a week/);
+  await suspendReads(app, '/jobs');
+  await app.tapButton('More options');
+  await app.tapButton('Edit job');
+  await app.fillField('Maximum', '65');
+
+  await app.tapButton('Save');
+  await app.getText('Job updated').waitFor();
+  await app.tapButton('Back');
+
+  await expect(app.getButton(/\$54 – \$65/)).toBeVisible();
+});
+
+test('clears a salary error when the period is corrected', async ({ server, openApp }) => {
+  const app = await openApp(await server.createOffice(), '/office/jobs');
+  await app.tapButton('Post job');
+  await app.fillField('Minimum', '85,000');
+  await app.fillField('Maximum', '95,000');
+  await app.tapButton('Post job');
+  await app.getText('That’s high for an hour').waitFor();
+
+  await app.tapButton('Per year');
+
+  await expect(app.getText('That’s high for an hour')).toHaveCount(0);
 });
 
 test('keeps an unsaved job when the discard is declined', async ({ server, openApp }) => {
@@ -70,6 +112,7 @@ test('shows a withdrawal in My applications', async ({ server, openApp }) => {
   const app = await openApp(candidate, '/jobs');
   await app.tapButton('My applications');
   await app.tapButton(/Hygienist, 4 days a week/);
+  await suspendReads(app, '/applications');
 
   await app.tapButton('Withdraw application');
   await app.tapButton('Withdraw');

@@ -57,9 +57,20 @@ test('job detail', async ({ server, openApp }) => {
 });
 
 test('applications', async ({ server, openApp }) => {
-  const app = await openApp((await createJobs(server)).candidate, '/jobs');
+  const { office, candidate, otherJob } = await createJobs(server);
+  const closedJob = await insertJob(server.context, office, {
+    title: 'Saturday hygienist',
+    schedule: 'part_time',
+    status: 'closed',
+  });
+  await insertApplication(server.context, closedJob, candidate, { status: 'hired' });
+  await insertApplication(server.context, otherJob, candidate, { status: 'shortlisted' });
+  const app = await openApp(candidate, '/jobs');
   await app.tapButton('My applications');
   await captureContent(app, 'candidate/applications');
+  await app.tapButton(/Saturday hygienist/);
+  await captureState(app, 'candidate/job-closed');
+  await app.tapButton('Back');
   await captureRequestStates(app, 'candidate/applications', '/applications', async () => {
     await app.tapTab('Jobs');
     await app.tapButton('My applications');
@@ -68,7 +79,7 @@ test('applications', async ({ server, openApp }) => {
 
 test('candidate without jobs', async ({ server, openApp }) => {
   const app = await openApp(await server.createCandidate(), '/jobs');
-  await app.getText('No permanent jobs nearby').waitFor();
+  await app.getText('No matching jobs nearby').waitFor();
   await captureState(app, 'candidate/jobs-empty');
   await app.tapButton('My applications');
   await captureState(app, 'candidate/applications-empty');
@@ -78,6 +89,10 @@ test('office jobs', async ({ server, openApp }) => {
   const app = await openApp((await createJobs(server)).office, '/office/jobs');
   await app.getText('2 applicants').waitFor();
   await captureContent(app, 'office/jobs');
+  await app.tapTab('Closed');
+  await app.getText('No closed jobs').waitFor();
+  await captureState(app, 'office/jobs-closed-empty');
+  await app.tapTab('Open');
   await captureRequestStates(app, 'office/jobs', '/jobs');
 });
 
@@ -98,11 +113,21 @@ test('applicants', async ({ server, openApp }) => {
   const app = await openApp(office, `/office/jobs/${job.id}`);
   await app.getText('Maya Tremblay').waitFor();
   await captureContent(app, 'office/applicants');
+  await app.tapButton('Reject');
+  await captureState(app, 'office/applicants-reject');
+  await app.tapButton('Cancel');
+  await app.tapButton('Hire');
+  await captureState(app, 'office/applicants-hire');
+  await app.tapButton('Cancel');
   await app.tapButton('More options');
   await captureState(app, 'office/applicants-menu');
   await app.tapButton('Close job');
   await captureState(app, 'office/applicants-close');
   await app.tapButton('Keep it open');
+  await app.tapButton('More options');
+  await app.tapButton('Edit job');
+  await captureState(app, 'office/job-edit');
+  await app.tapButton('Back');
   await captureRequestStates(app, 'office/applicants', `/jobs/${job.id}/applications`);
 
   const otherApp = await openApp(otherOffice, `/office/jobs/${otherJob.id}`);

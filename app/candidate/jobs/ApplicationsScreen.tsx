@@ -5,7 +5,7 @@ import { CandidateJobCard } from '@/components/jobs/CandidateJobCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useApplications } from '@/hooks/jobs';
+import { useApplications } from '@/hooks/applications';
 
 export function ApplicationsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,6 @@ export function ApplicationsScreen(): ReactNode {
     <Screen title={t('jobs.applications.title')} isScrollable={false}>
       <PagedList
         list={applications}
-        skeleton="rows"
         renderItem={({ job }) => <CandidateJobCard job={job} />}
         emptyState={
           <EmptyState

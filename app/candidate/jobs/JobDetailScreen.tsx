@@ -1,8 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApplicationCard, ApplyFooter } from '@/components/jobs/ApplicationActions';
+import { ApplicationCard } from '@/components/jobs/ApplicationCard';
+import { ApplyFooter } from '@/components/jobs/ApplyFooter';
 import { JobSummaryCard } from '@/components/jobs/JobSummaryCard';
+import { useModerationItems } from '@/components/moderation/use-moderation-items';
 import { OfficeFacts } from '@/components/profiles/OfficeFacts';
 import { OfficeLocationCard } from '@/components/profiles/OfficeLocationCard';
 import { Card } from '@/components/ui/Card';
@@ -10,7 +12,6 @@ import { MoreMenu } from '@/components/ui/MoreMenu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useConfirmBlock } from '@/hooks/blocks';
 import { useCandidateJob } from '@/hooks/jobs';
 import type { CandidateJob } from '@/shared/schemas/jobs';
 
@@ -19,28 +20,13 @@ function canApply({ status, application }: CandidateJob): boolean {
 }
 
 function JobMenu({ job }: { job: CandidateJob }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmBlock = useConfirmBlock();
+  const { createReportItem, createBlockItem } = useModerationItems();
   return (
     <MoreMenu
       items={[
-        {
-          icon: 'flag',
-          title: t('jobs.detail.report'),
-          onPress: () =>
-            navigation.navigate('Report', {
-              subjectType: 'job',
-              subjectId: job.id,
-              subjectName: job.title,
-            }),
-        },
-        {
-          icon: 'slash',
-          tone: 'error',
-          title: t('jobs.detail.block'),
-          onPress: () => confirmBlock(job.office, () => navigation.goBack()),
-        },
+        createReportItem('job', { id: job.id, name: job.title }),
+        createBlockItem(job.office, () => navigation.goBack()),
       ]}
     />
   );

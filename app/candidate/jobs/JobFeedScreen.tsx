@@ -46,7 +46,6 @@ export function JobFeedScreen(): ReactNode {
     >
       <PagedList
         list={jobFeed}
-        skeleton="rows"
         renderItem={(job) => <CandidateJobCard job={job} />}
         header={
           <>

@@ -7,7 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MoreMenu } from '@/components/ui/MoreMenu';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useApplicants, useConfirmCloseJob, useOfficeJob } from '@/hooks/jobs';
+import { useApplicants } from '@/hooks/applications';
+import { useConfirmCloseJob, useOfficeJob } from '@/hooks/jobs';
 
 export function ApplicantsScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const jobId = route.params.id;
@@ -33,7 +34,7 @@ export function ApplicantsScreen({ route }: StaticScreenProps<{ id: string }>): 
               {
                 icon: 'edit-2',
                 title: t('jobs.office.edit'),
-                onPress: () => navigation.navigate('JobForm', { savedValues: job }),
+                onPress: () => navigation.navigate('JobForm', { job }),
               },
               {
                 icon: 'lock',
@@ -53,8 +54,8 @@ export function ApplicantsScreen({ route }: StaticScreenProps<{ id: string }>): 
         emptyState={
           <EmptyState
             icons={['users', 'bell', 'file-text']}
-            title={t('jobs.applicants.emptyTitle')}
-            body={t('jobs.applicants.emptyBody')}
+            title={t(`jobs.applicants.empty.${job?.status ?? 'open'}.title`)}
+            body={t(`jobs.applicants.empty.${job?.status ?? 'open'}.body`)}
           />
         }
       />

@@ -4,17 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
+import { SalaryFields } from '@/components/jobs/SalaryFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
 import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
 import { useSaveJob } from '@/hooks/jobs';
 import { useProfessionOptions } from '@/hooks/professions';
-import { useOffice } from '@/hooks/user';
-import { JOB_SCHEDULES, SALARY_PERIODS } from '@/shared/enums';
-import { postJobSchema, type JobFormValues } from '@/shared/schemas/jobs';
-
-const SALARY_FIELD_NAMES = ['salaryMin', 'salaryMax'] as const;
+import { JOB_SCHEDULES } from '@/shared/enums';
+import { postJobSchema, type Job, type JobFormValues } from '@/shared/schemas/jobs';
 
 function createEmptyValues(): JobFormValues {
   return {
@@ -29,20 +26,24 @@ function createEmptyValues(): JobFormValues {
   };
 }
 
-/** Posts a job, or edits the one in `savedValues`. */
-export function JobFormScreen({
-  route,
-}: StaticScreenProps<{ savedValues?: JobFormValues }>): ReactNode {
-  const { savedValues } = route.params;
+function getJobValues(job: Job): JobFormValues {
+  const { id, title, profession, schedule, salaryPeriod, description } = job;
+  const salaryMin = job.salaryMin.replace('.00', '');
+  const salaryMax = job.salaryMax.replace('.00', '');
+  return { id, title, profession, schedule, salaryPeriod, salaryMin, salaryMax, description };
+}
+
+/** Posts a job, or edits `job`. */
+export function JobFormScreen({ route }: StaticScreenProps<{ job?: Job }>): ReactNode {
+  const { job } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currency } = useOffice();
   const professionOptions = useProfessionOptions();
-  const [defaultValues] = useState(savedValues ?? createEmptyValues);
+  const [defaultValues] = useState(() => (job ? getJobValues(job) : createEmptyValues()));
   const form = useApiForm({
     schema: postJobSchema,
     defaultValues,
-    action: useSaveJob(!savedValues),
+    action: useSaveJob(!job),
     onSuccess: () => navigation.goBack(),
   });
   useDiscardGuard(form);
@@ -50,11 +51,11 @@ export function JobFormScreen({
 
   return (
     <Screen
-      title={savedValues ? t('jobs.office.edit') : t('jobs.office.post')}
+      title={job ? t('jobs.office.edit') : t('jobs.office.post')}
       footer={
         <Button
           size="large"
-          label={savedValues ? t('common.save') : t('jobs.office.post')}
+          label={job ? t('common.save') : t('jobs.office.post')}
           isLoading={form.isPending}
           onPress={form.submit}
         />
@@ -78,25 +79,7 @@ export function JobFormScreen({
         label={t('jobs.fields.schedule')}
         options={JOB_SCHEDULES.map((value) => ({ value, label: t(`jobs.schedules.${value}`) }))}
       />
-      <ChipField
-        control={control}
-        name="salaryPeriod"
-        label={t('jobs.fields.salary')}
-        options={SALARY_PERIODS.map((value) => ({ value, label: t(`jobs.periods.${value}`) }))}
-      />
-      <Row align="flex-start">
-        {SALARY_FIELD_NAMES.map((name) => (
-          <Column key={name} fill>
-            <TextField
-              control={control}
-              name={name}
-              label={t(`jobs.fields.${name}`)}
-              inputMode="decimal"
-              suffix={currency}
-            />
-          </Column>
-        ))}
-      </Row>
+      <SalaryFields form={form} />
       <TextField
         control={control}
         name="description"

@@ -22,23 +22,23 @@ export function OfficeJobsScreen(): ReactNode {
     label: t(`jobs.statuses.${value}`),
   }));
 
+  function openJobForm(): void {
+    // The form returns to this screen, where the new job is in the open list.
+    setStatus('open');
+    navigation.navigate('JobForm', {});
+  }
+
   return (
     <Screen
       title={t('jobs.title')}
       overline={office.name}
       isScrollable={false}
       footer={
-        <Button
-          size="large"
-          icon="plus"
-          label={t('jobs.office.post')}
-          onPress={() => navigation.navigate('JobForm', {})}
-        />
+        <Button size="large" icon="plus" label={t('jobs.office.post')} onPress={openJobForm} />
       }
     >
       <PagedList
         list={officeJobs}
-        skeleton="rows"
         header={<SegmentedControl options={statusOptions} value={status} onChange={setStatus} />}
         renderItem={(job) => <OfficeJobCard job={job} />}
         emptyState={

@@ -1,34 +1,14 @@
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
-import { Text } from '@/components/ui/Text';
+import { useWithdrawApplication } from '@/hooks/applications';
 import { useFeedback } from '@/hooks/feedback';
-import { useApplicationActions } from '@/hooks/jobs';
 import { useFormat } from '@/lib/i18n/use-format';
 import { canChangeApplicationStatus } from '@/shared/rules/applications';
 import type { Application, CandidateJob } from '@/shared/schemas/jobs';
 import { APPLICATION_STATUS_STYLES, ApplicationStatusBadge } from './ApplicationStatusBadge';
-
-export function ApplyFooter({ job }: { job: CandidateJob }): ReactNode {
-  const { t } = useTranslation();
-  const { apply } = useApplicationActions(job);
-  return (
-    <>
-      <Text variant="caption" align="center" isMuted maxFontSizeMultiplier={1.5}>
-        {t('jobs.detail.shares')}
-      </Text>
-      <Button
-        size="large"
-        label={job.application ? t('jobs.detail.applyAgain') : t('jobs.detail.apply')}
-        isLoading={apply.isPending}
-        onPress={() => apply.run(randomUUID())}
-      />
-    </>
-  );
-}
 
 /** The candidate's application to `job`, with Withdraw while that is possible. */
 export function ApplicationCard({
@@ -41,7 +21,7 @@ export function ApplicationCard({
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { requestConfirmation } = useFeedback();
-  const { withdraw } = useApplicationActions(job);
+  const withdrawApplication = useWithdrawApplication(job);
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -50,7 +30,7 @@ export function ApplicationCard({
       confirmLabel: t('jobs.detail.withdrawConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) withdraw.run(application.id);
+    if (isConfirmed) withdrawApplication.run(application.id);
   }
 
   return (
@@ -61,7 +41,7 @@ export function ApplicationCard({
           <Button
             variant="secondary"
             label={t('jobs.detail.withdraw')}
-            isLoading={withdraw.isPending}
+            isLoading={withdrawApplication.isPending}
             onPress={confirmWithdrawal}
           />
         )
@@ -69,7 +49,7 @@ export function ApplicationCard({
     >
       <CardHeader
         title={t('jobs.detail.yourApplication')}
-        subtitle={formatDate(application.createdAt, 'withYear')}
+        subtitle={t('jobs.detail.sentOn', { date: formatDate(application.createdAt, 'withYear') })}
         trailing={<ApplicationStatusBadge status={application.status} />}
       />
     </Card>
