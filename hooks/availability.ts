@@ -61,7 +61,8 @@ export function useSaveAvailability(
       mode === 'create'
         ? api.post('/availability', values)
         : api.put(`/availability/${values.id}`, values),
-    successMessage: t('availability.savedToast'),
+    successMessage: ({ broadcast }) =>
+      t(broadcast ? 'availability.savedToast' : 'availability.savedHiddenToast'),
     onSuccess: (block) =>
       updateCachedBlocks(queryClient, (blocks) => [
         ...blocks.filter(({ id }) => id !== block.id),
@@ -91,7 +92,11 @@ export function useSetBroadcast(): ApiAction<boolean> {
     request: (api, broadcastOn) => api.put('/me/broadcast', { broadcastOn }),
     successMessage: ({ broadcastOn }) =>
       t(broadcastOn ? 'availability.broadcast.onToast' : 'availability.broadcast.offToast'),
-    onSuccess: (candidateProfile) =>
-      queryClient.setQueryData<User>(['/me'], (user) => user && { ...user, candidateProfile }),
+    onSuccess(candidateProfile) {
+      queryClient.setQueryData<User>(['/me'], (user) => user && { ...user, candidateProfile });
+      updateCachedBlocks(queryClient, (blocks) =>
+        blocks.map((block) => ({ ...block, broadcast: candidateProfile.broadcastOn })),
+      );
+    },
   });
 }

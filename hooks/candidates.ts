@@ -15,10 +15,6 @@ export function useAvailableBlocks(profession: Profession, date: string): ApiLis
   });
 }
 
-export function useCachedAvailableBlock(blockId = ''): AvailableBlock | undefined {
-  return useCachedListItem('/availability/search', blockId);
-}
-
 /** Empty until the counts of the 7 days from `startDate` are loaded. */
 export function useAvailabilityCounts(
   profession: Profession,

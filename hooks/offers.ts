@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '@/lib/device/services';
 import type { Interval } from '@/shared/rules/availability';
-import { getLocalDate, getLocalTime } from '@/shared/rules/calendar';
-import { getShiftTermsValues } from '@/shared/rules/posting-prefill';
+import { getPostableTimes, getShiftTermsValues } from '@/shared/rules/posting-prefill';
 import type { CandidateSummary } from '@/shared/schemas/profiles';
 import type { CandidateReference, OfficeShiftDetail, Shift } from '@/shared/schemas/shifts';
 import { useApiAction, type ApiAction } from './api-action';
@@ -52,16 +52,13 @@ export function useDeclineOffer(): ApiAction<string> {
 /** Returns a function that opens the prefilled form of a new shift for one candidate. */
 export function useOpenOfferForm(): (candidate: CandidateSummary, template: OfferTemplate) => void {
   const navigation = useNavigation();
+  const { clock } = useServices();
   return ({ id, name, profession }, { block, lastShift }) =>
     navigation.navigate('PostShift', {
       offerTo: { id, name },
       prefill: {
         ...(lastShift && getShiftTermsValues(lastShift)),
-        ...(block && {
-          date: getLocalDate(block.startsAt),
-          startTime: getLocalTime(block.startsAt),
-          endTime: getLocalTime(block.endsAt),
-        }),
+        ...(block && getPostableTimes(block, clock.now())),
         profession,
       },
     });

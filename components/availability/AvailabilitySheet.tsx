@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -64,6 +65,13 @@ export function AvailabilitySheet({
     onSuccess: onSaved,
     onError: showOverlapError,
   });
+  const { control, clearErrors } = form;
+  const scheduleKey = useWatch({
+    control,
+    name: ['date', 'startTime', 'endTime', 'repeatsWeekly'],
+  }).join();
+  // An error on either time can depend on each of these values.
+  useEffect(() => clearErrors(['startTime', 'endTime']), [scheduleKey, clearErrors]);
 
   function showOverlapError(error: ApiError): boolean {
     if (error.code !== 'availability_overlap') return false;
@@ -79,10 +87,10 @@ export function AvailabilitySheet({
       submitLabel={t('common.save')}
       onClose={onClose}
     >
-      <DateField control={form.control} name="date" label={t('availability.form.date')} />
-      <TimeRangeField control={form.control} startName="startTime" endName="endTime" />
+      <DateField control={control} name="date" label={t('availability.form.date')} />
+      <TimeRangeField control={control} startName="startTime" endName="endTime" />
       <TextField
-        control={form.control}
+        control={control}
         name="note"
         isOptional
         label={t('availability.form.note')}
@@ -92,7 +100,7 @@ export function AvailabilitySheet({
       {block ? (
         <DeleteAvailabilityRows block={block} onDeleted={onClose} />
       ) : (
-        <RepeatWeeklyField control={form.control} />
+        <RepeatWeeklyField control={control} />
       )}
     </FormSheet>
   );

@@ -47,9 +47,13 @@ export function DayTimeline({ date, blocks, bookings, onEditBlock }: DayTimeline
     };
   }
 
-  function describeBlock({ note, repeatsWeekly, startsAt }: AvailabilityBlock): string {
+  function describeBlock({ broadcast, note, repeatsWeekly, startsAt }: AvailabilityBlock): string {
     const weekday = formatDate(startsAt, 'weekday');
-    const details = [note, repeatsWeekly && t('availability.repeatsEvery', { weekday })];
+    const details = [
+      !broadcast && t('availability.notBroadcast'),
+      note,
+      repeatsWeekly && t('availability.repeatsEvery', { weekday }),
+    ];
     return details.filter(Boolean).join(' · ') || t('availability.available');
   }
 

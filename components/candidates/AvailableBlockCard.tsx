@@ -33,9 +33,7 @@ export function AvailableBlockCard({
 
   return (
     <Card
-      onPress={() =>
-        navigation.navigate('CandidateDetail', { id: candidate.id, blockId: block.id })
-      }
+      onPress={() => navigation.navigate('CandidateDetail', { id: candidate.id, block })}
       footer={
         <Row>
           <Row fill wrap gap="xs">

@@ -25,11 +25,23 @@ function ShiftRow({
   const offerShift = useOfferShift(shift.id, candidate);
   const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
   const terms = `${formatShortTimeRange(shift.startsAt, shift.endsAt)} · ${rate}`;
+  const title = formatDate(shift.startsAt, 'medium');
+
+  if (shift.offeredToId === candidate.id) {
+    return (
+      <ListRow
+        icon="send"
+        tone="info"
+        title={title}
+        subtitle={`${terms}\n${t('offers.pending.status')}`}
+      />
+    );
+  }
   return (
     <ListRow
       icon={isCovered ? 'check' : 'calendar'}
       tone={isCovered ? 'success' : 'neutral'}
-      title={formatDate(shift.startsAt, 'medium')}
+      title={title}
       subtitle={isCovered ? `${terms}\n${t('offers.sheet.fitsAvailability')}` : terms}
       trailing={
         <Button
@@ -43,17 +55,17 @@ function ShiftRow({
   );
 }
 
-/** The open shifts that can be offered to `candidate`. Those inside `freeIntervals` come first. */
+/** The open shifts that are, or can be, offered to `candidate`. Those inside `freeIntervals` come first. */
 export function OfferableShiftList({
   openShifts,
   freeIntervals,
-  ...offerProps
+  candidate,
+  onOffered,
 }: OfferProps & { openShifts: Shift[]; freeIntervals: Interval[] }): ReactNode {
   const { t } = useTranslation();
   const rows = openShifts
-    .filter(
-      (shift) => shift.profession === offerProps.candidate.profession && shift.offeredToId === null,
-    )
+    .filter(({ profession }) => profession === candidate.profession)
+    .filter(({ offeredToId }) => offeredToId === null || offeredToId === candidate.id)
     .map((shift) => ({ shift, isCovered: subtractIntervals(shift, freeIntervals).length === 0 }))
     .sort((first, second) => Number(second.isCovered) - Number(first.isCovered));
   if (rows.length === 0) return <Text isMuted>{t('offers.sheet.noOpenShifts')}</Text>;
@@ -62,7 +74,7 @@ export function OfferableShiftList({
     <>
       <ListGroup>
         {rows.map((row) => (
-          <ShiftRow key={row.shift.id} {...row} {...offerProps} />
+          <ShiftRow key={row.shift.id} {...row} candidate={candidate} onOffered={onOffered} />
         ))}
       </ListGroup>
       <Text variant="caption" isMuted>

@@ -45,12 +45,12 @@ export async function seedDatabase(context: Context): Promise<void> {
     const city = await seedAccounts(context, cityData);
     await seedCredentials(context, city);
     await seedHistory(context, city);
+    await seedFavoritesAndBlocks(context, city);
+    await seedCoordinatorRequests(context, city);
     await seedBookings(context, city);
     await seedAvailability(context, city);
     await seedOpenShifts(context, city);
     await seedJobs(context, city);
-    await seedFavoritesAndBlocks(context, city);
-    await seedCoordinatorRequests(context, city);
   }
   await runAllTasks(context);
 }

@@ -43,7 +43,7 @@ async function seedOffers(context: Context, city: SeededCity): Promise<void> {
     date: addWorkdays(today, 3),
     hourlyRateCents: city.assistantRateCents,
     declinedById: assistant.userId,
-    alertedAt: null,
+    alertedCount: 1,
   });
 }
 

@@ -19,6 +19,25 @@ test('acceptance: a broadcast block is listed with an Offer button for a nearby 
   await expect(officeApp.getButton('Offer')).toBeVisible();
 });
 
+test('says that a block saved with Broadcast off is hidden', async ({ server, openApp }) => {
+  const app = await openApp(await server.createCandidate(), '/availability');
+  await app.tapButton('Add availability');
+
+  await app.tapButton('Save');
+
+  await expect(app.getButton(/8\sAM – 5\sPM.*Hidden from offices/)).toBeVisible();
+});
+
+test('names the last date when the date is out of range', async ({ server, openApp }) => {
+  const app = await openApp(await server.createCandidate(), '/availability');
+  await app.tapButton('Add availability');
+  await app.pickValue('Date', '2027-03-13');
+
+  await app.tapButton('Save');
+
+  await expect(app.getText('Choose a date from today to Mar 12, 2027')).toBeVisible();
+});
+
 test('names the conflicting block and keeps the input', async ({ server, openApp }) => {
   const candidate = await server.createCandidate();
   await insertAvailabilityBlock(server.context, candidate, { date: '2027-01-25' });
@@ -33,6 +52,28 @@ test('names the conflicting block and keeps the input', async ({ server, openApp
     app.getText('This overlaps your hours on Jan 25, 2027, 8:00 AM – 4:00 PM'),
   ).toBeVisible();
   await expect(app.getField('Note')).toHaveValue('Near a subway');
+});
+
+test('clears an overlap error when the date is corrected', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate();
+  await insertAvailabilityBlock(server.context, candidate, { date: '2027-01-11' });
+  const app = await openApp(candidate, '/availability');
+  await app.tapButton('Add availability');
+  await app.tapButton('Save');
+  await app.getText('This overlaps').waitFor();
+
+  await app.pickValue('Date', '2027-01-12');
+
+  await expect(app.getText('This overlaps')).toHaveCount(0);
+});
+
+test('shows Broadcast as on while offices see any block', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate({ broadcastOn: false });
+  await insertAvailabilityBlock(server.context, candidate, { broadcast: true });
+
+  const app = await openApp(candidate, '/availability');
+
+  await expect(app.page.getByRole('switch', { name: /^Broadcast/ })).toBeChecked();
 });
 
 test('shows an edited block on its new date', async ({ server, openApp }) => {

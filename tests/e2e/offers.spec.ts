@@ -50,6 +50,28 @@ test('books a shift that the office created from a block', async ({ server, open
     ]);
 });
 
+test('moves the start of an offer for a block that has begun', async ({ server, openApp }) => {
+  const { office, candidate } = await createOfficeAndCandidate(server);
+  await insertAvailabilityBlock(server.context, candidate, { date: '2027-01-11' });
+  const app = await openApp(office, '/office/candidates');
+  await app.page.getByRole('checkbox', { name: /Monday, Jan 11/ }).click();
+  await app.tapButton('Offer');
+
+  await app.tapButton(/Create a new shift/);
+
+  await expect(app.getButton(/^Start, 9:15\sAM/)).toBeVisible();
+});
+
+test('shows a pending offer in the offer sheet', async ({ server, openApp }) => {
+  const { office, candidate } = await createOfficeAndCandidate(server);
+  await server.createShift(office, { offeredToId: candidate.userId });
+  const app = await openApp(office, '/office/candidates');
+
+  await app.tapButton('Offer');
+
+  await expect(app.getText('Waiting for an answer')).toBeVisible();
+});
+
 test('lists the available candidates again after a withdrawal', async ({ server, openApp }) => {
   const { office } = await createOfficeAndCandidate(server);
   const shift = await server.createShift(office, { date: '2027-01-12', endTime: '15:00' });
@@ -103,7 +125,7 @@ test('hides a blocked candidate until the block is undone', async ({ server, ope
   const app = await openApp(office, '/office/candidates');
   await app.tapButton(/Maya T\./);
   await app.tapButton('More options');
-  await app.tapButton('Block this candidate');
+  await app.tapButton('Block Maya T.');
   await app.tapButton('Block');
   await expect(app.getText('No availability on this day')).toBeVisible();
 

@@ -39,7 +39,10 @@ test('calendar', async ({ server, openApp }) => {
 
 test('empty calendar and form', async ({ server, openApp }) => {
   const candidate = await server.createCandidate();
-  await insertAvailabilityBlock(server.context, candidate, { date: '2027-01-18' });
+  await insertAvailabilityBlock(server.context, candidate, {
+    date: '2027-01-18',
+    broadcast: false,
+  });
   const app = await openApp(candidate, '/availability');
   await app.getText('No hours on this day').waitFor();
   await captureState(app, 'candidate/availability-empty');

@@ -1,5 +1,6 @@
 import { TORONTO } from '@/dev/factories/accounts';
 import { insertAvailabilityBlock, insertFavorite } from '@/dev/factories/availability';
+import { insertApplication, insertJob } from '@/dev/factories/jobs';
 import { listDates } from '@/shared/rules/calendar';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
@@ -36,7 +37,7 @@ async function createOfficeWithCandidates(server) {
   for (const date of listDates('2027-01-05', 4))
     await server.createWorkedShift(office, maya, { date });
   await insertFavorite(context, office, maya);
-  return { office, maya, marie };
+  return { office, maya, daniel, marie };
 }
 
 async function openFromCandidates(app, buttonName) {
@@ -58,13 +59,27 @@ test('candidates', async ({ server, openApp }) => {
 });
 
 test('offer sheet', async ({ server, openApp }) => {
-  const { office } = await createOfficeWithCandidates(server);
+  const { office, daniel } = await createOfficeWithCandidates(server);
   await server.createShift(office, { date: '2027-01-12' });
+  await server.createShift(office, { date: '2027-01-14', offeredToId: daniel.userId });
   await server.createShift(office, { hourlyRateCents: 6200 });
   const app = await openApp(office, '/office/candidates');
   await app.getButton('Offer').nth(1).click();
   await app.getText('Fits their hours').waitFor();
   await captureContent(app, 'office/offer-sheet');
+});
+
+test('private offer', async ({ server, openApp }) => {
+  const { office } = await createOfficeWithCandidates(server);
+  const app = await openApp(office, '/office/candidates');
+  await app.getButton('Offer').first().click();
+  await app.getText('You have no open shift').waitFor();
+  await captureState(app, 'office/offer-sheet-empty');
+
+  await app.tapButton(/Create a new shift/);
+  await app.tapButton('Send offer');
+  await app.getButton('Withdraw offer').waitFor();
+  await captureState(app, 'office/offer-private');
 });
 
 test('offer on an open shift', async ({ server, openApp }) => {
@@ -97,19 +112,25 @@ test('candidate detail', async ({ server, openApp }) => {
   await captureState(app, 'office/candidate-unverified');
   await app.tapButton('More options');
   await captureState(app, 'office/candidate-menu');
-  await app.tapButton('Block this candidate');
+  await app.tapButton('Block Marie-Alexandrine S.');
   await captureState(app, 'office/candidate-block');
+  await app.tapButton('Block');
+  await app.tapTab('Office');
+  await app.tapButton(/Blocked candidates/);
+  await app.getButton('Unblock').waitFor();
+  await captureState(app, 'office/blocks');
 });
 
 test('candidate detail without a cached list item', async ({ server, openApp }) => {
   const { office, maya } = await createOfficeWithCandidates(server);
-  const shift = await server.createShift(office, { endTime: '16:00' });
-  const shiftPath = `/office/shifts/${shift.id}`;
-  const app = await openApp(office, shiftPath);
+  const job = await insertJob(server.context, office);
+  await insertApplication(server.context, job, maya);
+  const jobPath = `/office/jobs/${job.id}`;
+  const app = await openApp(office, jobPath);
   await app.tapButton(/Maya Tremblay/);
   await app.getButton('Book again').waitFor();
   await captureRequestStates(app, 'office/candidate', `/candidates/${maya.userId}`, async () => {
-    await app.launch(office.token, shiftPath);
+    await app.launch(office.token, jobPath);
     await app.tapButton(/Maya Tremblay/);
   });
 });

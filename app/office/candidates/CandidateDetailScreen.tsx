@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CandidateFacts } from '@/components/candidates/CandidateFacts';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { LastShiftCard } from '@/components/favorites/LastShiftCard';
+import { useModerationItems } from '@/components/moderation/use-moderation-items';
 import { OfferSheet } from '@/components/offers/OfferSheet';
 import { CandidateOverview } from '@/components/profiles/CandidateOverview';
 import { CandidateReliabilityCard } from '@/components/reliability/CandidateReliabilityCard';
@@ -14,52 +15,36 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
-import { useConfirmBlock } from '@/hooks/blocks';
-import { useCachedAvailableBlock, useCandidate } from '@/hooks/candidates';
+import { useCandidate } from '@/hooks/candidates';
+import type { AvailableBlock } from '@/shared/schemas/availability';
 import type { CandidateReference } from '@/shared/schemas/shifts';
 
-function CandidateMenu({ id, name }: CandidateReference): ReactNode {
-  const { t } = useTranslation();
+function CandidateMenu({ candidate }: { candidate: CandidateReference }): ReactNode {
   const navigation = useNavigation();
-  const confirmBlock = useConfirmBlock();
+  const { createReportItem, createBlockItem } = useModerationItems();
   return (
     <MoreMenu
       items={[
-        {
-          icon: 'flag',
-          title: t('availability.candidate.report'),
-          onPress: () =>
-            navigation.navigate('Report', {
-              subjectType: 'candidate',
-              subjectId: id,
-              subjectName: name,
-            }),
-        },
-        {
-          icon: 'slash',
-          tone: 'error',
-          title: t('availability.candidate.block'),
-          onPress: () => confirmBlock({ id, name }, () => navigation.goBack()),
-        },
+        createReportItem('candidate', candidate),
+        createBlockItem(candidate, () => navigation.goBack()),
       ]}
     />
   );
 }
 
-/** `blockId` is the search result that opened the screen. A new shift is prefilled from it. */
+/** `block` is the search result that opened the screen. A new shift is prefilled from it. */
 export function CandidateDetailScreen({
   route,
-}: StaticScreenProps<{ id: string; blockId?: string }>): ReactNode {
+}: StaticScreenProps<{ id: string; block?: AvailableBlock }>): ReactNode {
   const { t } = useTranslation();
-  const { id, blockId } = route.params;
-  const block = useCachedAvailableBlock(blockId);
+  const { id, block } = route.params;
   const query = useCandidate(id, block);
   const [isOfferSheetOpen, setIsOfferSheetOpen] = useState(false);
 
   return (
     <Screen
       title={t('availability.candidate.title')}
-      actions={query.data && <CandidateMenu id={id} name={query.data.name} />}
+      actions={query.data && <CandidateMenu candidate={query.data} />}
       onRefresh={query.refetch}
       footer={
         query.data && (

@@ -7,10 +7,11 @@ export const availability = {
   available: 'Available',
   booked: 'Booked',
   bookedAt: 'Booked · {{officeName}}',
-  notBroadcast: 'Available, hidden from offices',
+  notBroadcast: 'Hidden from offices',
   availableDuration: '{{duration}} available',
   repeatsEvery: 'Repeats every {{weekday}}',
   savedToast: 'Availability saved',
+  savedHiddenToast: 'Saved. Turn on Broadcast to show these hours to offices.',
   deletedToast: 'Availability deleted',
   emptyDay: {
     title: 'No hours on this day',
@@ -60,8 +61,6 @@ export const availability = {
     notVerifiedBody:
       'You can send an offer now. To accept it, they need a verified license and CPR card that are valid for your office.',
     note: '“{{note}}”',
-    report: 'Report this candidate',
-    block: 'Block this candidate',
   },
 };
 

@@ -7,10 +7,11 @@ export const availability: typeof en.availability = {
   available: 'Disponible',
   booked: 'Réservé',
   bookedAt: 'Réservé · {{officeName}}',
-  notBroadcast: 'Disponible, masqué aux cliniques',
+  notBroadcast: 'Masqué aux cliniques',
   availableDuration: 'Libre {{duration}}',
   repeatsEvery: 'Chaque {{weekday}}',
   savedToast: 'Disponibilité enregistrée',
+  savedHiddenToast: 'Enregistré. Activez la diffusion pour montrer ces heures aux cliniques.',
   deletedToast: 'Disponibilité supprimée',
   emptyDay: {
     title: 'Aucune disponibilité ce jour-là',
@@ -57,13 +58,11 @@ export const availability: typeof en.availability = {
     title: 'Profil',
     availableOn: 'Disponible le {{date}}',
     verified: 'Vérifié',
-    verifiedBody: 'La coordination a vérifié son permis et sa carte de RCR.',
+    verifiedBody: 'La coordination a vérifié son permis et son certificat de RCR.',
     notVerified: 'Non vérifié',
     notVerifiedBody:
-      'Vous pouvez envoyer une offre. Pour l’accepter, cette personne doit avoir un permis et une carte de RCR vérifiés et valides pour votre clinique.',
+      'Vous pouvez envoyer une offre. Pour l’accepter, cette personne doit avoir un permis et un certificat de RCR vérifiés et valides pour votre clinique.',
     note: '«\u00a0{{note}}\u00a0»',
-    report: 'Signaler cette personne',
-    block: 'Bloquer cette personne',
   },
 };
 

@@ -13,7 +13,7 @@ export const offers: typeof en.offers = {
     newShift: 'Créer un quart',
     newShiftHint: 'Réservé à {{name}} pendant 4 heures au plus',
     openShifts: 'Vos quarts à combler',
-    openShiftsHint: 'Un quart déjà publié reste visible des autres candidats après votre offre.',
+    openShiftsHint: 'Les autres candidats peuvent encore accepter un quart publié.',
     noOpenShifts: 'Vous n’avez aucun quart à offrir pour cette profession.',
     fitsAvailability: 'Horaire compatible',
   },
