@@ -10,7 +10,7 @@ const TOKEN_AUDIENCE = 'session';
 
 /** Inserts a session row and returns its signed token. */
 export async function createSession(
-  { settings, clock }: Context,
+  { signingKey, clock }: Context,
   tx: Queryable,
   user: UserRow,
 ): Promise<string> {
@@ -26,15 +26,15 @@ export async function createSession(
     .setSubject(user.authSubject)
     .setJti(session.id)
     .setExpirationTime(expiresAt)
-    .sign(Buffer.from(settings.SESSION_SECRET));
+    .sign(await signingKey);
 }
 
 /** Returns undefined when `token` is malformed, forged or expired. */
 export async function readSessionId(
-  { settings, clock }: Context,
+  { signingKey, clock }: Context,
   token: string,
 ): Promise<string | undefined> {
-  const result = await jwtVerify(token, Buffer.from(settings.SESSION_SECRET), {
+  const result = await jwtVerify(token, await signingKey, {
     algorithms: ['HS256'],
     audience: TOKEN_AUDIENCE,
     currentDate: clock.now(),

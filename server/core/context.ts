@@ -1,3 +1,4 @@
+import { subtle, type webcrypto } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Clock } from '@/shared/clock';
 import { createDatabase, type Database } from './database';
@@ -23,6 +24,13 @@ export interface Dependencies {
 export interface Context extends Dependencies {
   db: Database;
   workerPool: WorkerPool;
+  /** SESSION_SECRET as an HS256 key. Given the secret itself, jose imports it for every token. */
+  signingKey: Promise<webcrypto.CryptoKey>;
+}
+
+function importSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  return subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
 }
 
 export function createContext(dependencies: Dependencies): Context {
@@ -30,6 +38,7 @@ export function createContext(dependencies: Dependencies): Context {
     ...dependencies,
     db: createDatabase(dependencies.settings.DATABASE_URL, dependencies.logger),
     workerPool: createWorkerPool(dependencies.workerPath),
+    signingKey: importSigningKey(dependencies.settings.SESSION_SECRET),
   };
 }
 
