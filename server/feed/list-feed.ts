@@ -8,7 +8,7 @@ import type { Context } from '@/server/core/context';
 import { definePreparedQuery } from '@/server/core/database';
 import { PAGE_QUERY_LIMIT, decodeCursor } from '@/server/core/pagination';
 import { buildDistanceSql } from '@/server/geo/distance-sql';
-import { METERS_PER_UNIT, calculateBoundingBox, type BoundingBox } from '@/shared/rules/distance';
+import { METERS_PER_UNIT, calculateBoundingBox } from '@/shared/rules/distance';
 import type { Page } from '@/shared/schemas/common';
 import { ISO_WEEKDAYS, type FeedQuery, type FeedShift } from '@/shared/schemas/feed';
 import { loadFeedPage } from './load-feed-shifts';
@@ -20,8 +20,8 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
  * The subquery hides the value from the planner, so PostgreSQL reuses one generic plan. Otherwise
  * it plans every execution, which takes longer than the query itself.
  */
-function buildBoxParameter(name: keyof BoundingBox): SQL {
-  return sql`(SELECT ${sql.placeholder(name)}::float8)`;
+function buildOpaqueParameter(name: string, type: 'float8' | 'timestamptz' = 'float8'): SQL {
+  return sql`(SELECT ${sql.placeholder(name)}::${sql.raw(type)})`;
 }
 
 // The query does not read offices: deactivating an office cancels its open shifts.
@@ -29,12 +29,14 @@ const getFeedIdsQuery = definePreparedQuery((db) => {
   const { placeholder } = sql;
   const candidateId = placeholder('candidateId');
   const home = { lat: placeholder('lat'), lng: placeholder('lng') };
+  const now = buildOpaqueParameter('now', 'timestamptz');
+  const cursorTime = buildOpaqueParameter('cursorTime', 'timestamptz');
   const sortKey = { startsAt: shifts.startsAt, id: shifts.id };
 
   const isListable = and(
-    buildOpenCondition(shifts, placeholder('now')),
+    buildOpenCondition(shifts, now),
     buildNotBlockedCondition(candidateId, shifts.officeId),
-    sql`(${shifts.startsAt}, ${shifts.id}) > (${placeholder('cursorTime')}, ${placeholder('cursorId')})`,
+    sql`(${shifts.startsAt}, ${shifts.id}) > (${cursorTime}, ${placeholder('cursorId')})`,
   );
   const skips = db
     .select()
@@ -48,8 +50,8 @@ const getFeedIdsQuery = definePreparedQuery((db) => {
       and(
         isListable,
         eq(shifts.profession, placeholder('profession')),
-        between(shifts.lat, buildBoxParameter('minLat'), buildBoxParameter('maxLat')),
-        between(shifts.lng, buildBoxParameter('minLng'), buildBoxParameter('maxLng')),
+        between(shifts.lat, buildOpaqueParameter('minLat'), buildOpaqueParameter('maxLat')),
+        between(shifts.lng, buildOpaqueParameter('minLng'), buildOpaqueParameter('maxLng')),
         lte(buildDistanceSql(home, shifts), placeholder('radiusMeters')),
         isNull(shifts.privateUntil),
         sql`${shifts.weekday} = ANY(${placeholder('weekdays')})`,

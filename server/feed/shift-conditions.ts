@@ -1,4 +1,4 @@
-import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 // Statuses are SQL literals, because a prepared statement's parameter cannot select a partial index.
 
@@ -9,7 +9,7 @@ type ShiftColumns = Record<
 >;
 
 /** True for an open shift that has not started. */
-export function buildOpenCondition(table: ShiftColumns, now: Date | Placeholder): SQL {
+export function buildOpenCondition(table: ShiftColumns, now: Date | SQLWrapper): SQL {
   return sql`(${table.status} = 'open' AND ${table.startsAt} > ${now})`;
 }
 
