@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, min, type SQL } from 'drizzle-orm';
 import { credentials, type CredentialRow } from '@/drizzle/schema/credentials';
 import { candidateProfiles } from '@/drizzle/schema/profiles';
 import type { Context } from '@/server/core/context';
@@ -21,10 +21,14 @@ interface ExpiryStep {
 const BATCH_SIZE = 200;
 const OWNER_JOIN_CONDITION = eq(candidateProfiles.userId, credentials.candidateId);
 
+function getLastDueDate(step: ExpiryStep, now: Date, timezone: string): string {
+  return addDays(getDateInZone(now, timezone), step.dayOffset);
+}
+
 /** Returns the number of updated credentials. Notifies only about those that need a renewal. */
 function processBatch({ db, clock }: Context, step: ExpiryStep, timezone: string): Promise<number> {
   const now = clock.now();
-  const lastDueDate = addDays(getDateInZone(now, timezone), step.dayOffset);
+  const lastDueDate = getLastDueDate(step, now, timezone);
   return db.transaction(async (tx) => {
     const rows = await tx
       .select({
@@ -62,15 +66,18 @@ function processBatch({ db, clock }: Context, step: ExpiryStep, timezone: string
 }
 
 async function runExpiryStep(context: Context, step: ExpiryStep): Promise<void> {
+  const now = context.clock.now();
   // No zone's date is more than one day ahead of UTC.
-  const latestToday = addDays(getDateInZone(context.clock.now(), 'UTC'), 1);
+  const latestDueDate = addDays(getLastDueDate(step, now, 'UTC'), 1);
   const zones = await context.db
-    .selectDistinct({ timezone: candidateProfiles.timezone })
+    .select({ timezone: candidateProfiles.timezone, earliestExpiry: min(credentials.expiresOn) })
     .from(credentials)
     .innerJoin(candidateProfiles, OWNER_JOIN_CONDITION)
-    .where(and(step.condition, lte(credentials.expiresOn, addDays(latestToday, step.dayOffset))));
+    .where(and(step.condition, lte(credentials.expiresOn, latestDueDate)))
+    .groupBy(candidateProfiles.timezone);
 
-  for (const { timezone } of zones) {
+  for (const { timezone, earliestExpiry } of zones) {
+    if (!earliestExpiry || earliestExpiry > getLastDueDate(step, now, timezone)) continue;
     let rowCount = BATCH_SIZE;
     while (rowCount === BATCH_SIZE) rowCount = await processBatch(context, step, timezone);
   }
