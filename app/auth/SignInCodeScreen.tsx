@@ -5,6 +5,7 @@ import { CodeInput } from '@/components/auth/CodeInput';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
+import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useVerifyCode } from '@/hooks/auth';
 import type { ApiError } from '@/lib/api/api-error';
@@ -51,6 +52,7 @@ export function SignInCodeScreen({
         />
       }
     >
+      <IconTile icon="mail" size="large" />
       <Heading title={t('auth.codeTitle')} body={t('auth.codeBody', { email })} />
       <CodeInput
         label={t('auth.codeLabel')}

@@ -1,23 +1,27 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ROLE_ICONS, type SelectableRole } from '@/components/auth/WelcomeRoleCard';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
+import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useApiForm } from '@/hooks/api-form';
 import { useRequestCode } from '@/hooks/auth';
-import type { Role } from '@/shared/enums';
 import { requestCodeSchema } from '@/shared/schemas/auth';
 
-export function SignInEmailScreen({ route }: StaticScreenProps<{ role: Role }>): ReactNode {
+export function SignInEmailScreen({
+  route,
+}: StaticScreenProps<{ role: SelectableRole }>): ReactNode {
+  const { role } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useApiForm({
     schema: requestCodeSchema,
     defaultValues: { email: '' },
     action: useRequestCode(),
-    onSuccess: ({ email }) => navigation.navigate('SignInCode', { email, role: route.params.role }),
+    onSuccess: ({ email }) => navigation.navigate('SignInCode', { email, role }),
   });
 
   return (
@@ -32,7 +36,12 @@ export function SignInEmailScreen({ route }: StaticScreenProps<{ role: Role }>):
         />
       }
     >
-      <Heading title={t('auth.emailTitle')} body={t('auth.emailBody')} />
+      <IconTile icon={ROLE_ICONS[role]} size="large" />
+      <Heading
+        overline={t(`auth.roles.${role}.title`)}
+        title={t('auth.emailTitle')}
+        body={t('auth.emailBody')}
+      />
       <TextField
         control={form.control}
         name="email"

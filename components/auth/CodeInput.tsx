@@ -17,8 +17,17 @@ interface CodeInputProps {
 /** One transparent input lies over the digit boxes, so that paste and autofill work. */
 export function CodeInput({ label, code, error, onChange }: CodeInputProps): ReactNode {
   const colors = useColors();
+
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // Paste and autofill append to `code`. Digits that do not fit after it replace it.
+    const isOverflow = digits.length > SIGN_IN_CODE_LENGTH && digits.startsWith(code);
+    const newCode = isOverflow ? digits.slice(code.length) : digits;
+    onChange(newCode.slice(0, SIGN_IN_CODE_LENGTH));
+  }
+
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={error} hasFocus>
       <View>
         <Row aria-hidden>
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
@@ -46,7 +55,7 @@ export function CodeInput({ label, code, error, onChange }: CodeInputProps): Rea
         <TextInput
           aria-label={label}
           value={code}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+          onChangeText={changeText}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

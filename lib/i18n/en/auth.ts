@@ -20,7 +20,7 @@ export const auth = {
   codeBody: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
   codeLabel: '6-digit code',
   resend: 'Send a new code',
-  resendIn: 'Send a new code in {{seconds}} s',
+  resendIn: 'Send a new code in {{seconds}}\u00a0s',
   codeResent: 'A new code is on its way',
 };
 

@@ -1,7 +1,7 @@
 import type * as en from '../en/auth';
 
 export const auth: typeof en.auth = {
-  headline: 'Un quart comblé\nen un seul geste.',
+  headline: 'Un quart pourvu\nen un seul geste.',
   introduction:
     'Remplacements et postes permanents en dentisterie, au Canada et aux États-Unis. Voyez d’abord la clinique, la paie et l’horaire.',
   roles: {
@@ -21,7 +21,7 @@ export const auth: typeof en.auth = {
   codeBody: 'Entrez le code envoyé à {{email}}. Il est valide 10 minutes.',
   codeLabel: 'Code à 6 chiffres',
   resend: 'Envoyer un nouveau code',
-  resendIn: 'Nouveau code dans {{seconds}} s',
+  resendIn: 'Nouveau code dans {{seconds}}\u00a0s',
   codeResent: 'Un nouveau code est en route',
 };
 

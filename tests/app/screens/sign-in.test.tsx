@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { pressButton } from '../support/actions';
 import { candidateUser } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
 const email = 'maya@example.com';
 
 async function submitEmail(address) {
-  fireEvent.press(await screen.findByText('I’m a candidate'));
+  await pressButton(/I’m a candidate/);
   fireEvent.changeText(await screen.findByLabelText('E-mail'), address);
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 it('shows the error of a malformed address under its field', async () => {
@@ -32,6 +33,22 @@ it('signs in with a pasted code that contains a space', async () => {
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '042 917');
 
   await waitFor(() => expect(services.tokenStore.writeToken).toHaveBeenCalledWith('token-042917'));
+});
+
+it('replaces an incorrect code with one that is pasted after it', async () => {
+  renderApp({
+    routes: {
+      'POST /auth/code': { email },
+      'POST /auth/verify': createErrorResponse(401, 'code_incorrect'),
+    },
+  });
+  await submitEmail(email);
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '111111');
+  await screen.findByText(/That code isn’t right/);
+
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '111111042917');
+
+  expect(await screen.findByDisplayValue('042917')).toBeOnTheScreen();
 });
 
 it('announces a toast to screen readers', async () => {
