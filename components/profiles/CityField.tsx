@@ -24,7 +24,7 @@ function CitySheet({ country, region, onSelect, onClose }: CitySheetProps): Reac
   const [query, setQuery] = useState('');
   const citiesQuery = useCitySearch(country, region, useDebouncedValue(query));
   return (
-    <Sheet title={t('profiles.location.city')} onClose={onClose}>
+    <Sheet isFullHeight title={t('profiles.location.city')} onClose={onClose}>
       <TextInput
         label={t('common.search')}
         placeholder={t('common.search')}

@@ -37,6 +37,8 @@ export function PostalLocationFields({ cityTextField }: PostalLocationFieldsProp
     if (newCountry === country) return;
     setValue('country', newCountry, { shouldDirty: true });
     setValue('region', '');
+    setValue('postalCode', '');
+    setValue('city', '');
   }
 
   return (

@@ -1,22 +1,10 @@
 import { expect, test } from '@/tests/support/browser-test';
 import {
-  fillIdentity,
-  fillOfficeAddress,
   fillOfficeContact,
   fillPostalLocation,
+  openCoordinatesStep,
+  openHomeStep,
 } from '@/tests/support/onboarding';
-
-async function openHomeStep(app) {
-  await fillIdentity(app);
-  await app.tapButton('Continue');
-}
-
-async function openCoordinatesStep(app) {
-  await fillOfficeContact(app);
-  await app.tapButton('Continue');
-  await fillOfficeAddress(app);
-  await app.tapButton('Continue');
-}
 
 async function readOffice(account) {
   return (await account.api.get('/me')).body.office;
@@ -57,6 +45,16 @@ test('clears the postal code’s error when the region is corrected', async ({ s
   await expect(app.getText('not Quebec')).toBeHidden();
 });
 
+test('clears the postal code when the country changes', async ({ server, openApp }) => {
+  const app = await openApp(await server.createUser('candidate'));
+  await openHomeStep(app);
+  await fillPostalLocation(app);
+
+  await app.tapButton('United States');
+
+  await expect(app.getField('ZIP code')).toHaveValue('');
+});
+
 test('signs out before the profile exists', async ({ server, openApp }) => {
   const app = await openApp(await server.createUser('candidate'));
   await app.tapButton('More options');
@@ -79,6 +77,18 @@ test('asks for the city when the postal code is unknown', async ({ server, openA
   await app.tapButton('Continue');
 
   await expect(app.getText('From Milton, ON')).toBeVisible();
+});
+
+test('fills in an office’s city from its corrected postal code', async ({ server, openApp }) => {
+  const app = await openApp(await server.createUser('office'));
+  await fillOfficeContact(app);
+  await app.tapButton('Continue');
+  await fillPostalLocation(app);
+  await app.getText('Toronto, Ontario').waitFor();
+
+  await app.fillField('Postal code', 'K1P 1J1');
+
+  await expect(app.getField('City or town')).toHaveValue('Ottawa');
 });
 
 test('confirms the coordinates of a new office from the phone’s position', async ({

@@ -1,4 +1,3 @@
-// Each function fills one step of onboarding, and does not tap Continue.
 import type { AppDriver } from './app-driver';
 
 export async function fillIdentity(app: AppDriver) {
@@ -23,6 +22,18 @@ export async function fillOfficeContact(app: AppDriver) {
 
 export async function fillOfficeAddress(app: AppDriver) {
   await fillPostalLocation(app);
-  await app.fillField('City or town', 'Toronto');
+  await app.getText('Toronto, Ontario').waitFor();
   await app.fillField('Street address', '218 Queens Quay W');
+}
+
+export async function openHomeStep(app: AppDriver) {
+  await fillIdentity(app);
+  await app.tapButton('Continue');
+}
+
+export async function openCoordinatesStep(app: AppDriver) {
+  await fillOfficeContact(app);
+  await app.tapButton('Continue');
+  await fillOfficeAddress(app);
+  await app.tapButton('Continue');
 }

@@ -12,7 +12,7 @@ export const profiles = {
     lastName: 'Last name',
     profession: 'Profession',
     phone: 'Mobile phone',
-    phoneHint: 'Only offices you book with or apply to see it.',
+    phoneHint: 'An office sees it only once you book with it or apply.',
     professionWarning:
       'A license counts only for the profession it was verified for. You’ll need one for this profession to accept shifts.',
   },
@@ -53,7 +53,7 @@ export const profiles = {
   contact: {
     title: 'Name and phone',
     heading: 'Tell us about your practice',
-    body: 'This is how candidates know you and reach you.',
+    body: 'Candidates see this name on every shift and job that you post.',
     name: 'Practice name',
     phone: 'Phone',
     phoneHint: 'A direct line, with no extension.',

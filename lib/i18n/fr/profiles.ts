@@ -12,7 +12,7 @@ export const profiles: typeof en.profiles = {
     lastName: 'Nom',
     profession: 'Profession',
     phone: 'Cellulaire',
-    phoneHint: 'Seules les cliniques où vous travaillez ou postulez le voient.',
+    phoneHint: 'Une clinique ne le voit que si vous y travaillez ou y postulez.',
     professionWarning:
       'Un permis ne vaut que pour la profession pour laquelle il a été vérifié. Il vous en faudra un pour celle-ci avant d’accepter des quarts.',
   },
@@ -53,7 +53,7 @@ export const profiles: typeof en.profiles = {
   contact: {
     title: 'Nom et téléphone',
     heading: 'Parlez-nous de votre clinique',
-    body: 'C’est ainsi que les candidats vous reconnaissent et vous joignent.',
+    body: 'Les candidats voient ce nom sur chaque quart et chaque poste que vous publiez.',
     name: 'Nom de la clinique',
     phone: 'Téléphone',
     phoneHint: 'Une ligne directe, sans numéro de poste.',
