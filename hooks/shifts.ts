@@ -20,6 +20,7 @@ import {
   type ApiQuery,
 } from './api-query';
 
+const SUMMARY_PATH = '/shifts/summary';
 const ALERT_POLL_INTERVAL_MS = 1500;
 
 /** Refetches shortly after each response while `isAlertPending`, so that the count appears soon. */
@@ -36,7 +37,7 @@ function useAlertPolling(
 }
 
 export function useShiftSummary(): ApiQuery<ShiftSummary> {
-  return useApiQuery('/shifts/summary');
+  return useApiQuery(SUMMARY_PATH);
 }
 
 export function useOfficeShifts(statuses: ShiftStatus[]): ApiList<OfficeShiftListItem> {
@@ -50,8 +51,10 @@ export function useOfficeShifts(statuses: ShiftStatus[]): ApiList<OfficeShiftLis
 
 export function useOfficeShift(id: string): ApiQuery<OfficeShiftDetail> {
   const listItem = useCachedListItem<OfficeShift>('/shifts', id);
+  const summary = useQueryClient().getQueryData<ShiftSummary>([SUMMARY_PATH]);
+  const cachedShift = summary?.weekShifts.find((shift) => shift.id === id) ?? listItem;
   const query = useApiQuery<OfficeShiftDetail>(`/shifts/${id}`, {
-    placeholder: listItem && { ...listItem, candidateDetails: null },
+    placeholder: cachedShift && { ...cachedShift, candidateDetails: null },
   });
   useAlertPolling(query, query.data?.isAlertPending);
   return query;
@@ -78,7 +81,7 @@ export function usePostShifts(): ApiAction<PostingValues, { items: OfficeShift[]
   });
 }
 
-/** Returns a function that stores a changed shift. It leaves the lists of its earlier status. */
+/** Returns a function that stores a changed shift. A changed status removes it from its cached lists. */
 export function useCacheShift(): (shift: OfficeShiftDetail) => void {
   const queryClient = useQueryClient();
   return (shift) => {

@@ -18,7 +18,7 @@ import { MAX_AVAILABLE_COUNT } from '@/shared/rules/availability';
 import type { OfficeBooking, OfficeShiftListItem } from '@/shared/schemas/shifts';
 import { SHIFT_STATE_STYLES, ShiftStateBadge } from './ShiftStateBadge';
 
-function AudienceRow({ shift }: { shift: OfficeShiftListItem }): ReactNode {
+function OpenShiftRow({ shift }: { shift: OfficeShiftListItem }): ReactNode {
   const { t } = useTranslation();
   if (shift.offeredTo) {
     return (
@@ -77,7 +77,7 @@ export function OfficeShiftCard({ shift }: { shift: OfficeShiftListItem }): Reac
   const state = getOfficeShiftState(shift, useNow());
   const { booking } = shift;
   const workedBooking = state === 'completed' ? booking : null;
-  const worker = workedBooking?.candidate;
+  const pastCandidate = workedBooking?.candidate;
   const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
 
   return (
@@ -85,12 +85,12 @@ export function OfficeShiftCard({ shift }: { shift: OfficeShiftListItem }): Reac
       tone={SHIFT_STATE_STYLES[state].tone}
       onPress={() => navigation.navigate('OfficeShift', { id: shift.id })}
       footer={
-        worker && (
+        pastCandidate && (
           <Button
             variant="tonal"
             icon="repeat"
             label={t('shifts.bookAgain')}
-            onPress={() => openOfferForm(worker, { lastShift: shift })}
+            onPress={() => openOfferForm(pastCandidate, { lastShift: shift })}
           />
         )
       }
@@ -108,7 +108,7 @@ export function OfficeShiftCard({ shift }: { shift: OfficeShiftListItem }): Reac
       />
       {(booking || shift.status === 'open') && <Divider />}
       {booking && <BookingRow booking={booking} />}
-      {shift.status === 'open' && <AudienceRow shift={shift} />}
+      {shift.status === 'open' && <OpenShiftRow shift={shift} />}
     </Card>
   );
 }

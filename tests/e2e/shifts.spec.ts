@@ -1,10 +1,6 @@
 import { shifts } from '@/drizzle/schema/shifts';
-import type { AppDriver } from '@/tests/support/app-driver';
 import { expect, test } from '@/tests/support/browser-test';
-
-function tapDate(app: AppDriver, name: string) {
-  return app.page.getByRole('checkbox', { name, exact: true }).click();
-}
+import { tapDate } from '@/tests/support/shift-form';
 
 test('posts a shift and shows how many candidates were alerted', async ({ server, openApp }) => {
   await server.createCandidate();
@@ -20,11 +16,12 @@ test('posts a shift and shows how many candidates were alerted', async ({ server
   await expect(app.getText('$393.75')).toBeVisible();
 });
 
-test('posts dates from the week strip and from the calendar together', async ({
+test('lists the open shifts after posting dates from the week strip and the calendar', async ({
   server,
   openApp,
 }) => {
   const app = await openApp(await server.createOffice());
+  await app.tapTab('Filled');
   await app.tapButton('Post shift');
   await app.fillField('Hourly rate', '60');
 
@@ -92,6 +89,36 @@ test('names the earliest start and keeps the input when the start is too soon', 
   await expect(app.getField('Hourly rate')).toHaveValue('60');
 });
 
+test('clears the error on the start when the date is corrected', async ({ server, openApp }) => {
+  server.clock.set('2027-01-11T12:00:00-05:00');
+  const app = await openApp(await server.createOffice());
+  await app.tapButton('Post shift');
+  await app.fillField('Hourly rate', '60');
+  await tapDate(app, 'Monday, Jan 11');
+  await app.tapButton('Post shift');
+  await app.getText('The earliest start').waitFor();
+
+  await tapDate(app, 'Monday, Jan 11');
+
+  await expect(app.getText('The earliest start')).toBeHidden();
+});
+
+test('estimates 390 min for a night shift across the start of daylight saving time', async ({
+  server,
+  openApp,
+}) => {
+  server.clock.set('2027-03-10T08:00:00-05:00');
+  const app = await openApp(await server.createOffice());
+  await app.tapButton('Post shift');
+  await app.fillField('Hourly rate', '60');
+  await app.pickValue('Start', '22:00');
+  await app.pickValue('End', '06:00');
+
+  await tapDate(app, 'Saturday, Mar 13');
+
+  await expect(app.getText('$390.00')).toBeVisible();
+});
+
 test('shows an edited rate on the dashboard', async ({ server, openApp }) => {
   const office = await server.createOffice();
   await server.createShift(office);
@@ -105,6 +132,24 @@ test('shows an edited rate on the dashboard', async ({ server, openApp }) => {
   await app.tapButton('Back');
 
   await expect(app.getButton(/Dental hygienist.*\$65\.00/)).toBeVisible();
+});
+
+test('leads from the edit form to a shift that was accepted meanwhile', async ({
+  server,
+  openApp,
+}) => {
+  const office = await server.createOffice();
+  const shift = await server.createShift(office);
+  const candidate = await server.createVerifiedCandidate();
+  const app = await openApp(office, `/office/shifts/${shift.id}`);
+  await app.tapButton('Edit shift');
+  await app.fillField('Hourly rate', '50');
+  await candidate.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 });
+
+  await app.tapButton('Save');
+  await app.tapButton('View shift');
+
+  await expect(app.getText('Who is coming')).toBeVisible();
 });
 
 test('moves a cancelled shift to Cancelled shifts', async ({ server, openApp }) => {

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { ShiftFormFooter } from '@/components/shifts/form/ShiftFormFooter';
 import { ShiftTermsFields } from '@/components/shifts/form/ShiftTermsFields';
-import { QueryFallback } from '@/components/ui/QueryView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
 import { useEditShift, useOfficeShift } from '@/hooks/shifts';
@@ -54,11 +55,21 @@ function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
 
 export function EditShiftScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useOfficeShift(route.params.id);
-  if (query.data) return <EditShiftForm shift={query.data} />;
+  if (query.data?.status === 'open') return <EditShiftForm shift={query.data} />;
   return (
     <Screen title={t('shifts.edit')}>
-      <QueryFallback query={query} />
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icons={['lock', 'calendar', 'user-check']}
+            title={t('shifts.notEditable.title')}
+            body={t('shifts.notEditable.body')}
+            action={{ label: t('shifts.notEditable.action'), onPress: () => navigation.goBack() }}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ShiftPayCard } from '@/components/feed/ShiftPayCard';
 import { ShiftOfferSection } from '@/components/offers/ShiftOfferSection';
 import { BookingSection } from '@/components/shifts/detail/BookingSection';
+import { OfficeShiftMenu } from '@/components/shifts/detail/OfficeShiftMenu';
 import { ShiftActions } from '@/components/shifts/detail/ShiftActions';
-import { ShiftMenu } from '@/components/shifts/detail/ShiftMenu';
 import { ShiftStateBanner } from '@/components/shifts/detail/ShiftStateBanner';
 import { ShiftStateBadge } from '@/components/shifts/ShiftStateBadge';
 import { Card } from '@/components/ui/Card';
@@ -51,7 +51,7 @@ export function OfficeShiftScreen({ route }: StaticScreenProps<{ id: string }>):
   return (
     <Screen
       title={t('shifts.detail.title')}
-      actions={query.data && <ShiftMenu shift={query.data} />}
+      actions={query.data && <OfficeShiftMenu shift={query.data} />}
       footer={query.data && <ShiftActions shift={query.data} />}
       onRefresh={query.refetch}
     >

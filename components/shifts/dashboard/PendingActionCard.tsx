@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row, TextColumn } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useBadgeCounts } from '@/hooks/badges';
 import { useFormatRelativeDay, useNow } from '@/hooks/time';
@@ -80,17 +79,15 @@ export function PendingActionCard({ weekShifts = [] }: { weekShifts?: OfficeShif
   return (
     <Card variant="brand">
       <Row wrap gap="md">
-        <Column gap="xxs" style={styles.text}>
+        <TextColumn gap="xxs">
           <Text variant="overline" isMuted>
             {t('shifts.pending.overline')}
           </Text>
           <Text variant="title">{action.title}</Text>
           {action.subtitle && <Text isMuted>{action.subtitle}</Text>}
-        </Column>
+        </TextColumn>
         <Button label={action.buttonLabel} onPress={action.onPress} />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexBasis: '50%' } });

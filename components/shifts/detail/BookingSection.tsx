@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { VerifiedCredentialList } from '@/components/credentials/VerifiedCredentialList';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { ContactRows } from '@/components/messages/ContactRows';
+import { EmailRow } from '@/components/messages/EmailRow';
 import { CandidateOverview } from '@/components/profiles/CandidateOverview';
 import { CandidateReliabilityCard } from '@/components/reliability/CandidateReliabilityCard';
 import { TimeEntryStatusBadge } from '@/components/timesheets/TimeEntryStatusBadge';
@@ -11,7 +12,6 @@ import { Card } from '@/components/ui/Card';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
-import { useOpenUrl } from '@/hooks/links';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { BookedCandidateDetails, OfficeBooking } from '@/shared/schemas/shifts';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
@@ -21,10 +21,10 @@ interface BookingSectionProps {
   details: BookedCandidateDetails | null;
 }
 
-function TimesheetLink({ entry }: { entry: TimeEntry }): ReactNode {
+function TimesheetRow({ entry }: { entry: TimeEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime, formatTimeRange } = useFormat();
+  const { formatMoney, formatTime, formatShortTimeRange } = useFormat();
   return (
     <ListGroup>
       <ListRow
@@ -32,8 +32,8 @@ function TimesheetLink({ entry }: { entry: TimeEntry }): ReactNode {
         tone="info"
         title={t('shifts.detail.timesheet')}
         subtitle={
-          entry.clockOutAt
-            ? formatTimeRange(entry.clockInAt, entry.clockOutAt)
+          entry.clockOutAt && entry.pay
+            ? `${formatShortTimeRange(entry.clockInAt, entry.clockOutAt)} · ${formatMoney(entry.pay)}`
             : t('shifts.clockedInAt', { time: formatTime(entry.clockInAt) })
         }
         trailing={entry.clockOutAt ? <TimeEntryStatusBadge status={entry.status} /> : undefined}
@@ -43,16 +43,15 @@ function TimesheetLink({ entry }: { entry: TimeEntry }): ReactNode {
   );
 }
 
-/** The booked candidate: who they are, how to reach them, and their credentials and record. */
+/** The booked candidate's time entry, profile, contact details, credentials and reliability. */
 export function BookingSection({ booking, details }: BookingSectionProps): ReactNode {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
   const { candidate, timeEntry, endReason } = booking;
   const contact = details?.contact;
   const isUpcoming = !timeEntry && !endReason;
   return (
     <>
-      {timeEntry && <TimesheetLink entry={timeEntry} />}
+      {timeEntry && <TimesheetRow entry={timeEntry} />}
       {candidate && (
         <Section title={isUpcoming ? t('shifts.detail.whoIsComing') : t('shifts.detail.candidate')}>
           <Card>
@@ -64,14 +63,7 @@ export function BookingSection({ booking, details }: BookingSectionProps): React
             </Row>
           </Card>
           <ContactRows bookingId={booking.id} phone={contact?.phone}>
-            {contact && (
-              <ListRow
-                icon="mail"
-                title={t('shifts.detail.sendEmail')}
-                subtitle={contact.email}
-                onPress={() => openUrl(`mailto:${contact.email}`)}
-              />
-            )}
+            {contact && <EmailRow email={contact.email} />}
           </ContactRows>
         </Section>
       )}

@@ -8,17 +8,9 @@ import { SHIFT_STATE_STYLES } from '../ShiftStateBadge';
 
 function AlertBanner({ shift }: { shift: OfficeShift }): ReactNode {
   const { t } = useTranslation();
-  if (shift.privateUntil) return null;
-  if (shift.isAlertPending)
-    return (
-      <Banner
-        icon="bell"
-        tone="info"
-        title={t('shifts.alerts.pending')}
-        body={t('shifts.alerts.sentBody')}
-      />
-    );
-  if (shift.alertedCount === 0) {
+  const { privateUntil, isAlertPending, alertedCount } = shift;
+  if (privateUntil) return null;
+  if (alertedCount === 0 && !isAlertPending) {
     return (
       <Banner icon="bell-off" title={t('shifts.alerts.none')} body={t('shifts.alerts.noneBody')} />
     );
@@ -27,7 +19,11 @@ function AlertBanner({ shift }: { shift: OfficeShift }): ReactNode {
     <Banner
       icon="bell"
       tone="info"
-      title={t('shifts.alerts.sent', { count: shift.alertedCount })}
+      title={
+        isAlertPending
+          ? t('shifts.alerts.pending')
+          : t('shifts.alerts.sent', { count: alertedCount })
+      }
       body={t('shifts.alerts.sentBody')}
     />
   );

@@ -53,7 +53,7 @@ export function DatesField({ control }: { control: Control<PostingValues> }): Re
   return (
     <Field error={fieldState.error?.message}>
       <Column>
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="overline" isMuted>
             {label}
           </Text>

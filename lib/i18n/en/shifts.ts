@@ -4,6 +4,7 @@ export const shifts = {
   post: 'Post shift',
   edit: 'Edit shift',
   repost: 'Repost',
+  postSimilar: 'Post a similar shift',
   bookAgain: 'Book again',
   cancelledShifts: 'Cancelled shifts',
   clockedInAt: 'Clocked in at {{time}}',
@@ -25,8 +26,8 @@ export const shifts = {
   dashboard: {
     title: 'Dashboard',
     segments: { open: 'Open', filled: 'Filled', completed: 'Completed' },
-    confirmPin: 'Confirm your pin.',
-    confirmPinBody: 'Clock-ins are checked against it.',
+    confirmPin: 'Confirm your map pin.',
+    confirmPinBody: 'It shows whether staff clock in at your office.',
     workingToday: 'Working today',
     hasOpenShifts: 'has open shifts',
     allFilled: 'all shifts filled',
@@ -118,7 +119,6 @@ export const shifts = {
     whoIsComing: 'Who is coming',
     candidate: 'Candidate',
     credentials: 'Verified credentials',
-    sendEmail: 'Send an e-mail',
     timesheet: 'View timesheet',
   },
   banners: {
@@ -147,7 +147,11 @@ export const shifts = {
       body: 'If they worked, they have 7 days to enter their hours.',
     },
   },
-  menu: { postSimilar: 'Post a similar shift', report: 'Report {{name}}', block: 'Block {{name}}' },
+  notEditable: {
+    title: 'This shift is no longer open',
+    body: 'It was just filled or cancelled, so your changes weren’t saved.',
+    action: 'View shift',
+  },
   cancel: {
     action: 'Cancel shift',
     title: 'Cancel this shift?',

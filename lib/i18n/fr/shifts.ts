@@ -4,6 +4,7 @@ export const shifts: typeof en.shifts = {
   post: 'Publier un quart',
   edit: 'Modifier le quart',
   repost: 'Republier',
+  postSimilar: 'Publier un quart semblable',
   bookAgain: 'Réserver de nouveau',
   cancelledShifts: 'Quarts annulés',
   clockedInAt: 'Arrivée pointée à {{time}}',
@@ -25,7 +26,7 @@ export const shifts: typeof en.shifts = {
   dashboard: {
     title: 'Tableau de bord',
     segments: { open: 'À pourvoir', filled: 'Pourvus', completed: 'Terminés' },
-    confirmPin: 'Confirmez votre repère.',
+    confirmPin: 'Confirmez votre repère sur la carte.',
     confirmPinBody: 'Il sert à vérifier les pointages.',
     workingToday: 'Au travail aujourd’hui',
     hasOpenShifts: 'quarts à pourvoir',
@@ -118,7 +119,6 @@ export const shifts: typeof en.shifts = {
     whoIsComing: 'Qui viendra',
     candidate: 'Candidat(e)',
     credentials: 'Documents vérifiés',
-    sendEmail: 'Envoyer un courriel',
     timesheet: 'Feuille de temps',
   },
   banners: {
@@ -147,10 +147,10 @@ export const shifts: typeof en.shifts = {
       body: 'Si le quart a été travaillé, les heures peuvent être saisies pendant 7 jours.',
     },
   },
-  menu: {
-    postSimilar: 'Publier un quart semblable',
-    report: 'Signaler {{name}}',
-    block: 'Bloquer {{name}}',
+  notEditable: {
+    title: 'Ce quart n’est plus à pourvoir',
+    body: 'Il vient d’être pourvu ou annulé. Vos modifications n’ont pas été enregistrées.',
+    action: 'Voir le quart',
   },
   cancel: {
     action: 'Annuler le quart',

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
+import { pressButton } from '../support/actions';
 import { candidateSummary, createPage, office, officeUser, shift } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 
@@ -32,7 +33,13 @@ const filledShift = {
   },
 };
 
-const summary = { openCount: 1, filledCount: 0, weekShifts: [openShift], lastPostedShift: shift };
+const summary = {
+  openCount: 1,
+  filledCount: 0,
+  weekShifts: [openShift],
+  lastPostedShift: shift,
+  offsetTransitions: [],
+};
 const shiftLink = createLink('OfficeShift', shift.id);
 
 function renderOfficeApp({ routes = {}, ...options } = {}) {
@@ -48,6 +55,13 @@ function renderOfficeApp({ routes = {}, ...options } = {}) {
   });
 }
 
+async function openPostShift() {
+  renderOfficeApp();
+  await screen.findByText('Open · 1');
+  await pressButton('Post shift');
+  await screen.findByText('$450.00');
+}
+
 it('shows the alerted and available counts of an open shift on the dashboard', async () => {
   renderOfficeApp();
 
@@ -57,14 +71,11 @@ it('shows the alerted and available counts of an open shift on the dashboard', a
 it('asks an office with unconfirmed coordinates to confirm them', async () => {
   renderOfficeApp({ user: { ...officeUser, office: { ...office, coordinatesConfirmed: false } } });
 
-  expect(await screen.findByText('Confirm your pin.')).toBeOnTheScreen();
+  expect(await screen.findByText('Confirm your map pin.')).toBeOnTheScreen();
 });
 
 it('updates the estimated total as dates are selected', async () => {
-  renderOfficeApp();
-  await screen.findByText('Open · 1');
-  fireEvent.press(screen.getByText('Post shift'));
-  await screen.findByText('$450.00');
+  await openPostShift();
 
   fireEvent.press(screen.getByLabelText('Tuesday, Jan 12'));
   fireEvent.press(screen.getByLabelText('Wednesday, Jan 13'));
@@ -72,13 +83,30 @@ it('updates the estimated total as dates are selected', async () => {
   expect(await screen.findByText('$900.00')).toBeOnTheScreen();
 });
 
+it('clears the prefilled rate when another profession is selected', async () => {
+  await openPostShift();
+
+  await pressButton('Assistant');
+
+  expect(screen.getByLabelText('Hourly rate')).toHaveDisplayValue('');
+});
+
+it('keeps a typed rate when another profession is selected', async () => {
+  await openPostShift();
+  fireEvent.changeText(screen.getByLabelText('Hourly rate'), '30');
+
+  await pressButton('Assistant');
+
+  expect(await screen.findByText('$225.00')).toBeOnTheScreen();
+});
+
 it('sends an edit with the version that the form was opened on', async () => {
   const editRoute = jest.fn(() => openShift);
   renderOfficeApp({ link: shiftLink, routes: { [`PUT /shifts/${shift.id}`]: editRoute } });
-  fireEvent.press(await screen.findByText('Edit shift'));
+  await pressButton('Edit shift');
 
   fireEvent.changeText(await screen.findByLabelText('Hourly rate'), '65');
-  fireEvent.press(screen.getByText('Save'));
+  await pressButton('Save');
 
   await screen.findByText('38 candidates alerted.');
   expect(editRoute.mock.calls).toMatchObject([
@@ -95,6 +123,24 @@ it('opens an e-mail to the booked candidate', async () => {
   fireEvent.press(await screen.findByText('maya@example.com'));
 
   expect(services.openUrl).toHaveBeenCalledWith('mailto:maya@example.com');
+});
+
+it('shows the pay of the timesheet on a completed shift', async () => {
+  const timeEntry = {
+    id: 'time-entry-id',
+    status: 'submitted',
+    clockInAt: shift.startsAt,
+    clockOutAt: '2027-01-15T17:30:00-05:00',
+    pay: '480.00',
+  };
+  const booking = { ...filledShift.booking, timeEntry };
+
+  renderOfficeApp({
+    link: shiftLink,
+    routes: { [`GET /shifts/${shift.id}`]: { ...filledShift, status: 'completed', booking } },
+  });
+
+  expect(await screen.findByText(/5:30\sPM · \$480\.00/)).toBeOnTheScreen();
 });
 
 it('shows an empty state for an office without cancelled shifts', async () => {
