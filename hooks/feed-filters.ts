@@ -1,13 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@/lib/device/services';
+import type { FeedFilters } from '@/shared/schemas/feed';
+import { FEED_PATH } from './feed';
 import { useUser } from './user';
-
-export interface FeedFilters {
-  /** Sorted ISO weekdays. Empty for every day. */
-  weekdays: number[];
-  /** A decimal string, or "" for any rate. */
-  minimumRate: string;
-}
 
 export const EMPTY_FEED_FILTERS: FeedFilters = { weekdays: [], minimumRate: '' };
 
@@ -33,7 +28,7 @@ export function useFeedFilters(): [FeedFilters | undefined, (filters: FeedFilter
 
   function setFilters(filters: FeedFilters): void {
     // Each cached feed is persisted, so those of earlier filters would accumulate.
-    queryClient.removeQueries({ queryKey: ['/shifts/feed'], type: 'inactive' });
+    queryClient.removeQueries({ queryKey: [FEED_PATH], type: 'inactive' });
     queryClient.setQueryData([storageKey], filters);
     void storage.setItem(storageKey, JSON.stringify(filters));
   }

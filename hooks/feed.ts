@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { AcceptResult, FeedShift, FeedShiftDetail } from '@/shared/schemas/feed';
+import type { AcceptResult, FeedFilters, FeedShift, FeedShiftDetail } from '@/shared/schemas/feed';
 import { useApiAction, type ApiAction } from './api-action';
 import {
   updateCachedLists,
@@ -10,11 +10,10 @@ import {
   type ApiList,
   type ApiQuery,
 } from './api-query';
-import type { FeedFilters } from './feed-filters';
 import { useFeedback } from './feedback';
 import { useIsOnline } from './network';
 
-const FEED_PATH = '/shifts/feed';
+export const FEED_PATH = '/shifts/feed';
 const SKIPPED_PATH = '/shifts/skipped';
 
 function removeCachedShift(queryClient: QueryClient, listPath: string, shiftId: string): void {
@@ -43,12 +42,14 @@ export function useSkippedShifts(): ApiList<FeedShift> {
 }
 
 export function useFeedShift(shiftId: string): ApiQuery<FeedShiftDetail> {
-  const cachedShift = useCachedListItem<FeedShift>(FEED_PATH, shiftId);
+  const feedShift = useCachedListItem<FeedShift>(FEED_PATH, shiftId);
+  const skippedShift = useCachedListItem<FeedShift>(SKIPPED_PATH, shiftId);
+  const cachedShift = feedShift ?? skippedShift;
   return useApiQuery<FeedShiftDetail>(`/shifts/${shiftId}`, {
     placeholder: cachedShift && {
       ...cachedShift,
       bookingId: null,
-      isSkipped: false,
+      isSkipped: feedShift === undefined,
       otherDates: [],
     },
   });
@@ -99,7 +100,7 @@ export function useRestoreShift(): ApiAction<string> {
   });
 }
 
-/** Removes a shift from the cached feed at once, and returns it if `sendRequest` fails. */
+/** Removes a shift from the cached feed at once, and restores it if `sendRequest` fails. */
 async function removeOptimistically<Result>(
   queryClient: QueryClient,
   shiftId: string,
@@ -129,6 +130,7 @@ export function useSkipShift(): ApiAction<string> {
       return isOnline ? removeOptimistically(queryClient, shiftId, sendRequest) : sendRequest();
     },
     onSuccess(shift) {
+      cacheShiftDetail(queryClient, shift);
       showToast({
         message: t('feed.skipped.toast'),
         type: 'info',

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { hasActiveFilters, type FeedFilters } from '@/hooks/feed-filters';
+import { hasActiveFilters } from '@/hooks/feed-filters';
 import { useFormat } from '@/lib/i18n/use-format';
+import type { FeedFilters } from '@/shared/schemas/feed';
 import { useFormatWeekday } from './use-format-weekday';
 
 export function ActiveFiltersBanner({

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import type { ApiAction } from '@/hooks/api-action';
 import { useAcceptShift, useRestoreShift, useSkipShift } from '@/hooks/feed';
 import { useIsOnline } from '@/hooks/network';
 import { useDeclineOffer } from '@/hooks/offers';
@@ -24,22 +25,29 @@ interface FeedShiftActionsProps extends SecondaryButtonProps {
 
 function SecondaryButton({ shift, size, isSkipped, onDismissed }: SecondaryButtonProps): ReactNode {
   const { t } = useTranslation();
-  const options = {
-    decline: { label: t('feed.decline'), action: useDeclineOffer(), onSuccess: onDismissed },
-    restore: { label: t('feed.skipped.restore'), action: useRestoreShift(), onSuccess: undefined },
-    skip: { label: t('feed.skip'), action: useSkipShift(), onSuccess: onDismissed },
-  };
-  const skipOption = isSkipped ? options.restore : options.skip;
-  const { label, action, onSuccess } = shift.offeredToId ? options.decline : skipOption;
-  return (
-    <Button
-      variant="secondary"
-      size={size}
-      label={label}
-      isLoading={action.isPending}
-      onPress={() => action.run(shift.id, { onSuccess })}
-    />
-  );
+  const declineOffer = useDeclineOffer();
+  const restoreShift = useRestoreShift();
+  const skipShift = useSkipShift();
+
+  function renderButton(
+    label: string,
+    action: ApiAction<string>,
+    onSuccess?: () => void,
+  ): ReactNode {
+    return (
+      <Button
+        variant="secondary"
+        size={size}
+        label={label}
+        isLoading={action.isPending}
+        onPress={() => action.run(shift.id, { onSuccess })}
+      />
+    );
+  }
+
+  if (shift.offeredToId) return renderButton(t('feed.decline'), declineOffer, onDismissed);
+  if (isSkipped) return renderButton(t('feed.skipped.restore'), restoreShift);
+  return renderButton(t('feed.skip'), skipShift, onDismissed);
 }
 
 /** Accept, beside Skip, Restore or Decline. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row, TextColumn } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDistanceUnit } from '@/hooks/user';
 import { useFormat } from '@/lib/i18n/use-format';
@@ -31,10 +31,10 @@ export function FeedShiftCard({
       footer={footer}
     >
       <Row wrap align="flex-start">
-        <Column style={styles.office}>
+        <TextColumn>
           <Text variant="cardTitle">{office.name}</Text>
           <Text isMuted>{`${office.city} · ${distance}`}</Text>
-        </Column>
+        </TextColumn>
         <Column align="flex-end">
           <Text variant="title">
             {formatMoney(shift.hourlyRate)}
@@ -60,6 +60,5 @@ export function FeedShiftCard({
 }
 
 const styles = StyleSheet.create({
-  office: { flexGrow: 1, flexBasis: '50%' },
   schedule: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ export function OfficeNotesCard({ shift: { notes, office } }: { shift: Shift }):
         {t('feed.detail.fromOffice')}
       </Text>
       {notes !== '' && <Text>{notes}</Text>}
-      {hasOfficeFacts(office) && <OfficeFacts office={office} />}
+      <OfficeFacts office={office} />
     </Card>
   );
 }

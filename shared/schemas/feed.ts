@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { convertToDecimal } from '@/shared/rules/money';
 import { MAX_DATES_PER_POSTING } from '@/shared/rules/posting';
 import { createAmountSchema, idSchema, pageQuerySchema } from './common';
 import type { ErrorDetail } from './field-errors';
@@ -16,6 +17,18 @@ export const feedQuerySchema = pageQuerySchema.extend({
   minimumRate: createAmountSchema(1000).optional(),
 });
 
+/** The filter form, and the filters that the phone stores. */
+export const feedFiltersSchema = z.object({
+  /** Sorted ISO weekdays. Empty for every day. */
+  weekdays: z.array(z.number()),
+  /** The output is a decimal string, or "" for any rate. */
+  minimumRate: z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(feedQuerySchema.shape.minimumRate)
+    .transform((cents) => (cents ? convertToDecimal(cents) : '')),
+});
+
 export const acceptShiftSchema = z.object({ expectedVersion: z.int() });
 
 export const acceptPostingSchema = z.object({
@@ -26,6 +39,7 @@ export const acceptPostingSchema = z.object({
 });
 
 export type FeedQuery = z.output<typeof feedQuerySchema>;
+export type FeedFilters = z.output<typeof feedFiltersSchema>;
 export type AcceptPostingInput = z.output<typeof acceptPostingSchema>;
 
 export interface FeedShift extends CandidateShift {

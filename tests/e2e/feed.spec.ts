@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TORONTO } from '@/dev/factories/accounts';
 import { expect, test } from '@/tests/support/browser-test';
 import { moveNorth } from '@/tests/support/coordinates';
+import { tapDate } from '@/tests/support/shift-form';
 
 const SHIFT_CARD = /Harbourfront Dental.*Est\./;
 
@@ -13,8 +14,8 @@ test('acceptance: a shift posted 10 km away sends a push and appears in the feed
   const officeApp = await openApp(await server.createOffice(moveNorth(TORONTO, 10_000)));
 
   await officeApp.tapButton('Post shift');
-  await officeApp.page.getByRole('checkbox', { name: 'Wednesday, Jan 13' }).click();
   await officeApp.fillField('Hourly rate', '58');
+  await tapDate(officeApp, 'Wednesday, Jan 13');
   await officeApp.tapButton('Post shift');
 
   await expect.poll(() => server.push.sent).toMatchObject([{ userId: candidate.userId }]);

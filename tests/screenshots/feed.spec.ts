@@ -103,6 +103,24 @@ test('filters', async ({ server, openApp }) => {
   await captureState(app, 'candidate/feed-filtered');
 });
 
+test('refused accept, and filters without results', async ({ server, openApp }) => {
+  const shift = await server.createShift(await server.createOffice());
+  const otherCandidate = await server.createVerifiedCandidate();
+  const app = await openApp(await server.createVerifiedCandidate());
+  await app.getButton('Accept').waitFor();
+  await otherCandidate.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 });
+  await app.tapButton('Accept');
+  await app.getText('No shifts in your area yet').waitFor();
+  await captureState(app, 'candidate/feed-just-filled');
+
+  await app.restart();
+  await app.tapButton('Filters');
+  await app.tapButton('Sat');
+  await app.tapButton('Show shifts');
+  await app.getText('No shifts match your filters').waitFor();
+  await captureState(app, 'candidate/feed-filtered-empty');
+});
+
 test('skipped shifts', async ({ server, openApp }) => {
   const { candidate, shift } = await createSampleFeed(server);
   await candidate.api.put(`/shifts/${shift.id}/skip`);
@@ -144,6 +162,7 @@ test('long texts', async ({ server, openApp }) => {
   const office = await server.createOffice({
     name: 'Centre dentaire et d’implantologie Sainte-Marguerite-du-Lac-Masson',
     city: 'Sainte-Marguerite-du-Lac-Masson',
+    ...moveNorth(TORONTO, 18_000),
   });
   const shift = await server.createShift(office, {
     startTime: '22:30',
@@ -178,6 +197,13 @@ test('inbox', async ({ server, openApp }) => {
   await app.getText('Your license is verified').waitFor();
   await captureContent(app, 'account/inbox');
   await captureRequestStates(app, 'account/inbox', '/notifications');
+
+  // The server writes the rows in the account's language, so the French capture needs that too.
+  await candidate.api.put('/me/language').send({ language: 'fr' });
+  await app.page.unrouteAll();
+  await app.restart();
+  await app.getText('Votre permis est vérifié').waitFor();
+  await captureState(app, 'account/inbox.french');
 });
 
 test('empty inbox', async ({ server, openApp }) => {

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AcceptOutcomeOverlay, type AcceptOutcome } from '@/components/feed/AcceptOutcomeOverlay';
 import { FeedShiftActions } from '@/components/feed/FeedShiftActions';
+import { FeedShiftMenu } from '@/components/feed/FeedShiftMenu';
 import { OfficeNotesCard } from '@/components/feed/OfficeNotesCard';
 import { PostingDates } from '@/components/feed/PostingDates';
 import { ShiftBadges } from '@/components/feed/ShiftBadges';
-import { ShiftMenu } from '@/components/feed/ShiftMenu';
 import { ShiftPayCard } from '@/components/feed/ShiftPayCard';
 import { OfficeLocationCard } from '@/components/profiles/OfficeLocationCard';
 import { OfficeReliabilityCard } from '@/components/reliability/OfficeReliabilityCard';
@@ -19,7 +19,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { useAddToCalendar } from '@/hooks/calendar';
 import { useFeedShift } from '@/hooks/feed';
-import { getApiError } from '@/lib/api/api-error';
 import type { FeedShiftDetail } from '@/shared/schemas/feed';
 
 type ClosedState = 'booked' | 'filled' | 'withdrawn' | 'expired';
@@ -114,13 +113,12 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ id: string }>):
   const { t } = useTranslation();
   const query = useFeedShift(route.params.id);
   const [outcome, setOutcome] = useState<AcceptOutcome>();
-  // A cached shift that the server now hides has no actions.
-  const shift = getApiError(query.error).code === 'not_found' ? undefined : query.data;
+  const shift = query.data;
 
   return (
     <Screen
       title={t('feed.detail.title')}
-      actions={shift && <ShiftMenu shift={shift} />}
+      actions={shift && <FeedShiftMenu shift={shift} />}
       footer={shift && <ShiftFooter shift={shift} onOutcome={setOutcome} />}
       onRefresh={query.refetch}
     >

@@ -59,9 +59,6 @@ export const feed = {
     fromOffice: 'From the office',
     viewBooking: 'View booking',
     browse: 'See open shifts',
-    reportShift: 'Report this shift',
-    reportOffice: 'Report this office',
-    blockOffice: 'Block this office',
     states: {
       booked: 'This shift is yours.',
       filled: 'This shift has been filled.',

@@ -7,7 +7,7 @@ export const feed: typeof en.feed = {
   estimate: 'Env.',
   accept: 'Accepter',
   acceptShift: 'Accepter le quart',
-  skip: 'Passer',
+  skip: 'Écarter',
   decline: 'Refuser',
   booked: 'C’est réservé',
   bookedToast: 'Ajouté à Mes quarts',
@@ -60,9 +60,6 @@ export const feed: typeof en.feed = {
     fromOffice: 'Mot de la clinique',
     viewBooking: 'Voir la réservation',
     browse: 'Voir les quarts ouverts',
-    reportShift: 'Signaler ce quart',
-    reportOffice: 'Signaler cette clinique',
-    blockOffice: 'Bloquer cette clinique',
     states: {
       booked: 'Ce quart est à vous.',
       filled: 'Ce quart a été pourvu.',

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../support/actions';
 import { candidateUser, createPage, NOW, shift } from '../support/fixtures';
 import { createMockPush } from '../support/mock-push';
 import { createErrorResponse, renderApp } from '../support/render-app';
@@ -20,10 +21,6 @@ function renderFeed({ routes = {}, ...options } = {}) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('confirms Accept on screen and with a haptic', async () => {
   const { services } = renderFeed({ routes: { [`POST /shifts/${shift.id}/accept`]: bookedShift } });
 
@@ -41,7 +38,7 @@ it('removes a skipped card before the request returns', async () => {
   expect(await screen.findByText('No shifts in your area yet')).toBeOnTheScreen();
 });
 
-it('returns the card when both the skip and the refetch fail', async () => {
+it('restores the card when both the skip and the refetch fail', async () => {
   const errorResponse = createErrorResponse(503, 'unavailable');
   const getFeed = jest.fn(() => errorResponse).mockReturnValueOnce(createPage([feedShift]));
   renderFeed({
@@ -61,6 +58,22 @@ it('opens the skipped shifts from the filter sheet', async () => {
   fireEvent.press(await screen.findByText('Skipped shifts'));
 
   expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+});
+
+it('shows a skipped shift from the cached list when its request fails', async () => {
+  renderFeed({
+    routes: {
+      'GET /shifts/feed': createPage(),
+      'GET /shifts/skipped': createPage([feedShift]),
+      [`GET /shifts/${shift.id}`]: createErrorResponse(503, 'unavailable'),
+    },
+  });
+  await pressButton('Filters');
+  await pressButton(/Skipped shifts/);
+
+  await pressButton(/Harbourfront Dental/);
+
+  expect(await screen.findByRole('button', { name: 'Accept shift' })).toBeOnTheScreen();
 });
 
 it('adds a booked shift to the calendar', async () => {
