@@ -66,7 +66,11 @@ export function usePushNotifications(): void {
     if (launchLink) queueMicrotask(() => openLink(launchLink));
     return push.subscribe({
       onReceived: () => void queryClient.invalidateQueries(),
-      onOpened: (link) => openLink(link),
+      onOpened: (link) => {
+        // The linked screen may already be open, with data from before the notification.
+        void queryClient.invalidateQueries();
+        openLink(link);
+      },
     });
   }, [push, queryClient]);
 }

@@ -1,14 +1,6 @@
 import { createLink } from '@/shared/links';
-import type { AppDriver } from '@/tests/support/app-driver';
 import { expect, test } from '@/tests/support/browser-test';
-import { insertNotifications } from '@/tests/support/notifications';
-
-function tapPushNotification({ page }: AppDriver, link: string) {
-  return page.evaluate(
-    (detail) => window.dispatchEvent(new CustomEvent('push-opened', { detail })),
-    link,
-  );
-}
+import { insertNotifications, tapPushNotification } from '@/tests/support/notifications';
 
 test('opens the subject of an inbox row', async ({ server, openApp }) => {
   const candidate = await server.createVerifiedCandidate();

@@ -1,6 +1,7 @@
 import { notifications, type NotificationRow } from '@/drizzle/schema/notifications';
 import type { UserRow } from '@/drizzle/schema/users';
 import { createLink } from '@/shared/links';
+import type { AppDriver } from './app-driver';
 import type { TestHarness } from './test-harness';
 
 /** Inserts `count` unattempted match alerts, unless `values` says otherwise. */
@@ -18,4 +19,11 @@ export function insertNotifications(
     ...values,
   };
   return server.db.insert(notifications).values(Array(count).fill(notification)).returning();
+}
+
+export function tapPushNotification({ page }: AppDriver, link: string) {
+  return page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('push-opened', { detail })),
+    link,
+  );
 }
