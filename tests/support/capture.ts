@@ -9,7 +9,7 @@ const TRANSITION_DURATION_MS = 400;
 async function saveScreenshot({ page }: AppDriver, name: string) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  await page.screenshot({ path: `screenshots/${name}.png` });
+  await page.screenshot({ path: `screenshots/${name}.png`, animations: 'disabled' });
 }
 
 async function expectAccessible({ page }: AppDriver, name: string) {
