@@ -38,7 +38,7 @@ export function SettingsTab({ overline, title, children }: SettingsTabProps): Re
           <LanguageRow />
           <ListRow
             icon="life-buoy"
-            title={t('settings.contactCoordinator')}
+            title={t('support.contact.title')}
             onPress={() => navigation.navigate('ContactCoordinator')}
           />
           <SignOutRow />

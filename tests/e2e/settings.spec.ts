@@ -1,3 +1,6 @@
+import { AUSTIN } from '@/dev/factories/accounts';
+import type { Coordinates } from '@/shared/rules/distance';
+import type { AppDriver } from '@/tests/support/app-driver';
 import { expect, test } from '@/tests/support/browser-test';
 
 test('shows the new radius in the Profile tab after a save', async ({ server, openApp }) => {
@@ -75,4 +78,43 @@ test('explains why a booked office cannot change its address', async ({ server, 
   await app.tapButton('Save');
 
   await expect(app.getText('You can change your address once')).toBeVisible();
+});
+
+test.describe('Map pin', () => {
+  async function pickCoordinates(app: AppDriver, coordinates: Coordinates) {
+    await app.tapButton(/Map pin/);
+    await app.updateDevice({ location: { status: 'found', coordinates } });
+    await app.tapButton('I’m at the office now');
+    await app.getText(/^Pin placed/).waitFor();
+  }
+
+  const nearbyCoordinates = { lat: 43.64, lng: -79.38 };
+
+  test('shows Confirmed after a save', async ({ server, openApp }) => {
+    const office = await server.createOffice({ coordinatesConfirmed: false });
+    const app = await openApp(office, '/office/settings');
+    await pickCoordinates(app, nearbyCoordinates);
+
+    await app.tapButton('Confirm pin');
+
+    await expect(app.getButton(/Map pin/)).toContainText('Confirmed');
+  });
+
+  test('explains coordinates that are far from the address', async ({ server, openApp }) => {
+    const app = await openApp(await server.createOffice(), '/office/settings');
+    await pickCoordinates(app, { lat: AUSTIN.lat, lng: AUSTIN.lng });
+
+    await app.tapButton('Confirm pin');
+
+    await expect(app.getText('That pin is too far from your address')).toBeVisible();
+  });
+
+  test('asks before Back discards unsaved coordinates', async ({ server, openApp }) => {
+    const app = await openApp(await server.createOffice(), '/office/settings');
+    await pickCoordinates(app, nearbyCoordinates);
+
+    await app.tapButton('Back');
+
+    await expect(app.getText('Discard your changes?')).toBeVisible();
+  });
 });

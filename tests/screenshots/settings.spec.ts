@@ -51,6 +51,15 @@ test('Profile tab with a long name and notifications off', async ({ server, open
   await captureState(app, 'settings/profile-long');
 });
 
+test('personal details with errors', async ({ server, openApp }) => {
+  const app = await openApp(await server.createCandidate(), '/profile');
+  await app.tapButton(/Maya Tremblay/);
+  await app.fillField('Last name', '');
+  await app.tapButton('Dental assistant');
+  await app.tapButton('Save');
+  await captureState(app, 'settings/personal-details-invalid');
+});
+
 test('Office tab', async ({ server, openApp }) => {
   const office = await server.createOffice({ ...OFFICE_VALUES, coordinatesConfirmed: false });
   const app = await openApp(office, '/office/settings');

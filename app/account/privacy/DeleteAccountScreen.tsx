@@ -69,7 +69,7 @@ export function DeleteAccountScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('privacy.title')}
+      title={t('settings.deleteAccount')}
       footer={
         requestedAt ? (
           <WithdrawButton />
@@ -102,11 +102,7 @@ export function DeleteAccountScreen(): ReactNode {
       </Card>
       <ListGroup>
         <DownloadDataRow />
-        <ListRow
-          icon="lock"
-          title={t('privacy.policy')}
-          onPress={() => openPublicPage('/privacy')}
-        />
+        <ListRow icon="lock" title={t('auth.privacy')} onPress={() => openPublicPage('/privacy')} />
       </ListGroup>
     </Screen>
   );

@@ -1,20 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { CoordinatesPicker } from '@/components/profiles/CoordinatesPicker';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
 import { useSaveOffice } from '@/hooks/profiles';
 import { useOffice } from '@/hooks/user';
-import type { Coordinates } from '@/shared/rules/distance';
+import { coordinatesSchema } from '@/shared/schemas/common';
 
 export function OfficeCoordinatesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const office = useOffice();
-  const saveOffice = useSaveOffice();
-  const [coordinates, setCoordinates] = useState<Coordinates>();
+  const form = useApiForm({
+    schema: z.object({ coordinates: coordinatesSchema }),
+    defaultValues: { coordinates: undefined },
+    action: useSaveOffice(),
+    onSuccess: () => navigation.goBack(),
+  });
+  useDiscardGuard(form);
+  const { field, fieldState } = useController({ control: form.control, name: 'coordinates' });
 
   return (
     <Screen
@@ -23,18 +33,21 @@ export function OfficeCoordinatesScreen(): ReactNode {
         <Button
           size="large"
           label={t('profiles.coordinates.confirm')}
-          isLoading={saveOffice.isPending}
-          isDisabled={!coordinates}
-          onPress={() => saveOffice.run({ coordinates }, { onSuccess: () => navigation.goBack() })}
+          isLoading={form.isPending}
+          isDisabled={!field.value}
+          onPress={form.submit}
         />
       }
     >
       <Text isMuted>{t('profiles.coordinates.body')}</Text>
+      {fieldState.error && (
+        <Banner icon="alert-circle" tone="error" body={fieldState.error.message} />
+      )}
       <CoordinatesPicker
         office={office}
         initialCoordinates={office}
-        value={coordinates}
-        onChange={setCoordinates}
+        value={field.value}
+        onChange={field.onChange}
       />
     </Screen>
   );

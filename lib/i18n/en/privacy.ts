@@ -5,14 +5,12 @@ export const privacy = {
   download: { title: 'Download my data', subtitle: 'Your account’s records, in one file' },
   pendingTitle: 'Your account will be deleted by {{dueAt, date}}.',
   pendingBody: 'You can still withdraw the request.',
-  title: 'Delete my data',
   dueOverline: 'If you ask today',
   requestedOverline: 'Requested on {{requestedAt, date}}',
   dueTitle: 'Deleted by {{dueAt, date}}',
   dueBody:
     'It may happen sooner. Until it does, you can change your mind, but cancelled shifts don’t come back.',
   ...DELETION_TEXTS.en,
-  policy: 'Privacy policy',
   request: 'Request deletion',
   confirmTitle: 'Delete your account?',
   confirm: 'Delete my account',
@@ -28,7 +26,7 @@ export const privacy = {
     complete: 'Complete',
     confirmTitle: 'Delete {{name}}?',
     confirmBody:
-      'Their profile, files and messages are removed for good. Anonymous pay records are kept. This can’t be undone.',
+      'Their profile, files and messages are removed for good. The times and pay of worked shifts are kept. This can’t be undone.',
     confirm: 'Delete for good',
     completed: 'Account deleted',
     automaticHint: 'A request still here on its due date is completed automatically.',

@@ -6,6 +6,7 @@ export const settings = {
   earnings: 'Hours and earnings',
   alerts: 'Shift alerts',
   alertsOn: 'Up to 10 a day',
+  alertsPaused: 'Paused by your deletion request',
   alertsOff: 'Off. New shifts still show in your feed.',
   notificationsOff: {
     title: 'Notifications are off on this phone.',
@@ -18,7 +19,6 @@ export const settings = {
   languageBody: 'For the app, notifications and e-mails.',
   blockedOffices: 'Blocked offices',
   blockedCandidates: 'Blocked candidates',
-  contactCoordinator: 'Contact the coordinator',
   deleteAccount: 'Delete my data',
   signOut: {
     label: 'Sign out',

@@ -8,14 +8,12 @@ export const privacy: typeof en.privacy = {
   },
   pendingTitle: 'Votre compte sera supprimé d’ici le {{dueAt, date}}.',
   pendingBody: 'Vous pouvez encore retirer la demande.',
-  title: 'Supprimer mes données',
   dueOverline: 'Si vous le demandez aujourd’hui',
   requestedOverline: 'Demandée le {{requestedAt, date}}',
   dueTitle: 'Suppression d’ici le {{dueAt, date}}',
   dueBody:
     'Elle peut avoir lieu plus tôt. D’ici là, vous pouvez changer d’avis, mais les quarts annulés ne sont pas rétablis.',
   ...DELETION_TEXTS.fr,
-  policy: 'Politique de confidentialité',
   request: 'Demander la suppression',
   confirmTitle: 'Supprimer votre compte?',
   confirm: 'Supprimer mon compte',
@@ -31,7 +29,7 @@ export const privacy: typeof en.privacy = {
     complete: 'Effectuer la suppression',
     confirmTitle: 'Supprimer {{name}}?',
     confirmBody:
-      'Son profil, ses fichiers et ses messages seront supprimés. Les registres de paie anonymes sont conservés. Cette action est irréversible.',
+      'Son profil, ses fichiers et ses messages seront supprimés. Les heures et la paie des quarts travaillés sont conservées. Cette action est irréversible.',
     confirm: 'Supprimer pour de bon',
     completed: 'Compte supprimé',
     automaticHint: 'Une demande encore ici à son échéance est traitée automatiquement.',

@@ -13,6 +13,7 @@ export const settings: typeof en.settings = {
   earnings: 'Heures et revenus',
   alerts: 'Alertes de quarts',
   alertsOn: 'Jusqu’à 10 par jour',
+  alertsPaused: 'Suspendues par votre demande de suppression',
   alertsOff: 'Désactivées. Les nouveaux quarts restent dans votre fil.',
   notificationsOff: {
     title: 'Les notifications sont désactivées sur ce téléphone.',
@@ -25,7 +26,6 @@ export const settings: typeof en.settings = {
   languageBody: 'Pour l’application, les notifications et les courriels.',
   blockedOffices: 'Cliniques bloquées',
   blockedCandidates: 'Candidats bloqués',
-  contactCoordinator: 'Joindre la coordination',
   deleteAccount: 'Supprimer mes données',
   signOut: {
     label: 'Se déconnecter',
