@@ -2,12 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { AuditEvent } from '@/shared/schemas/audit';
 import type { ReasonBody } from '@/shared/schemas/common';
+import type { DeletionRequest } from '@/shared/schemas/deletion';
+import type { CoordinatorTicket } from '@/shared/schemas/support';
 import type { UserDetail, UserSummary } from '@/shared/schemas/users';
 import { useApiAction, type ApiAction } from './api-action';
 import {
   useApiList,
   useApiQuery,
-  useCachedListItem,
+  useCachedListItems,
   type ApiList,
   type ApiQuery,
 } from './api-query';
@@ -16,9 +18,21 @@ export function useUserSearch(query: string): ApiList<UserSummary> {
   return useApiList('/users', { params: { query } });
 }
 
-/** `data` is the search result's summary until the detail arrives. */
+function useCachedUserSummary(id: string): UserSummary | undefined {
+  const searchResults = useCachedListItems<UserSummary>('/users');
+  const deletionRequests = useCachedListItems<DeletionRequest>('/deletion-requests');
+  const tickets = useCachedListItems<CoordinatorTicket>('/support-tickets');
+  return [
+    ...searchResults,
+    ...deletionRequests.map(({ user }) => user),
+    ...tickets.map(({ author }) => author),
+    ...tickets.flatMap(({ reportedUser }) => reportedUser ?? []),
+  ].find((user) => user.id === id);
+}
+
+/** `data` is the user's summary from a cached list until the detail arrives. */
 export function useUserDetail(id: string): ApiQuery<UserSummary | UserDetail> {
-  const placeholder = useCachedListItem<UserSummary>('/users', id);
+  const placeholder = useCachedUserSummary(id);
   return useApiQuery(`/users/${id}`, { placeholder });
 }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import type { QueueOverview } from '@/shared/schemas/queues';
 import { WaitingBadge } from './WaitingBadge';
@@ -29,13 +28,7 @@ export function QueueOverviewRows({ overview }: { overview: QueueOverview }): Re
             subtitle={
               count > 0 ? t('coordinator.queueCount', { count }) : t('coordinator.queueEmpty')
             }
-            trailing={
-              waitingSince ? (
-                <View style={styles.badge}>
-                  <WaitingBadge since={waitingSince} />
-                </View>
-              ) : undefined
-            }
+            trailing={waitingSince ? <WaitingBadge since={waitingSince} /> : undefined}
             onPress={() => navigation.navigate('CoordinatorTabs', { screen })}
           />
         );
@@ -43,6 +36,3 @@ export function QueueOverviewRows({ overview }: { overview: QueueOverview }): Re
     </ListGroup>
   );
 }
-
-// At large text sizes the badge wraps, so that the row's title keeps its width.
-const styles = StyleSheet.create({ badge: { maxWidth: '48%' } });

@@ -5,25 +5,18 @@ import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/use-format';
-import type { CoordinatorTicketDetail } from '@/shared/schemas/support';
+import type { CoordinatorTicket, CoordinatorTicketDetail } from '@/shared/schemas/support';
 
-/** The text of a reported job or conversation. Renders nothing for any other ticket. */
-export function ReportedContent({ ticket }: { ticket: CoordinatorTicketDetail }): ReactNode {
+interface ReportedContentProps {
+  ticket: CoordinatorTicket | CoordinatorTicketDetail;
+  /** Shown until the ticket's detail has loaded. */
+  fallback: ReactNode;
+}
+
+function ReportedMessages({ ticket }: { ticket: CoordinatorTicketDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
-  const { author, reportedUser, reportedJob, reportedMessages } = ticket;
-
-  if (reportedJob) {
-    return (
-      <Section title={t('support.ticket.job')}>
-        <Card>
-          <Text variant="cardTitle">{reportedJob.title}</Text>
-          <Text>{reportedJob.description}</Text>
-        </Card>
-      </Section>
-    );
-  }
-  if (ticket.subjectType !== 'conversation') return null;
+  const { author, reportedUser, reportedMessages } = ticket;
   return (
     <Section title={t('support.ticket.messages')}>
       <Card gap="md">
@@ -41,6 +34,23 @@ export function ReportedContent({ ticket }: { ticket: CoordinatorTicketDetail })
             <Text>{text}</Text>
           </Column>
         ))}
+      </Card>
+    </Section>
+  );
+}
+
+/** The text of a reported job or conversation. Renders nothing for any other ticket. */
+export function ReportedContent({ ticket, fallback }: ReportedContentProps): ReactNode {
+  const { t } = useTranslation();
+  if (ticket.subjectType !== 'job' && ticket.subjectType !== 'conversation') return null;
+  if (!('reportedMessages' in ticket)) return fallback;
+  if (ticket.subjectType === 'conversation') return <ReportedMessages ticket={ticket} />;
+  if (!ticket.reportedJob) return null;
+  return (
+    <Section title={t('support.ticket.job')}>
+      <Card>
+        <Text variant="cardTitle">{ticket.reportedJob.title}</Text>
+        <Text>{ticket.reportedJob.description}</Text>
       </Card>
     </Section>
   );

@@ -106,6 +106,8 @@ test('requests', async ({ server, openApp }) => {
     await app.tapButton('Cancel');
   }
   await captureState(app, 'console/requests-long');
+  await app.restart();
+  await app.getButton('Release').waitFor();
   await captureRequestStates(app, 'console/requests', '/support-tickets');
 });
 
@@ -113,6 +115,9 @@ test('request', async ({ server, openApp }) => {
   const coordinator = await populateConsole(server);
   const { body } = await coordinator.api.get('/support-tickets');
   const app = await openApp(coordinator, '/coordinator/requests');
+  await app.tapButton(/Maya Tremblay/);
+  await captureState(app, 'console/request-cancellation');
+  await app.tapButton('Back');
   await app.tapButton(/Priya Sandhu/);
   await app.getText('Latest messages').waitFor();
   await captureContent(app, 'console/request');
@@ -155,6 +160,10 @@ test('user', async ({ server, openApp }) => {
   const { body } = await coordinator.api.get('/users?query=daniel');
   const app = await openApp(coordinator, '/coordinator/account');
   await app.tapButton(/Find a user/);
+  await app.tapButton(/Centre dentaire/);
+  await app.getText('Joined').waitFor();
+  await captureState(app, 'console/user-office');
+  await app.tapButton('Back');
   await app.tapButton(/Maya Tremblay/);
   await captureContent(app, 'console/user');
   await app.tapButton(/Suspend account/);
@@ -164,6 +173,9 @@ test('user', async ({ server, openApp }) => {
   await app.tapButton('Back');
   await app.tapButton(/Daniel Osei/);
   await captureState(app, 'console/user-suspended');
+  await app.tapButton(/Restore account/);
+  await captureState(app, 'console/user-restore');
+  await app.tapButton('Cancel');
   await captureRequestStates(app, 'console/user', `/users/${body.items[0].id}`, () =>
     openScreen(app, 'Deletions', /Daniel Osei/),
   );

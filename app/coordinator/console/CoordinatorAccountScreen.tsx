@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueueOverviewRows } from '@/components/coordinator/QueueOverviewRows';
-import { InboxButton } from '@/components/notifications/InboxButton';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Avatar } from '@/components/ui/Avatar';
@@ -24,7 +23,6 @@ export function CoordinatorAccountScreen(): ReactNode {
     <Screen
       overline={t('coordinator.account.overline')}
       title={t('common.tabs.CoordinatorAccount')}
-      actions={<InboxButton />}
       onRefresh={overviewQuery.refetch}
     >
       <Card variant="brand">

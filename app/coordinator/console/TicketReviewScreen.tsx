@@ -31,12 +31,10 @@ export function TicketReviewScreen({ route }: StaticScreenProps<{ id: string }>)
           <>
             <TicketCard ticket={ticket} />
             {ticket.status !== 'open' && <TicketOutcome ticket={ticket} />}
-            {ticket.type === 'report' &&
-              ('reportedMessages' in ticket ? (
-                <ReportedContent ticket={ticket} />
-              ) : (
-                <QueryFallback query={query} skeleton="rows" />
-              ))}
+            <ReportedContent
+              ticket={ticket}
+              fallback={<QueryFallback query={query} skeleton="rows" />}
+            />
             <Section title={t('support.ticket.author')}>
               <UserCard user={ticket.author} />
             </Section>

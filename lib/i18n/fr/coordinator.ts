@@ -37,7 +37,7 @@ export const coordinator: typeof en.coordinator = {
     contact: 'Coordonnées',
     languages: { en: 'Préfère l’anglais', fr: 'Préfère le français' },
     credentials: 'Documents',
-    noCredentials: 'Aucun permis ni carte de RCR pour le moment.',
+    noCredentials: 'Aucun permis ni certificat de RCR pour le moment.',
     manage: 'Gestion',
     history: 'Historique',
     historySubtitle: 'Décisions et fichiers consultés',

@@ -13,7 +13,7 @@ export const support: typeof en.support = {
   },
   statuses: {
     open: 'En attente',
-    answered: 'Réponse reçue',
+    answered: 'Traitée',
     released: 'Acceptée',
     declined: 'Refusée',
     expired: 'Fermée',

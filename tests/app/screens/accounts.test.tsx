@@ -13,6 +13,14 @@ const userSummary = {
   deletionDueAt: null,
 };
 
+const deletionRequest = {
+  id: userSummary.id,
+  user: userSummary,
+  requestedAt: NOW,
+  dueAt: NOW,
+  disputedTimeEntryIds: [],
+};
+
 const ticket = {
   id: '00000000-0000-4000-8000-000000000010',
   type: 'contact',
@@ -80,6 +88,20 @@ describe('a candidate', () => {
     expect(await screen.findByText('Deleted by Feb 8, 2027')).toBeOnTheScreen();
   });
 
+  it('sees that a deletion request pauses shift alerts', async () => {
+    renderApp({ user: { ...candidateUser, deletionRequestedAt: NOW }, link: 'cuspday://profile' });
+
+    expect(await screen.findByText('Paused by your deletion request')).toBeOnTheScreen();
+  });
+
+  it('sees the alerts switch change before the save returns', async () => {
+    renderProfile({});
+
+    await pressText('Shift alerts');
+
+    expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
+  });
+
   it('shares the export as a JSON file', async () => {
     const { services } = renderProfile({ 'GET /me/export': {} });
 
@@ -116,18 +138,21 @@ describe('a coordinator', () => {
   });
 
   it('gets no Complete button for a deletion with an open dispute', async () => {
-    const request = {
-      id: userSummary.id,
-      user: userSummary,
-      requestedAt: NOW,
-      dueAt: NOW,
-      disputedTimeEntryIds: [shift.id],
-    };
+    const request = { ...deletionRequest, disputedTimeEntryIds: [shift.id] };
 
     renderTab('deletions', { 'GET /deletion-requests': createPage([request]) });
 
     expect(await screen.findByText(/1 open dispute/)).toBeOnTheScreen();
     expect(screen.queryByText('Complete')).toBeNull();
+  });
+
+  it('sees the user of a deletion request before their detail loads', async () => {
+    renderTab('deletions', { 'GET /deletion-requests': createPage([deletionRequest]) });
+
+    await pressText('Maya Tremblay');
+
+    await screen.findByText('User');
+    expect(screen.getByText('Maya Tremblay')).toBeOnTheScreen();
   });
 
   it('opens a user from the search', async () => {
