@@ -50,9 +50,10 @@ export function DecisionButtons({
           title={t('credentials.review.rejectTitle')}
           body={t('credentials.review.rejectBody', { name: credential.candidateName })}
           fieldLabel={t(`credentials.review.reasonLabel.${credential.candidateLanguage}`)}
-          suggestions={SUGGESTED_REASONS.map((reason) =>
-            t(`credentials.review.reasons.${reason}`, { lng: credential.candidateLanguage }),
-          )}
+          suggestions={SUGGESTED_REASONS.map((reason) => ({
+            label: t(`credentials.review.reasons.${reason}`),
+            value: t(`credentials.review.reasons.${reason}`, { lng: credential.candidateLanguage }),
+          }))}
           submitLabel={t('credentials.review.rejectSubmit')}
           isDestructive
           action={rejection}

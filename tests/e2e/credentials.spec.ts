@@ -96,6 +96,38 @@ test('opens the next card of the queue after a rejection', async ({ server, open
   await expect(app.getText('Priya Tremblay')).toBeVisible();
 });
 
+test('sends a suggested reason in the candidate’s language', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate({ language: 'fr' });
+  await insertCredentialWithFile(server.context, candidate, { status: 'pending' });
+  const app = await openApp(await server.createCoordinator());
+  await app.tapButton(/Maya Tremblay/);
+
+  await app.tapButton('Reject');
+  await app.tapButton('The photo is blurry or cut off.');
+  await app.tapButton('Reject card');
+
+  await app.getText('No cards to review').waitFor();
+  const { body } = await candidate.api.get('/credentials');
+  expect(body.items).toMatchObject([{ rejectReason: 'La photo est floue ou coupée.' }]);
+});
+
+test('reopens a booked shift when its license is revoked', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate();
+  const office = await server.createOffice();
+  await insertCredentialWithFile(server.context, candidate);
+  const { shift } = await server.createBookedShift(office, candidate);
+  const app = await openApp(await server.createCoordinator());
+  await app.tapTab('Verified');
+  await app.tapButton(/Maya Tremblay/);
+
+  await app.tapButton('Revoke');
+  await app.fillField('Reason, in English', 'Suspended by the college.');
+  await app.tapButton('Revoke card');
+
+  await app.getText('Card revoked').waitFor();
+  expect((await office.api.get(`/shifts/${shift.id}`)).body.status).toBe('open');
+});
+
 test('names the booking that prevents the removal of a card', async ({ server, openApp }) => {
   const candidate = await server.createVerifiedCandidate();
   await server.createBookedShift(await server.createOffice(), candidate);

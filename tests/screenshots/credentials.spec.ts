@@ -20,6 +20,10 @@ test('credential list', async ({ server, openApp }) => {
   await app.getButton('Upload again').waitFor();
   await captureContent(app, 'candidate/credentials');
 
+  await app.tapButton('Upload again');
+  await captureState(app, 'candidate/add-credential-rejected');
+  await app.tapButton('Back');
+
   await app.tapButton(/018452/);
   await captureState(app, 'candidate/credentials-actions');
   await app.tapButton('Remove');
@@ -65,6 +69,9 @@ test('upload errors and camera', async ({ server, openApp }) => {
 
   await app.tapButton('Camera');
   await captureContent(app, 'candidate/add-credential-camera');
+  await app.tapButton('Take photo');
+  await app.page.getByRole('img', { name: 'Selected photo' }).waitFor();
+  await captureState(app, 'candidate/add-credential-portrait');
 });
 
 test('qualification form', async ({ server, openApp }) => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/actions';
 import { candidateUser, coordinatorUser, createPage, NOW } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
@@ -17,16 +18,14 @@ const license = {
   createdAt: NOW,
   reviewedAt: null,
 };
+const queuedLicense = { ...license, candidateName: 'Maya Tremblay', candidateLanguage: 'en' };
+const rejectedLicense = { ...license, status: 'rejected', rejectReason: 'Blurry.' };
 const pdf = {
   uri: 'file:///1.pdf',
   name: 'License.pdf',
   mimeType: 'application/pdf',
   sizeBytes: 9,
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderCredentials(credentials, { routes = {}, documents = {} } = {}) {
   return renderApp({
@@ -38,7 +37,7 @@ function renderCredentials(credentials, { routes = {}, documents = {} } = {}) {
 }
 
 async function submitReplacement(routes = {}) {
-  renderCredentials([{ ...license, status: 'rejected', rejectReason: 'Blurry.' }], {
+  renderCredentials([rejectedLicense], {
     routes,
     documents: { pickPdf: async () => pdf, createUploadBody: () => new FormData() },
   });
@@ -49,7 +48,7 @@ async function submitReplacement(routes = {}) {
 }
 
 async function openReview() {
-  const queue = createPage([{ ...license, status: 'pending', candidateName: 'Maya Tremblay' }]);
+  const queue = createPage([{ ...queuedLicense, status: 'pending' }]);
   renderApp({ user: coordinatorUser, routes: { 'GET /credentials?status=pending': queue } });
   fireEvent.press(await screen.findByText('Maya Tremblay'));
 }
@@ -58,6 +57,31 @@ it('warns about a card that expires within 30 days', async () => {
   renderCredentials([license]);
 
   expect(await screen.findByText('Your license expires in 21 days.')).toBeOnTheScreen();
+});
+
+it('names the expiring card in the Profile tab', async () => {
+  const routes = { 'GET /credentials': createPage([license]) };
+
+  renderApp({ user: candidateUser, link: 'cuspday://profile', routes });
+
+  expect(await screen.findByText('Your license expires in 21 days.')).toBeOnTheScreen();
+});
+
+it('asks for a renewal when a card has expired and none is missing', async () => {
+  renderCredentials([
+    { ...license, status: 'expired', expiresOn: '2026-12-31' },
+    { ...license, id: 'cpr-id', type: 'cpr' },
+  ]);
+
+  expect(await screen.findByText('Renew your expired card to accept shifts')).toBeOnTheScreen();
+});
+
+it('shows the reason for the rejection in the form of a replacement', async () => {
+  renderCredentials([rejectedLicense]);
+
+  await pressButton('Upload again');
+
+  expect(await screen.findByText('Your last upload was rejected: Blurry.')).toBeOnTheScreen();
 });
 
 it('lists the offices that opened the files', async () => {
@@ -99,6 +123,16 @@ it('disables Verify until the document has loaded', async () => {
   await openReview();
 
   expect(await screen.findByRole('button', { name: 'Verify' })).toBeDisabled();
+});
+
+it('shows a verified card from its list before its detail loads', async () => {
+  const routes = { 'GET /credentials?status=verified': createPage([queuedLicense]) };
+  renderApp({ user: coordinatorUser, routes });
+  fireEvent.press(await screen.findByText('Verified'));
+
+  await pressButton(/Maya Tremblay/);
+
+  expect(await screen.findByText(license.number)).toBeOnTheScreen();
 });
 
 it('requests a page with the session token and without a cache', async () => {
