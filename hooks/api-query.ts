@@ -32,6 +32,8 @@ export interface ApiList<Item> extends ApiQuery<Item[]> {
 interface QueryOptions {
   params?: object;
   isEnabled?: boolean;
+  /** Keeps the query refetching while another screen covers its own. */
+  isAlwaysSubscribed?: boolean;
   refetchIntervalMs?: number;
 }
 
@@ -43,7 +45,12 @@ function createQueryKey(path: string, params: object | undefined): QueryKey {
 
 function useCommonOptions(
   path: string,
-  { params, isEnabled = true, refetchIntervalMs = REFETCH_INTERVAL_MS }: QueryOptions,
+  {
+    params,
+    isEnabled = true,
+    isAlwaysSubscribed = false,
+    refetchIntervalMs = REFETCH_INTERVAL_MS,
+  }: QueryOptions,
 ): {
   queryKey: QueryKey;
   enabled: boolean;
@@ -53,7 +60,7 @@ function useCommonOptions(
   return {
     queryKey: createQueryKey(path, params),
     enabled: isEnabled,
-    subscribed: useIsFocused(),
+    subscribed: useIsFocused() || isAlwaysSubscribed,
     refetchInterval: refetchIntervalMs,
   };
 }

@@ -64,7 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isSelected}
             aria-label={count > 0 ? t('common.labelWithCount', { label, count }) : label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
             style={styles.tab}
           >
             <Icon name={icon} size="tab" color={color} />
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    minHeight: sizes.tabBar,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },

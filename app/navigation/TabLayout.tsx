@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { OffSiteSheet } from '@/components/clock/OffSiteSheet';
+import { ClockDraftSheet } from '@/components/clock/ClockDraftSheet';
 import { useClockEventSync } from '@/hooks/clock-sync';
 import { usePushNotifications } from '@/hooks/push';
 
@@ -14,7 +14,7 @@ export function CandidateTabLayout({ children }: { children: ReactNode }): React
   return (
     <TabLayout>
       {children}
-      <OffSiteSheet />
+      <ClockDraftSheet />
     </TabLayout>
   );
 }

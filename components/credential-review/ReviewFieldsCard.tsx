@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { Row } from '@/components/ui/Stack';
+import { Row, TextColumn } from '@/components/ui/Stack';
 import { Stat } from '@/components/ui/Stat';
 import { useFormat, useLanguage } from '@/lib/i18n/use-format';
 import { getRegionName } from '@/shared/regions';
@@ -30,13 +29,14 @@ export function ReviewFieldsCard({ credential }: { credential: QueuedCredential 
       <Divider />
       <Row wrap gap="md" align="flex-start">
         {fields.map((field) => (
-          <View key={field.label} style={styles.field}>
-            <Stat {...field} />
-          </View>
+          <TextColumn key={field.label}>
+            {/* A Stat grows along its parent's axis. In a column, Yoga would push the next line out. */}
+            <Row>
+              <Stat {...field} />
+            </Row>
+          </TextColumn>
         ))}
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: '40%' } });

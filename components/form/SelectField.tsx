@@ -22,7 +22,7 @@ function OptionSheet({ title, options, value, onChange, onClose }: OptionSheetPr
     normalizeSearchText(`${option.label} ${option.value}`).includes(normalizeSearchText(query)),
   );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet isFullHeight title={title} onClose={onClose}>
       <TextInput
         label={t('common.search')}
         placeholder={t('common.search')}

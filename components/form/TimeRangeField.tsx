@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row, TextColumn } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/lib/device/services';
 import { useFormat, useLanguage } from '@/lib/i18n/use-format';
@@ -42,9 +42,9 @@ export function TimeRangeField<Values extends FieldValues>({
       hint={end.field.value < start.field.value ? t('common.endsNextDay') : undefined}
       hasFocus={openSide !== undefined}
     >
-      <Row align="flex-end">
+      <Row wrap align="flex-end">
         {[start, end].map(({ field, fieldState, label }) => (
-          <Column key={field.name} fill gap="sm">
+          <TextColumn key={field.name} gap="sm">
             <Text variant="overline" isMuted>
               {label}
             </Text>
@@ -56,7 +56,7 @@ export function TimeRangeField<Values extends FieldValues>({
               hasError={fieldState.invalid}
               onPress={() => setOpenName(field.name === openName ? undefined : field.name)}
             />
-          </Column>
+          </TextColumn>
         ))}
       </Row>
       {openSide && (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, Row } from './Stack';
+import { Column, Row, TextColumn } from './Stack';
 import { Text } from './Text';
 
 interface CardHeaderProps {
@@ -17,9 +16,9 @@ export function CardHeader({ title, subtitle, leading, trailing }: CardHeaderPro
       {leading}
       <Column fill>
         <Row wrap gap="xs" align="flex-start">
-          <Text variant="cardTitle" style={styles.title}>
-            {title}
-          </Text>
+          <TextColumn>
+            <Text variant="cardTitle">{title}</Text>
+          </TextColumn>
           {trailing}
         </Row>
         {Boolean(subtitle) && <Text isMuted>{subtitle}</Text>}
@@ -27,5 +26,3 @@ export function CardHeader({ title, subtitle, leading, trailing }: CardHeaderPro
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: '50%' } });

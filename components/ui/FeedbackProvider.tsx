@@ -1,8 +1,8 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 import { FeedbackContext, type Feedback, type ToastOptions } from '@/hooks/feedback';
 import { useServices } from '@/lib/device/services';
 import { ConfirmationDialog, type ConfirmationDialogProps } from './ConfirmationDialog';
-import { Toast } from './Toast';
+import { Toast, ToastClearanceContext, type Clearance } from './Toast';
 
 const ConfirmationContext = createContext<ConfirmationDialogProps | undefined>(undefined);
 
@@ -16,6 +16,12 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
   const { haptics } = useServices();
   const [toast, setToast] = useState<{ options: ToastOptions; sequence: number }>();
   const [confirmation, setConfirmation] = useState<ConfirmationDialogProps>();
+  const [clearances, setClearances] = useState<Clearance[]>([]);
+
+  const addClearance = useCallback((clearance: Clearance) => {
+    setClearances((current) => [...current, clearance]);
+    return () => setClearances((current) => current.filter((other) => other !== clearance));
+  }, []);
 
   const feedback = useMemo<Feedback>(
     () => ({
@@ -34,9 +40,16 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
-      <ConfirmationContext value={confirmation}>{children}</ConfirmationContext>
+      <ConfirmationContext value={confirmation}>
+        <ToastClearanceContext value={addClearance}>{children}</ToastClearanceContext>
+      </ConfirmationContext>
       {toast && (
-        <Toast key={toast.sequence} {...toast.options} onDismiss={() => setToast(undefined)} />
+        <Toast
+          key={toast.sequence}
+          {...toast.options}
+          clearances={clearances}
+          onDismiss={() => setToast(undefined)}
+        />
       )}
     </FeedbackContext>
   );

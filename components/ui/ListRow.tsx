@@ -5,7 +5,7 @@ import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Stack';
+import { Row, TextColumn } from './Stack';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,33 +36,37 @@ interface SwitchRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-function RowContent({ title, subtitle, icon, tone = 'neutral' }: RowContentProps): ReactNode {
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone = 'neutral',
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactNode {
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Column fill>
-        <Text variant="button">{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" isMuted>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      <Row fill wrap gap="md" style={styles.content}>
+        <TextColumn>
+          <Text variant="button">{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" isMuted>
+              {subtitle}
+            </Text>
+          )}
+        </TextColumn>
+        {children}
+      </Row>
     </>
   );
 }
 
 export function ListRow({ value, trailing, onPress, ...contentProps }: ListRowProps): ReactNode {
   const content = (
-    <>
-      <RowContent {...contentProps} />
-      {Boolean(value) && (
-        <Text isMuted align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+    <RowContent {...contentProps}>
+      {Boolean(value) && <Text isMuted>{value}</Text>}
       {trailing}
-    </>
+    </RowContent>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -129,5 +133,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: { maxWidth: '45%' },
+  content: { rowGap: spacing.xs },
 });

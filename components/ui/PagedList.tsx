@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { QueryFallback, StaleDataBanner } from './QueryView';
 import type { SkeletonShape } from './Skeleton';
 import { Column } from './Stack';
 import { useRefreshControl } from './use-refresh-control';
+import { useFrozenItems, useHasRecentRemoval } from './use-touch-guards';
 
 interface PagedListProps<Item> {
   list: ApiList<Item>;
@@ -27,7 +28,6 @@ interface PagedListProps<Item> {
 type ListRow<Item> = { key: string; item: Item } | { key: string; date: string; items: Item[] };
 
 const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
-const FREEZE_TIMEOUT_MS = 5000;
 
 function createRows<Item extends { id: string }>(
   items: Item[],
@@ -61,22 +61,19 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const colors = useColors();
   const refreshControl = useRefreshControl(list.refetch);
-  // Set during a touch, so that a refetch never moves a card under the finger.
-  const [frozenItems, setFrozenItems] = useState<Item[]>();
-  const items = frozenItems ?? list.data;
-
-  // No end event reaches the list if the touched view unmounts first, as a banner can.
-  useEffect(() => {
-    if (!frozenItems) return;
-    const timer = setTimeout(() => setFrozenItems(undefined), FREEZE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [frozenItems]);
+  const [items, touchHandlers] = useFrozenItems(list.data);
+  const hasRecentRemoval = useHasRecentRemoval(items);
 
   return (
     <Animated.FlatList
+      {...touchHandlers}
       data={createRows(items ?? [], getDate)}
       renderItem={({ item: row }) => (
-        <View style={styles.row}>
+        <View
+          pointerEvents={hasRecentRemoval ? 'none' : 'auto'}
+          collapsable={false}
+          style={styles.row}
+        >
           {'item' in row ? (
             renderItem(row.item)
           ) : (
@@ -106,10 +103,6 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => {
         if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
       }}
-      onTouchStart={() => setFrozenItems(list.data)}
-      onTouchEnd={() => setFrozenItems(undefined)}
-      onTouchCancel={() => setFrozenItems(undefined)}
-      onScrollEndDrag={() => setFrozenItems(undefined)}
       refreshControl={refreshControl}
       itemLayoutAnimation={ROW_TRANSITION}
       // Android's default detaches rows by their position, which the animation is changing.

@@ -3,8 +3,9 @@ import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '@/lib/theme/tokens';
+import { sizes } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/use-colors';
+import { Footer } from './Footer';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
 import { Column } from './Stack';
@@ -48,8 +49,10 @@ export function Screen({
         {isScrollable ? <ScrollArea onRefresh={onRefresh}>{children}</ScrollArea> : children}
       </Column>
       {footer ? (
-        <View style={[styles.footer, footerColors, { paddingBottom: bottomInset + spacing.md }]}>
-          {footer}
+        <View style={[footerColors, { paddingBottom: bottomInset }]}>
+          <Footer gap="sm" verticalPadding="md" bottomOffset={isAboveTabBar ? sizes.tabBar : 0}>
+            {footer}
+          </Footer>
         </View>
       ) : (
         <View style={{ height: bottomInset }} />
@@ -58,7 +61,4 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -16,7 +16,7 @@ export function SegmentedControl<Value extends string>({
   const colors = useColors();
   return (
     <Card padding="xxs">
-      <Row role="tablist" gap="none" align="stretch">
+      <Row role="tablist" wrap gap="none" align="stretch">
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -7,6 +7,7 @@ import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, radii, sizes, spacing, type Tone } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/use-colors';
+import { Footer } from './Footer';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
@@ -23,6 +24,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Buttons that stay visible while `children` scroll. */
   footer?: ReactNode;
+  /** For a search, whose box would otherwise move as the results change. */
+  isFullHeight?: boolean;
   children?: ReactNode;
 }
 
@@ -43,6 +46,7 @@ export function Sheet({
   tone,
   onClose,
   footer,
+  isFullHeight,
   children,
 }: SheetProps): ReactNode {
   const colors = useColors();
@@ -54,14 +58,15 @@ export function Sheet({
     });
   if (!isScreenFocused) return null;
 
+  const sheetStyle = [styles.sheet, isFullHeight && styles.fullHeight];
   return (
-    <Overlay onDismiss={onClose} style={styles.wrapper} contentStyle={styles.sheet}>
+    <Overlay onDismiss={onClose} style={styles.wrapper} contentStyle={sheetStyle}>
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
         entering={FadeInDown.duration(MOTION_DURATION_MS)}
-        style={[styles.sheet, { backgroundColor: colors.surface }]}
+        style={[sheetStyle, { backgroundColor: colors.surface }]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.handleArea}>
@@ -78,7 +83,11 @@ export function Sheet({
           </Column>
           {children}
         </ScrollArea>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <Footer gap="xs" verticalPadding="sm">
+            {footer}
+          </Footer>
+        )}
         <KeyboardSpacer />
       </Animated.View>
     </Overlay>
@@ -88,7 +97,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  fullHeight: { height: '100%' },
   handleArea: { alignItems: 'center', padding: spacing.md },
   handle: { width: sizes.touchTarget, height: spacing.xs, borderRadius: radii.full },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { PixelRatio, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, type SpacingName } from '@/lib/theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -52,4 +52,13 @@ export function Row({
       style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
     />
   );
+}
+
+/**
+ * The text of a wrapping Row. Siblings move to the next line rather than leave it under about half
+ * of the width. That share grows with the text size, because a phone breaks a word that does not fit.
+ */
+export function TextColumn(props: Pick<StackProps, 'gap' | 'children'>): ReactNode {
+  const minWidthPercent = Math.min(85, 45 * PixelRatio.getFontScale());
+  return <Column {...props} style={{ flexGrow: 1, flexBasis: `${minWidthPercent}%` }} />;
 }

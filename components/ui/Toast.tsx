@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
@@ -17,17 +17,26 @@ const ICONS: Record<ToastOptions['type'], IconName> = {
 };
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-/** Clears a tab bar or a footer. */
-const BOTTOM_OFFSET = sizes.largeControl + spacing.xl;
 
-export function Toast({
-  message,
-  type,
-  action,
-  onDismiss,
-}: ToastOptions & { onDismiss: () => void }): ReactNode {
+/** The area above the home bar or the keyboard that a toast must not cover. */
+export interface Clearance {
+  height: number;
+}
+
+/** Adds a clearance, and returns the function that removes it. */
+export const ToastClearanceContext = createContext<(clearance: Clearance) => () => void>(
+  () => () => {},
+);
+
+interface ToastProps extends ToastOptions {
+  clearances: Clearance[];
+  onDismiss: () => void;
+}
+
+export function Toast({ message, type, action, clearances, onDismiss }: ToastProps): ReactNode {
   const colors = useColors();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const clearanceHeight = Math.max(sizes.tabBar, ...clearances.map(({ height }) => height));
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
@@ -36,7 +45,7 @@ export function Toast({
       role="alert"
       onDismiss={onDismiss}
       duration={action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS}
-      wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
+      wrapperStyle={{ bottom: keyboardHeight + clearanceHeight }}
       style={[styles.toast, { backgroundColor: colors.brand }]}
     >
       <OnBrandContext value>

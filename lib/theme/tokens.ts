@@ -11,6 +11,7 @@ export const radii = { control: 10, card: 14, brandCard: 16, sheet: 24, full: 99
 export const sizes = {
   touchTarget: 44,
   largeControl: 52,
+  tabBar: 60,
   border: 1,
   statusBar: 4,
   iconTile: 36,
