@@ -23,7 +23,7 @@ async function createQueue(events, storage = createMemoryStorage()) {
 /** A copy of `storage` has the same values and no queue in memory, as after a restart. */
 async function restoreQueue(storage, userId = 'user-1') {
   const queue = getClockQueue({ ...storage }, userId);
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.runAllTimersAsync();
   return queue;
 }
 

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -11,12 +11,14 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-configure({ asyncUtilTimeout: 20_000 });
+// In fake time. It covers the retry of a failed query, and not the refetch interval.
+configure({ asyncUtilTimeout: 5000 });
 
-// The cache's garbage collection timers would keep Jest's process alive for five minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
+let consoleErrors: string[];
+
+beforeEach(() => {
+  consoleErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((...args) => consoleErrors.push(format(...args)));
 });
+
+afterEach(() => expect(consoleErrors).toEqual([]));

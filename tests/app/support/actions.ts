@@ -1,0 +1,30 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
+
+/** The routes that let `signIn` succeed as `user`. */
+export function createSignInRoutes(user) {
+  return {
+    'POST /auth/code': { email: user.email },
+    'POST /auth/verify': { token: 'new-session-token', user },
+  };
+}
+
+/** Starts on the Welcome screen. */
+export async function signIn() {
+  await pressButton(/I’m a candidate/);
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'user@example.com');
+  await pressButton('Send code');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '042917');
+}
+
+/** Starts on a candidate's tabs. */
+export async function signOut() {
+  fireEvent.press(await screen.findByLabelText('Profile'));
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+}
