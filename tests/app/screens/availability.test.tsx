@@ -12,7 +12,12 @@ import {
 import { renderApp } from '../support/render-app';
 
 const interval = { startsAt: '2027-01-11T09:00:00-05:00', endsAt: '2027-01-11T16:00:00-05:00' };
-const block = { id: '00000000-0000-4000-8000-000000000010', ...interval, note: 'Near a subway' };
+const block = {
+  id: '00000000-0000-4000-8000-000000000010',
+  ...interval,
+  note: 'Near a subway',
+  broadcast: true,
+};
 const candidate = {
   ...candidateSummary,
   isVerified: true,
