@@ -2,6 +2,7 @@ import { bookings, type BookingRow } from '@/drizzle/schema/bookings';
 import type { CandidateRow, OfficeRow } from '@/drizzle/schema/profiles';
 import type { ShiftRow } from '@/drizzle/schema/shifts';
 import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
+import { pickTerms } from '@/server/bookings/booked-terms';
 import type { Context } from '@/server/core/context';
 import { getSingleRow } from '@/server/core/database';
 import { calculatePayCents } from '@/shared/rules/money';
@@ -33,7 +34,7 @@ export async function insertBookedShift(
       shiftId: shift.id,
       candidateId,
       officeId: office.id,
-      startsAt: shift.startsAt,
+      ...pickTerms(shift),
       createdAt: shift.createdAt,
     })
     .returning()

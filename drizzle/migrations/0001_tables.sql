@@ -64,7 +64,12 @@ CREATE TABLE "bookings" (
 	"shift_id" uuid NOT NULL,
 	"candidate_id" uuid,
 	"office_id" uuid NOT NULL,
+	"profession" "profession" NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"break_minutes" integer NOT NULL,
+	"hourly_rate_cents" integer NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"ended_at" timestamp (3) with time zone,
 	"end_reason" "booking_end_reason"

@@ -1,7 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { BOOKING_END_REASONS } from '@/shared/enums';
-import { INSTANT } from './columns';
+import { INSTANT, professionEnum } from './columns';
 import { candidateProfiles, offices } from './profiles';
 import { shifts } from './shifts';
 
@@ -16,11 +25,17 @@ export const bookings = pgTable(
       .references(() => shifts.id),
     /** Null after the candidate's deletion. */
     candidateId: uuid().references(() => candidateProfiles.userId, { onDelete: 'set null' }),
-    /** `officeId` and `startsAt` are copied from the shift at Accept, for the indexes below. */
+    /** Copied from the shift, for the index below. */
     officeId: uuid()
       .notNull()
       .references(() => offices.id),
+    /** `profession` to `notes` are the shift's terms at Accept. */
+    profession: professionEnum().notNull(),
     startsAt: timestamp(INSTANT).notNull(),
+    endsAt: timestamp(INSTANT).notNull(),
+    breakMinutes: integer().notNull(),
+    hourlyRateCents: integer().notNull(),
+    notes: text().notNull().default(''),
     createdAt: timestamp(INSTANT).notNull(),
     /** Null for an upcoming, running or worked booking. */
     endedAt: timestamp(INSTANT),

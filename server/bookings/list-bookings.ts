@@ -13,6 +13,7 @@ import { serializeTimeEntry } from '@/server/timesheets/serialize-time-entry';
 import { getCorrectionDeadline } from '@/shared/rules/deadlines';
 import type { Booking, BookingListQuery } from '@/shared/schemas/bookings';
 import type { Page } from '@/shared/schemas/common';
+import { BOOKED_SHIFT_COLUMNS } from './booked-terms';
 
 interface JoinedRow extends ShiftWithOffice {
   booking: BookingRow;
@@ -28,7 +29,7 @@ function selectBookings(
   return db
     .select({
       booking: bookings,
-      shift: shifts,
+      shift: BOOKED_SHIFT_COLUMNS,
       office: offices,
       entry: timeEntries,
       ticket: { id: supportTickets.id, status: supportTickets.status },

@@ -6,6 +6,7 @@ import { getSingleRow, type Transaction } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
 import { lockShift } from '@/server/shifts/lock-shift';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
+import { pickTerms } from './booked-terms';
 
 /** A booking with its related rows, read under the locks of its shift and time entry. */
 export interface LockedBooking extends ShiftWithOffice {
@@ -31,7 +32,7 @@ export async function lockBooking(
     .from(timeEntries)
     .where(eq(timeEntries.bookingId, id))
     .for('no key update');
-  return { shift, office, booking, candidate, entry };
+  return { shift: { ...shift, ...pickTerms(booking) }, office, booking, candidate, entry };
 }
 
 export async function lockOwnBooking(

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { bookings } from '@/drizzle/schema/bookings';
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
+import { pickTerms } from '@/server/bookings/booked-terms';
 import { getSingleRow, type Transaction } from '@/server/core/database';
 import { ConflictError } from '@/server/core/errors';
 import { assertCredentialsCoverShift } from '@/server/credentials/check-credentials';
@@ -86,7 +87,7 @@ export async function bookShift(
     shiftId: shift.id,
     candidateId,
     officeId: office.id,
-    startsAt: shift.startsAt,
+    ...pickTerms(shift),
     createdAt: now,
   });
   if (shift.offeredToId && !isOwnOffer) {

@@ -4,6 +4,7 @@ import { candidateProfiles, offices, type CandidateRow } from '@/drizzle/schema/
 import { shifts } from '@/drizzle/schema/shifts';
 import type { Participant } from '@/server/auth/require-user';
 import { isBlocked } from '@/server/blocks/check-block';
+import { BOOKED_SHIFT_COLUMNS } from '@/server/bookings/booked-terms';
 import type { Context } from '@/server/core/context';
 import { NotFoundError } from '@/server/core/errors';
 import { formatTimestamp } from '@/server/core/time-zone';
@@ -31,7 +32,7 @@ export async function loadConversation(
       ? eq(bookings.officeId, caller.office.id)
       : eq(bookings.candidateId, caller.user.id);
   const [row] = await db
-    .select({ shift: shifts, office: offices, candidate: candidateProfiles })
+    .select({ shift: BOOKED_SHIFT_COLUMNS, office: offices, candidate: candidateProfiles })
     .from(bookings)
     .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
     .innerJoin(offices, eq(offices.id, bookings.officeId))

@@ -1,5 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
+import { bookings } from '@/drizzle/schema/bookings';
 import { userBlocks } from '@/drizzle/schema/blocks';
 import { favorites } from '@/drizzle/schema/favorites';
 import { jobs } from '@/drizzle/schema/jobs';
@@ -68,6 +69,7 @@ export async function eraseAccount(tx: Transaction, account: Account): Promise<v
   if (office) await eraseOffice(tx, office.id);
   // A shift's notes are the office's text, and may address the candidate by name.
   await tx.update(shifts).set({ notes: '' }).where(buildAccountCondition(shifts, account));
+  await tx.update(bookings).set({ notes: '' }).where(buildAccountCondition(bookings, account));
   await anonymizeTimeEntries(tx, account);
   await tx.update(auditEvents).set({ note: null }).where(eq(auditEvents.subjectUserId, user.id));
   await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));

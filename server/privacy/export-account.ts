@@ -19,6 +19,7 @@ import { supportTickets } from '@/drizzle/schema/support';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { sessions } from '@/drizzle/schema/users';
 import type { Account } from '@/server/auth/require-user';
+import { BOOKED_SHIFT_COLUMNS } from '@/server/bookings/booked-terms';
 import type { Context } from '@/server/core/context';
 import type { Queryable } from '@/server/core/database';
 import { enforceRateLimit, type RateLimit } from '@/server/core/rate-limit';
@@ -32,7 +33,7 @@ const EXPORT_RATE_LIMIT: RateLimit = { name: 'exports_per_user', maxCount: 20, w
 
 async function exportCandidateRows(db: Queryable, candidate: CandidateRow): Promise<RowsByTable> {
   const id = candidate.userId;
-  const { candidateId, offeredToId, declinedById, ...shiftColumns } = getTableColumns(shifts);
+  const { candidateId, offeredToId, declinedById, ...shiftColumns } = BOOKED_SHIFT_COLUMNS;
   return {
     candidateProfiles: [serializeCandidateProfile(candidate)],
     credentials: await db.select().from(credentials).where(eq(credentials.candidateId, id)),

@@ -8,6 +8,7 @@ import { shifts } from '@/drizzle/schema/shifts';
 import { supportTickets, type SupportTicketRow } from '@/drizzle/schema/support';
 import { users } from '@/drizzle/schema/users';
 import { COORDINATOR_TIMEZONE } from '@/server/auth/serialize-user';
+import { pickTerms } from '@/server/bookings/booked-terms';
 import { loadUserSummaries } from '@/server/coordinator/load-accounts';
 import {
   formatCoordinatorTimestamp,
@@ -41,6 +42,7 @@ async function loadTickets(
       user: users,
       candidate: candidateProfiles,
       office: offices,
+      booking: bookings,
       shift: shifts,
       shiftOffice: shiftOffices,
     })
@@ -62,13 +64,19 @@ async function loadTickets(
     results.map(({ row }) => row.subjectUserId),
   );
 
-  return results.map(({ row, shift, shiftOffice, ...author }) => ({
+  return results.map(({ row, booking, shift, shiftOffice, ...author }) => ({
     row,
     ticket: {
       ...serializeTicket(row, COORDINATOR_TIMEZONE),
       author: serializeUserSummary(author),
       reportedUser: getUser(row.subjectUserId),
-      shift: shift && shiftOffice && serializeShift({ shift, office: shiftOffice }),
+      shift:
+        shift &&
+        shiftOffice &&
+        serializeShift({
+          shift: { ...shift, ...pickTerms(booking ?? shift) },
+          office: shiftOffice,
+        }),
     },
   }));
 }

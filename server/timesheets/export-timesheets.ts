@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { and, eq } from 'drizzle-orm';
+import { bookings } from '@/drizzle/schema/bookings';
 import { candidateProfiles, offices, type OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
@@ -37,10 +38,10 @@ const ENTRY_COLUMNS = {
 };
 
 const SHIFT_COLUMNS = {
-  profession: shifts.profession,
-  startsAt: shifts.startsAt,
-  endsAt: shifts.endsAt,
-  hourlyRateCents: shifts.hourlyRateCents,
+  profession: bookings.profession,
+  startsAt: bookings.startsAt,
+  endsAt: bookings.endsAt,
+  hourlyRateCents: bookings.hourlyRateCents,
   currency: shifts.currency,
 };
 
@@ -64,6 +65,7 @@ function selectRecords(
       candidate: { firstName: candidateProfiles.firstName, lastName: candidateProfiles.lastName },
     })
     .from(timeEntries)
+    .innerJoin(bookings, eq(bookings.id, timeEntries.bookingId))
     .innerJoin(shifts, eq(shifts.id, timeEntries.shiftId))
     .innerJoin(offices, eq(offices.id, timeEntries.officeId))
     .leftJoin(candidateProfiles, eq(candidateProfiles.userId, timeEntries.candidateId))

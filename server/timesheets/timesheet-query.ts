@@ -4,6 +4,7 @@ import { candidateProfiles, offices, type CandidateRow } from '@/drizzle/schema/
 import { shifts } from '@/drizzle/schema/shifts';
 import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
 import type { Account } from '@/server/auth/require-user';
+import { BOOKED_SHIFT_COLUMNS } from '@/server/bookings/booked-terms';
 import type { Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
 import { PAGE_QUERY_LIMIT } from '@/server/core/pagination';
@@ -49,7 +50,7 @@ export function selectTimesheets(
   return db
     .select({
       entry: timeEntries,
-      shift: shifts,
+      shift: BOOKED_SHIFT_COLUMNS,
       office: offices,
       candidate: { firstName: candidateProfiles.firstName, lastName: candidateProfiles.lastName },
       bookingEndReason: bookings.endReason,

@@ -13,7 +13,7 @@ export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
 /** A booking as its candidate sees it. Timestamps carry the office's offset. */
 export interface Booking {
   id: string;
-  /** After `endReason` is set, the shift's status no longer describes this booking. */
+  /** Has the accepted terms. After `endReason` is set, its status no longer describes this booking. */
   shift: CandidateShift;
   endReason: BookingEndReason | null;
   timeEntry: TimeEntry | null;
