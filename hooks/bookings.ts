@@ -50,6 +50,11 @@ export function useBookingList(period: BookingListQuery['period']): ApiList<Trac
   return { ...list, data: list.data?.map((booking) => trackBooking(booking, events)) };
 }
 
+/** Keeps the current bookings cached on every screen, so that a new one is there for offline use. */
+export function useCurrentBookingsSync(): void {
+  useApiList<Booking>('/bookings', { params: { period: 'current' }, isAlwaysSubscribed: true });
+}
+
 export function useBookingsByPhase(): Record<BookingPhase, ApiList<TrackedBooking>> {
   const current = useBookingList('current');
   const past = useBookingList('past');

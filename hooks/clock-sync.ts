@@ -7,7 +7,7 @@ import { flushClockEventQueue } from '@/lib/clock-queue/flush-clock-queue';
 import { useServices } from '@/lib/device/services';
 import type { ClockEventBody } from '@/shared/schemas/clock';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
-import { useBookingList, useCacheTimeEntry } from './bookings';
+import { useCacheTimeEntry, useCurrentBookingsSync } from './bookings';
 import { useClockQueue, useLocalClockEvents } from './clock-queue';
 import { useFeedback } from './feedback';
 import { useIsOnline } from './network';
@@ -37,7 +37,7 @@ function createRequestBody(event: LocalClockEvent, now: Date): ClockEventBody {
 
 /**
  * Sends the candidate's queued events: at once, on reconnect, on a return to the foreground, and on
- * an interval. It also keeps the current bookings cached, whichever tab is open.
+ * an interval. It also keeps the current bookings cached.
  */
 export function useClockEventSync(): void {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function useClockEventSync(): void {
   const queryClient = useQueryClient();
   const queue = useClockQueue();
   const isOnline = useIsOnline();
-  useBookingList('current');
+  useCurrentBookingsSync();
   const cacheTimeEntry = useCacheTimeEntry();
   const hasQueuedEvents = useLocalClockEvents().some(({ status }) => status === 'queued');
 

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/form/TextField';
+import { ReasonField } from '@/components/form/ReasonField';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useApiForm } from '@/hooks/api-form';
 import { useDiscardClockEvent, useQueueDraft } from '@/hooks/clock';
@@ -31,7 +29,6 @@ export function OffSiteReasonSheet({ draft, distanceMeters }: OffSiteReasonSheet
     defaultValues: { reason: '' },
     action: { run: ({ reason }) => queueDraft({ ...draft, reason }), isPending: false },
   });
-  const reason = useWatch({ control: form.control, name: 'reason' });
   const suggestions = [
     ...(draft.office.coordinatesConfirmed ? [] : [t('clock.offSite.atOffice')]),
     t('clock.offSite.secondLocation'),
@@ -57,15 +54,9 @@ export function OffSiteReasonSheet({ draft, distanceMeters }: OffSiteReasonSheet
         </>
       }
     >
-      <ChipGroup
-        options={suggestions.map((label) => ({ label, value: label }))}
-        value={reason}
-        onChange={(suggestion) => form.setValue('reason', suggestion, { shouldValidate: true })}
-      />
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('common.reason')}
+      <ReasonField
+        form={form}
+        suggestions={suggestions}
         placeholder={t('clock.offSite.reasonPlaceholder')}
         returnKeyType="done"
         onSubmitEditing={form.submit}

@@ -34,22 +34,20 @@ function PositionRow({
   const { formatDistance } = useFormat();
   const unit = useDistanceUnit();
   if (lat === null || lng === null || distanceMeters === null) {
-    return <ListRow icon={icon} title={label} value={t('timesheets.positions.none')} />;
+    return <ListRow icon={icon} title={label} subtitle={t('clock.locations.unknown')} />;
   }
 
-  const distance = formatDistance(distanceMeters, unit);
+  const distanceText = isOffSite
+    ? t('timesheets.positions.distance', { distance: formatDistance(distanceMeters, unit) })
+    : t('clock.locations.onSite');
+  const coordinatesText = `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
   return (
     <>
       <ListRow
         icon={icon}
         tone={isOffSite ? 'warning' : 'success'}
         title={label}
-        subtitle={`${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`}
-        value={
-          isOffSite
-            ? t('timesheets.positions.distance', { distance })
-            : t('timesheets.positions.onSite')
-        }
+        subtitle={`${distanceText} · ${coordinatesText}`}
       />
       {Map && isOffSite && (
         <View style={{ height: sizes.map }}>

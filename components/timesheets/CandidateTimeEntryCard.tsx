@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Divider } from '@/components/ui/Divider';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
@@ -36,10 +36,8 @@ export function CandidateTimeEntryCard({ entry }: { entry: TimeEntry }): ReactNo
           <TimesCaption label={t('timesheets.times.original')} {...entry.original} />
         )}
         <Divider />
-        <Row>
-          <Column fill>
-            <Text isMuted>{`${rate} ${entry.currency} · ${formatBreak(entry.breakMinutes)}`}</Text>
-          </Column>
+        <Row wrap gap="xs" justify="space-between">
+          <Text isMuted>{`${rate} ${entry.currency} · ${formatBreak(entry.breakMinutes)}`}</Text>
           <Text variant="title">{formatPay(entry)}</Text>
         </Row>
         <TimeEntryFlags entry={entry} />

@@ -21,7 +21,7 @@ test('sends a request to the coordinator within 24 hours', async ({ server, open
 
   await app.tapButton('Cancel');
   await app.tapButton('I’m sick');
-  await app.tapButton('Ask to cancel');
+  await app.tapButton('Send request');
 
   await expect(app.getText('Cancellation requested.')).toBeVisible();
   expect(await server.db.select().from(supportTickets)).toMatchObject([

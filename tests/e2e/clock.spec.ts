@@ -85,6 +85,46 @@ test('sends offline taps after restarts as one entry with the tap times', async 
   await expect(app.getText('waiting to send')).toHaveCount(0);
 });
 
+test('offers Clock in offline for a shift that was accepted on its detail screen', async ({
+  server,
+  openApp,
+}) => {
+  const shift = await server.createShift(await server.createOffice(), { date: '2027-01-15' });
+  const app = await openApp(await server.createVerifiedCandidate(), `/shifts/${shift.id}`);
+  const bookingsResponse = app.page.waitForResponse(
+    async (response) =>
+      response.url().includes('/bookings?') && (await response.text()).includes(shift.id),
+  );
+  await app.tapButton(/^Accept/);
+  await bookingsResponse;
+
+  await app.updateDevice({ isOnline: false });
+  await app.setTime(START);
+  await app.restart();
+  await app.tapButton('Back');
+  await app.tapTab('My shifts');
+
+  await expect(app.getButton('Clock in')).toBeEnabled();
+});
+
+test('records an early clock-out at the time of the tap, not of the confirmation', async ({
+  server,
+  openApp,
+}) => {
+  const scenario = await createBookingScenario(server);
+  await scenario.sendLiveEvent('clock_in', START);
+  const app = await openMyShifts(openApp, scenario);
+  await app.setTime(createTimestamp('13:00'));
+  await app.tapButton('Clock out');
+
+  await app.setTime(createTimestamp('13:03'));
+  await app.tapButton(/^Clock out at 1:00/);
+
+  await expect
+    .poll(scenario.getBooking)
+    .toMatchObject({ timeEntry: { workedMinutes: 210, flags: [] } });
+});
+
 test('sends a draft without its reason after a restart', async ({ server, openApp }) => {
   const scenario = await createBookingScenario(server);
   const app = await openMyShifts(openApp, scenario);

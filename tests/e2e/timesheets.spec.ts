@@ -20,6 +20,18 @@ test('moves an approved timesheet to Approved', async ({ server, openApp }) => {
   await expect(app.getButton(/Maya Tremblay.*\$450\.00.*Approved/)).toBeVisible();
 });
 
+test('approves one timesheet on a double tap', async ({ server, openApp }) => {
+  const entry = { flags: ['no_location' as const] };
+  const { office, candidate } = await createTimesheet(server, { entry });
+  await server.createWorkedShift(office, candidate, { date: '2027-01-09' }, entry);
+  const app = await openApp(office, '/office/timesheets');
+
+  await app.getButton('Approve').first().dblclick({ delay: 200 });
+  await app.restart();
+
+  await expect(app.getButton(/Maya Tremblay/)).toHaveText([/Jan 10/]);
+});
+
 test('explains a stale approval and shows the corrected times', async ({ server, openApp }) => {
   const { office, candidate, booking } = await createTimesheet(server);
   const app = await openApp(office, '/office/timesheets');

@@ -59,7 +59,7 @@ test('late cancellation', async ({ server, openApp }) => {
   await app.getButton('Cancel').first().click();
   await app.tapButton('I’m sick');
   await captureContent(app, 'candidate/my-shifts-request');
-  await app.tapButton('Ask to cancel');
+  await app.tapButton('Send request');
   await app.getText('Cancellation requested.').waitFor();
   await captureState(app, 'candidate/my-shifts-requested');
 });
@@ -85,7 +85,10 @@ test('clock', async ({ server, openApp }) => {
   await app.getButton('Clock out').waitFor();
   await captureContent(app, 'candidate/clock-running');
   await app.tapButton('Clock out');
-  await captureState(app, 'candidate/clock-out-early');
+  await captureContent(app, 'candidate/clock-out-early');
+  await app.page.mouse.click(100, 100);
+  await captureState(app, 'candidate/clock-discard');
+  await app.tapButton('Keep it');
   await app.tapButton('Cancel');
 
   await setPosition(app, scenario.office);
@@ -103,9 +106,31 @@ test('refused event', async ({ server, openApp }) => {
   await scenario.sendLiveEvent('clock_in', createTimestamp('08:00'), { lat: null });
   server.clock.set(createTimestamp('20:30'));
   const app = await openMyShifts(openApp, scenario);
+  await app.updateDevice({ isOnline: false });
   await app.tapButton('Clock out');
+  await server.runTasks();
+  await app.updateDevice({ isOnline: true });
+  await app.getButton('Correct times').waitFor();
+  await app.restart();
   await app.getButton('Correct times').waitFor();
   await captureContent(app, 'candidate/clock-refused');
+});
+
+test('clock-in after a no-show report', async ({ server, openApp }) => {
+  const scenario = await createScenario(server);
+  server.clock.set(createTimestamp('08:20'));
+  await scenario.office.api.post(`/shifts/${scenario.shift.id}/no-show`).expect(200);
+  await scenario.sendEvent('clock_in', createTimestamp('08:00'), { lat: null });
+  const app = await openMyShifts(openApp, scenario);
+  await captureState(app, 'candidate/clock-running-ended');
+});
+
+test('shift that ended without a clock-in', async ({ server, openApp }) => {
+  const scenario = await createScenario(server);
+  await server.createBookedShift(scenario.office, scenario.candidate, { date: '2027-01-18' });
+  server.clock.set(createTimestamp('16:30'));
+  const app = await openMyShifts(openApp, scenario);
+  await captureState(app, 'candidate/my-shifts-missed');
 });
 
 test('booking detail', async ({ server, openApp }) => {
@@ -136,6 +161,8 @@ test('missed hours', async ({ server, openApp }) => {
   await captureState(app, 'candidate/correct-times-invalid');
   await app.fillField('Reason', 'My phone was out of battery.');
   await app.tapButton('Submit times');
+  await app.getText('Times submitted').waitFor();
+  await app.restart();
   await app.getButton(/Correct times/).waitFor();
   await captureContent(app, 'candidate/booking-worked');
 });

@@ -70,6 +70,7 @@ test('timesheets with a long name and every flag', async ({ server, openApp }) =
       ...EDITED_ENTRY,
       flags: ['off_site', 'no_location', 'auto', 'offline', 'edited', 'clock_skew'],
       inDistanceMeters: 18_000,
+      breakMinutes: 10,
     },
   });
   const app = await openApp(office, '/office/timesheets');
@@ -119,13 +120,12 @@ test('dispute queue', async ({ server, openApp }) => {
 
 test('dispute', async ({ server, openApp }) => {
   const disputeReply = 'I stayed until 5 to sterilize instruments and finish my charts.';
-  await createTimesheet(server, { entry: { ...EDITED_ENTRY, ...DISPUTED_ENTRY, disputeReply } });
+  const { path } = await createTimesheet(server, {
+    entry: { ...EDITED_ENTRY, ...DISPUTED_ENTRY, disputeReply },
+  });
   const app = await openApp(await server.createCoordinator(), '/coordinator/disputes');
   await app.tapButton(/Maya Tremblay/);
   await captureContent(app, 'coordinator/dispute');
-  await app.updateDevice({ isOnline: false });
-  await captureState(app, 'coordinator/dispute-offline');
-  await app.updateDevice({ isOnline: true });
 
   await app.getButton(/Harbourfront Dental Office/).scrollIntoViewIfNeeded();
   await captureState(app, 'coordinator/dispute-positions');
@@ -135,6 +135,10 @@ test('dispute', async ({ server, openApp }) => {
   await app.fillField('Unpaid break', '');
   await app.tapButton('Resolve dispute');
   await captureState(app, 'coordinator/dispute-resolve-invalid');
+  await app.tapButton('Cancel');
+  await app.tapButton('Discard');
+  await app.getText('Statements').scrollIntoViewIfNeeded();
+  await captureRequestStates(app, 'coordinator/dispute', path);
 });
 
 test('reply to a dispute', async ({ server, openApp }) => {
@@ -147,4 +151,22 @@ test('reply to a dispute', async ({ server, openApp }) => {
 
   await app.tapButton('Reply');
   await captureState(app, 'candidate/dispute-reply');
+});
+
+test('resolved dispute', async ({ server, openApp }) => {
+  const { office, candidate, booking, entry, path } = await createTimesheet(server, {
+    entry: { ...DISPUTED_ENTRY, disputeReply: 'I finished my charts at 4:30.' },
+  });
+  const coordinator = await server.createCoordinator();
+  await coordinator.api
+    .post(`${path}/resolve`)
+    .send({ startTime: '09:00', endTime: '16:30', note: 'Charting is paid time.' })
+    .expect(200);
+
+  const candidateApp = await openApp(candidate, `/bookings/${booking.id}`);
+  await candidateApp.getText('Charting is paid time.').waitFor();
+  await captureState(candidateApp, 'candidate/dispute-resolved');
+  const officeApp = await openApp(office, `/office/timesheets/${entry.id}`);
+  await officeApp.getText('Charting is paid time.').waitFor();
+  await captureState(officeApp, 'office/timesheet-resolved');
 });

@@ -34,7 +34,7 @@ export const clock = {
   },
   offSite: {
     title: 'You’re {{distance}} from the office',
-    reasonPlaceholder: 'Choose one above, or write your own',
+    reasonPlaceholder: 'Or write your own',
     atOffice: 'I’m at the office',
     secondLocation: 'Second location',
     wrongPosition: 'GPS is wrong',

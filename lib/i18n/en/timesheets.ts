@@ -151,8 +151,6 @@ export const timesheets = {
     clockIn: 'Clock-in',
     clockOut: 'Clock-out',
     distance: '{{distance}} away',
-    onSite: 'At the office',
-    none: 'No location',
   },
   people: { title: 'People', candidate: 'Candidate', office: 'Office' },
   resolve: {

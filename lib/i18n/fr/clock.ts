@@ -34,7 +34,7 @@ export const clock: typeof en.clock = {
   },
   offSite: {
     title: 'Vous êtes à {{distance}} de la clinique',
-    reasonPlaceholder: 'Choisissez un motif ou écrivez le vôtre',
+    reasonPlaceholder: 'Ou écrivez le vôtre',
     atOffice: 'Je suis à la clinique',
     secondLocation: 'Autre succursale',
     wrongPosition: 'Erreur de GPS',

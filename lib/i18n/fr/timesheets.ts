@@ -161,8 +161,6 @@ export const timesheets: typeof en.timesheets = {
     clockIn: 'Arrivée',
     clockOut: 'Départ',
     distance: 'À {{distance}}',
-    onSite: 'À la clinique',
-    none: 'Aucune position',
   },
   people: { title: 'Parties', candidate: 'Candidat(e)', office: 'Clinique' },
   resolve: {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
+import { pressButton } from '../support/actions';
 import { candidateUser, createPage, office, shift } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
@@ -11,6 +12,18 @@ const booking = {
   cancellationTicket: null,
   correctionDeadlineAt: '2027-01-22T17:00:00-05:00',
 };
+const runningBooking = {
+  ...booking,
+  timeEntry: {
+    status: 'open',
+    clockInAt: shift.startsAt,
+    clockOutAt: null,
+    breakMinutes: 30,
+    hourlyRate: '60.00',
+    flags: [],
+  },
+};
+const NOON = '2027-01-15T12:00:00-05:00';
 const OFF_SITE_LOCATION = {
   status: 'found',
   coordinates: { lat: office.lat + 0.02, lng: office.lng },
@@ -34,14 +47,10 @@ function renderBookings({
     },
     services: {
       clock: { now: () => new Date(now) },
+      calendar: { addEvent: jest.fn(async () => 'saved') },
       location: { getCurrentLocation: async () => location },
     },
   });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
 }
 
 async function readStoredEvents({ storage }) {
@@ -87,22 +96,42 @@ it('discards an off-site draft on Cancel', async () => {
   await waitFor(async () => expect(await readStoredEvents(services)).toEqual([]));
 });
 
-it('offers Clock out for a clocked-in booking that the office has ended', async () => {
-  const timeEntry = { status: 'disputed', clockInAt: shift.startsAt, clockOutAt: null, flags: [] };
-
-  renderBookings({ item: { ...booking, endReason: 'no_show', timeEntry } });
+it('offers Clock out under the reason when the office has ended a running booking', async () => {
+  renderBookings({ item: { ...runningBooking, endReason: 'office_cancelled' } });
 
   expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
+  expect(screen.getByText('The office cancelled this shift.')).toBeOnTheScreen();
 });
 
-it('stores no early clock-out before it is confirmed', async () => {
-  const { services } = renderBookings();
-  await pressButton('Clock in');
+it('stores an early clock-out as a draft before it is confirmed', async () => {
+  const { services } = renderBookings({ item: runningBooking, now: NOON });
 
   await pressButton('Clock out');
 
   await screen.findByText('Clock out early?');
-  expect(await readStoredEvents(services)).toMatchObject([{ type: 'clock_in' }]);
+  expect(await readStoredEvents(services)).toMatchObject([{ status: 'draft', occurredAt: NOON }]);
+});
+
+it('discards an early clock-out on Cancel', async () => {
+  const { services } = renderBookings({ item: runningBooking, now: NOON });
+  await pressButton('Clock out');
+
+  await pressButton('Cancel');
+
+  await waitFor(async () => expect(await readStoredEvents(services)).toEqual([]));
+});
+
+it('adds a booked shift to the calendar', async () => {
+  const { services } = renderBookings({ link: createLink('BookingDetail', booking.id) });
+
+  await pressButton(/Add to calendar/);
+
+  expect(services.calendar.addEvent).toHaveBeenCalledWith(
+    expect.objectContaining({
+      startDate: new Date(shift.startsAt),
+      endDate: new Date(shift.endsAt),
+    }),
+  );
 });
 
 it('opens the request when the server says that the cancellation deadline has passed', async () => {
@@ -115,11 +144,11 @@ it('opens the request when the server says that the cancellation deadline has pa
   await pressButton('Cancel');
   await pressButton('Cancel shift');
 
-  expect(await screen.findByRole('button', { name: 'Ask to cancel' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Send request' })).toBeOnTheScreen();
 });
 
-it('prefills missed hours with the scheduled times', async () => {
-  renderBookings({ now: '2027-01-15T19:30:00-05:00' });
+it('prefills missed hours with the scheduled times from the shift’s end', async () => {
+  renderBookings({ now: shift.endsAt });
 
   await pressButton('Enter missed hours');
 

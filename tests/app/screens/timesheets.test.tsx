@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
 import { listChartPeriods } from '@/shared/rules/earnings-periods';
 import type { CoordinatorTimesheet, Timesheet } from '@/shared/schemas/time-entries';
+import { pressButton } from '../support/actions';
 import {
   NOW,
   candidateUser,
@@ -64,10 +65,6 @@ const disputeWithoutClockOut: CoordinatorTimesheet = {
   outDistanceMeters: null,
 };
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('describes a capped distance in the list of the office', async () => {
   renderApp({
     user: officeUser,
@@ -76,6 +73,16 @@ it('describes a capped distance in the list of the office', async () => {
   });
 
   expect(await screen.findByText(/Clocked in over 5\skm away/)).toBeOnTheScreen();
+});
+
+it('shows a corrected break in the list of the office', async () => {
+  renderApp({
+    user: officeUser,
+    link: createLink('Timesheets'),
+    routes: { 'GET /time-entries': createPage([{ ...timesheet, breakMinutes: 0 }]) },
+  });
+
+  expect(await screen.findByText('Changed: no break')).toBeOnTheScreen();
 });
 
 it('approves the version that the timesheet screen shows', async () => {

@@ -1,1 +1,0 @@
-export { ClockDraftSheet as OffSiteSheet } from './ClockDraftSheet';
