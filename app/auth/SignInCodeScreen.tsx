@@ -5,7 +5,6 @@ import { CodeInput } from '@/components/auth/CodeInput';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
-import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useVerifyCode } from '@/hooks/auth';
 import type { ApiError } from '@/lib/api/api-error';
@@ -52,7 +51,6 @@ export function SignInCodeScreen({
         />
       }
     >
-      <IconTile icon="mail" size="large" />
       <Heading title={t('auth.codeTitle')} body={t('auth.codeBody', { email })} />
       <CodeInput
         label={t('auth.codeLabel')}

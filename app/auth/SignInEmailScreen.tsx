@@ -1,11 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROLE_ICONS, type SelectableRole } from '@/components/auth/WelcomeRoleCard';
+import type { SelectableRole } from '@/components/auth/WelcomeRoleCard';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
-import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useApiForm } from '@/hooks/api-form';
 import { useRequestCode } from '@/hooks/auth';
@@ -36,7 +35,6 @@ export function SignInEmailScreen({
         />
       }
     >
-      <IconTile icon={ROLE_ICONS[role]} size="large" />
       <Heading
         overline={t(`auth.roles.${role}.title`)}
         title={t('auth.emailTitle')}

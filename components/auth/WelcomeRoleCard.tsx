@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
 export type SelectableRole = 'candidate' | 'office';
-
-export const ROLE_ICONS: Record<SelectableRole, IconName> = { candidate: 'user', office: 'home' };
 
 export function WelcomeRoleCard({ userRole }: { userRole: SelectableRole }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ export function WelcomeRoleCard({ userRole }: { userRole: SelectableRole }): Rea
   return (
     <Card onPress={() => navigation.navigate('SignInEmail', { role: userRole })}>
       <Row gap="md">
-        <IconTile icon={ROLE_ICONS[userRole]} size="large" />
+        <IconTile icon={userRole === 'candidate' ? 'user' : 'home'} size="large" />
         <Column fill>
           <Text variant="cardTitle">{t(`auth.roles.${userRole}.title`)}</Text>
           <Text isMuted>{t(`auth.roles.${userRole}.subtitle`)}</Text>

@@ -75,7 +75,7 @@ test('dashboard segments and day sheet', async ({ server, openApp }) => {
   await captureState(app, 'office/dashboard-filled');
   await app.tapTab('Completed');
   await captureState(app, 'office/dashboard-completed');
-  await tapDate(app, 'Wednesday, Jan 13');
+  await tapDate(app, 'Wednesday, Jan 13, has open shifts');
   await captureState(app, 'office/dashboard-day');
 });
 
@@ -107,6 +107,7 @@ test('a new office', async ({ server, openApp }) => {
   await captureState(app, 'office/shift-no-alerts');
 
   await app.tapButton('Back');
+  await app.tapTab('Open');
   await app.getText('A shift is still open').waitFor();
   await captureState(app, 'office/dashboard-unfilled');
 });
@@ -144,6 +145,18 @@ test('open shift', async ({ server, openApp }) => {
   await captureContent(app, 'office/edit-shift');
   await app.tapButton('Back');
   await captureRequestStates(app, 'office/shift', `/shifts/${openShift.id}`);
+});
+
+test('edit of a shift that is no longer open', async ({ server, openApp }) => {
+  const office = await server.createOffice();
+  const shift = await server.createShift(office);
+  const app = await openApp(office, `/office/shifts/${shift.id}`);
+  await app.tapButton('Edit shift');
+  await app.fillField('Hourly rate', '65');
+  await office.api.post(`/shifts/${shift.id}/cancel`);
+  await app.tapButton('Save');
+  await app.getButton('View shift').waitFor();
+  await captureState(app, 'office/edit-shift-closed');
 });
 
 test('filled shift', async ({ server, openApp }) => {
