@@ -8,7 +8,6 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   retry: 'Retry',
   undo: 'Undo',
   more: 'More options',

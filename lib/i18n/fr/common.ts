@@ -8,7 +8,6 @@ export const common: typeof en.common = {
   continue: 'Continuer',
   done: 'Terminé',
   save: 'Enregistrer',
-  edit: 'Modifier',
   retry: 'Réessayer',
   undo: 'Annuler',
   more: 'Plus d’options',
