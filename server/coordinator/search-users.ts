@@ -9,6 +9,7 @@ import type { UserSummary } from '@/shared/schemas/users';
 import { serializeUserSummary } from './serialize-user-summary';
 
 const CANDIDATE_NAME = sql`${candidateProfiles.firstName} || ' ' || ${candidateProfiles.lastName}`;
+const MIN_SELECTIVE_QUERY_LENGTH = 5;
 
 /**
  * True when each word of `query` starts a word of `name`.
@@ -18,6 +19,17 @@ function buildNameCondition(name: SQLWrapper, query: string): SQL {
   const words = normalizeSearchText(query).match(/[\p{L}\p{N}]+/gu) ?? [];
   const conditions = words.map((word) => like(sql`normalize_search_name(${name})`, `% ${word}%`));
   return and(...conditions) ?? sql`false`;
+}
+
+/**
+ * A short query matches so many names that a scan from the newest account soon fills a page.
+ * For a longer one that scan is slow, so ARRAY makes PostgreSQL start from the trigram index.
+ */
+function buildCandidateCondition(query: string): SQL {
+  const isMatch = buildNameCondition(CANDIDATE_NAME, query);
+  if (query.length < MIN_SELECTIVE_QUERY_LENGTH) return isMatch;
+  return sql`${users.id} = ANY(ARRAY(
+    SELECT ${candidateProfiles.userId} FROM ${candidateProfiles} WHERE ${isMatch}))`;
 }
 
 function buildEmailCondition(query: string): SQL {
@@ -34,7 +46,7 @@ export async function searchUsers(
   // One subquery per condition, because an OR across three tables can use none of their indexes.
   const idQueries = [
     buildEmailCondition(query),
-    buildNameCondition(CANDIDATE_NAME, query),
+    buildCandidateCondition(query),
     buildNameCondition(offices.name, query),
   ].map((matchCondition) =>
     db
