@@ -1,8 +1,8 @@
+import { moveNorth } from '@/dev/factories/coordinates';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { sessions } from '@/drizzle/schema/users';
 import { createBookingScenario, createTimestamp } from '@/tests/support/booking-scenario';
 import { expect, test } from '@/tests/support/browser-test';
-import { moveNorth } from '@/tests/support/coordinates';
 import { openMyShifts, setPosition } from '@/tests/support/open-my-shifts';
 import { signIn } from '@/tests/support/sign-in';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TORONTO } from '@/dev/factories/accounts';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { expect, test } from '@/tests/support/browser-test';
-import { moveNorth } from '@/tests/support/coordinates';
 import { tapDate } from '@/tests/support/shift-form';
 
 const SHIFT_CARD = /Harbourfront Dental.*Est\./;

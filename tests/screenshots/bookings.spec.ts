@@ -1,7 +1,7 @@
+import { moveNorth } from '@/dev/factories/coordinates';
 import { createBookingScenario, createTimestamp } from '@/tests/support/booking-scenario';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
-import { moveNorth } from '@/tests/support/coordinates';
 import { openMyShifts, setPosition } from '@/tests/support/open-my-shifts';
 import type { TestHarness } from '@/tests/support/test-harness';
 

@@ -1,10 +1,10 @@
 import { TORONTO } from '@/dev/factories/accounts';
 import { insertAvailabilityBlock, insertFavorite } from '@/dev/factories/availability';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
 import { listDates } from '@/shared/rules/calendar';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
-import { moveNorth } from '@/tests/support/coordinates';
 
 async function createOfficeWithCandidates(server) {
   const { context } = server;

@@ -2,8 +2,8 @@ import { insertCredentialWithFile } from '@/dev/factories/credentials';
 import { HOUR_MS, addMilliseconds } from '@/shared/rules/time';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
+import { uploadCredential } from '@/tests/support/requests';
 import { createPdf } from '@/tests/support/sample-files';
-import { uploadCredential } from '@/tests/support/upload-credential';
 
 const QUEUED_CANDIDATES = [
   { firstName: 'Priya', lastName: 'Sandhu' },

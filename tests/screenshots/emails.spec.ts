@@ -4,7 +4,7 @@ import { createDeletionCompletedEmail } from '@/server/privacy/notifications';
 import { AppDriver } from '@/tests/support/app-driver';
 import { expect, test } from '@/tests/support/browser-test';
 import { captureState } from '@/tests/support/capture';
-import { postShift } from '@/tests/support/postings';
+import { postShift } from '@/tests/support/requests';
 
 test.use({ isMobile: true });
 

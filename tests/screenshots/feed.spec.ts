@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { TORONTO } from '@/dev/factories/accounts';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { createLink } from '@/shared/links';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
-import { moveNorth } from '@/tests/support/coordinates';
 import { insertNotifications } from '@/tests/support/notifications';
 import type { TestHarness } from '@/tests/support/test-harness';
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { dailyAlertCounts } from '@/drizzle/schema/alerts';
 import { createMatchAlerts } from '@/server/alerts/create-match-alerts';
-import { postShift } from '@/tests/support/postings';
+import { postShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { AUSTIN, TORONTO } from '@/dev/factories/accounts';
-import { userBlocks } from '@/drizzle/schema/blocks';
+import { insertUserBlock } from '@/dev/factories/availability';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { listDates } from '@/shared/rules/calendar';
 import { HOUR_MS, addMilliseconds } from '@/shared/rules/time';
-import { moveNorth } from '@/tests/support/coordinates';
-import { postShift } from '@/tests/support/postings';
+import { acceptShift, postShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -95,12 +95,7 @@ describe('a posting', () => {
     async (blockedBy) => {
       const office = await server.createOffice();
       const candidate = await server.createCandidate();
-      await server.db.insert(userBlocks).values({
-        candidateId: candidate.userId,
-        officeId: office.id,
-        blockedBy,
-        createdAt: server.clock.now(),
-      });
+      await insertUserBlock(server.context, office, candidate, blockedBy);
 
       await postAndRunTasks(office);
 
@@ -139,7 +134,7 @@ describe('a reopening', () => {
     const other = await server.createCandidate();
     const shift = await server.createShift(await server.createOffice());
     await other.api.put(`/shifts/${shift.id}/skip`).expect(200);
-    await holder.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 }).expect(200);
+    await acceptShift(holder, shift).expect(200);
 
     await holder.api.post(`/shifts/${shift.id}/cancel`).expect(200);
     await server.runTasks();

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { TORONTO } from '@/dev/factories/accounts';
 import { insertAvailabilityBlock, insertFavorite } from '@/dev/factories/availability';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
-import { moveNorth } from '@/tests/support/coordinates';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { TORONTO } from '@/dev/factories/accounts';
 import { insertAvailabilityBlock, insertFavorite } from '@/dev/factories/availability';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { countAvailableCandidates } from '@/server/availability/count-available-candidates';
 import { listDates } from '@/shared/rules/calendar';
-import { moveNorth } from '@/tests/support/coordinates';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { insertAvailabilityBlock, insertFavorite } from '@/dev/factories/availability';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
+import { acceptShift, listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const SEARCH_PATH =
@@ -25,10 +26,6 @@ function sendBlockRequest(role, method: 'put' | 'delete') {
   return request.expect(200);
 }
 
-async function listItems({ api }, path) {
-  return (await api.get(path).expect(200)).body.items;
-}
-
 describe.each(['candidate', 'office'])('a block by the %s', (role) => {
   it('hides the office’s shifts', async () => {
     const shift = await server.createShift(office);
@@ -44,7 +41,7 @@ describe.each(['candidate', 'office'])('a block by the %s', (role) => {
 
     await sendBlockRequest(role, 'put');
 
-    await candidate.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 }).expect(404);
+    await acceptShift(candidate, shift).expect(404);
   });
 
   it('stops alerts to that candidate only', async () => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { shifts } from '@/drizzle/schema/shifts';
 import { supportTickets } from '@/drizzle/schema/support';
 import { createBookingScenario, createTimestamp } from '@/tests/support/booking-scenario';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -52,10 +53,7 @@ describe('POST /shifts/:id/cancel as the candidate', () => {
     const scenario = await createBookingScenario(server);
     const nextCandidate = await server.createVerifiedCandidate();
     await postCancellation(scenario);
-    await nextCandidate.api
-      .post(`/shifts/${scenario.shift.id}/accept`)
-      .send({ expectedVersion: 1 })
-      .expect(200);
+    await acceptShift(nextCandidate, scenario.shift).expect(200);
 
     await postCancellation(scenario).expect(200);
 
@@ -112,6 +110,14 @@ describe('POST /bookings/:id/cancellation-request', () => {
       shift: { status: 'cancelled' },
       cancellationTicket: { status: 'expired' },
     });
+  });
+
+  it('notifies both sides when unanswered at the start', async () => {
+    const scenario = await createBookingScenario(server);
+    await postCancellationRequest(scenario);
+
+    await scenario.runTasksAt(START);
+
     const counts = await scenario.countNotifications('booking_released');
     expect(counts).toEqual({ candidate: 1, office: 1 });
   });

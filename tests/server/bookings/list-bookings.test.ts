@@ -1,14 +1,10 @@
 import { expect, it } from 'vitest';
 import { listDates } from '@/shared/rules/calendar';
 import { createBookingScenario, createTimestamp } from '@/tests/support/booking-scenario';
+import { listIds } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
-
-async function listBookingIds(candidate, period: string) {
-  const { body } = await candidate.api.get('/bookings').query({ period }).expect(200);
-  return body.items.map(({ id }) => id);
-}
 
 it('lists running and upcoming bookings as current, soonest first', async () => {
   const { office, candidate, booking, sendLiveEvent } = await createBookingScenario(server);
@@ -16,7 +12,7 @@ it('lists running and upcoming bookings as current, soonest first', async () => 
   await server.createWorkedShift(office, candidate, { date: '2027-01-05' });
   await sendLiveEvent('clock_in', createTimestamp('09:00'));
 
-  const bookingIds = await listBookingIds(candidate, 'current');
+  const bookingIds = await listIds(candidate, '/bookings', { period: 'current' });
 
   expect(bookingIds).toEqual([booking.id, later.booking.id]);
 });
@@ -27,7 +23,7 @@ it('lists cancelled and worked bookings as past, latest first', async () => {
   await server.createBookedShift(office, candidate, { date: '2027-01-20' });
   await candidate.api.post(`/shifts/${shift.id}/cancel`).expect(200);
 
-  const bookingIds = await listBookingIds(candidate, 'past');
+  const bookingIds = await listIds(candidate, '/bookings', { period: 'past' });
 
   expect(bookingIds).toEqual([booking.id, worked.booking.id]);
 });
@@ -50,7 +46,9 @@ it('continues after the cursor', async () => {
 it('omits other candidates’ bookings', async () => {
   await createBookingScenario(server);
 
-  const bookingIds = await listBookingIds(await server.createCandidate(), 'current');
+  const bookingIds = await listIds(await server.createCandidate(), '/bookings', {
+    period: 'current',
+  });
 
   expect(bookingIds).toEqual([]);
 });

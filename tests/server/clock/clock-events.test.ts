@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { clockEvents } from '@/drizzle/schema/clock-events';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { createBookingScenario, createTimestamp } from '@/tests/support/booking-scenario';
-import { moveNorth } from '@/tests/support/coordinates';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();

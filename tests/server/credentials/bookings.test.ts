@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { AUSTIN } from '@/dev/factories/accounts';
 import { shifts } from '@/drizzle/schema/shifts';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -19,10 +20,6 @@ function revokeCredential({ id }) {
 
 function removeLicense() {
   return candidate.api.delete(`/credentials/${candidate.license.id}`);
-}
-
-function acceptShift({ api }, { id }) {
-  return api.post(`/shifts/${id}/accept`).send({ expectedVersion: 1 });
 }
 
 async function getShiftStatus({ id }) {

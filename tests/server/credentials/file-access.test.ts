@@ -4,9 +4,9 @@ import { insertCredentialWithFile } from '@/dev/factories/credentials';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
 import { auditEvents } from '@/drizzle/schema/audit';
 import { DAY_MS, MINUTE_MS, addMilliseconds } from '@/shared/rules/time';
+import { uploadCredential } from '@/tests/support/requests';
 import { createPdf } from '@/tests/support/sample-files';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { uploadCredential } from '@/tests/support/upload-credential';
 
 const server = setUpTestServer();
 let candidate, office, coordinator, license;

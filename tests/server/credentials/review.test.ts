@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { auditEvents } from '@/drizzle/schema/audit';
 import { MINUTE_MS } from '@/shared/rules/time';
+import { uploadCredential } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { uploadCredential } from '@/tests/support/upload-credential';
 
 const server = setUpTestServer();
 const reason = 'The expiry date is cut off.';
@@ -76,12 +76,17 @@ describe('verify', () => {
     expect(body.status).toBe('verified');
   });
 
-  it('notifies and audits once for concurrent repeats', async () => {
+  it('notifies once for concurrent repeats', async () => {
     await Promise.all([1, 2, 3].map(() => postDecision('verify').expect(200)));
 
     expect(await server.listNotifications(candidate)).toMatchObject([
       { text: { en: { title: 'Your license is verified' } } },
     ]);
+  });
+
+  it('records one audit event for concurrent repeats', async () => {
+    await Promise.all([1, 2, 3].map(() => postDecision('verify').expect(200)));
+
     expect(await server.db.select().from(auditEvents)).toMatchObject([
       { action: 'credential_verified', actorUserId: coordinator.user.id },
     ]);

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { AUSTIN } from '@/dev/factories/accounts';
 import { storeFile } from '@/server/credentials/store-file';
 import { HOUR_MS } from '@/shared/rules/time';
+import { uploadCredential } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { uploadCredential } from '@/tests/support/upload-credential';
 
 const server = setUpTestServer();
 let candidate;

@@ -3,9 +3,9 @@ import { rename } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_FILE_BYTES } from '@/shared/rules/documents';
+import { listItems, uploadCredential } from '@/tests/support/requests';
 import { createPdf, createPhoto } from '@/tests/support/sample-files';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { uploadCredential } from '@/tests/support/upload-credential';
 
 const server = setUpTestServer();
 let candidate;
@@ -14,8 +14,8 @@ beforeEach(async () => {
   candidate = await server.createCandidate();
 });
 
-async function listCredentials() {
-  return (await candidate.api.get('/credentials')).body.items;
+function listCredentials() {
+  return listItems(candidate, '/credentials');
 }
 
 async function readStoredMetadata({ fileKey }) {

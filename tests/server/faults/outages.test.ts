@@ -1,29 +1,55 @@
 import { rename } from 'node:fs/promises';
 import { expect, it } from 'vitest';
+import { getDatabaseUrl } from '@/dev/server/databases';
 import { connectClient } from '@/server/core/database';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createDeployment, waitUntil } from './support/deployment';
-import { acceptShift, createPostingBody, requestCode, uploadCredential } from './support/requests';
+import { postFutureShift, requestCode, uploadUnexpiredCredential } from './support/requests';
 
 const server = setUpTestServer();
 
-async function dropDatabaseConnections() {
-  const client = await connectClient(server.context.settings.DATABASE_URL);
-  await client.query(
-    'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
-  );
+/** Runs a statement about the server's database from a connection to another one. */
+async function administerDatabase(buildStatement: (databaseName: string) => string) {
+  const databaseName = new URL(server.context.settings.DATABASE_URL).pathname.slice(1);
+  const client = await connectClient(getDatabaseUrl('postgres'));
+  await client.query(buildStatement(databaseName));
   await client.end();
 }
+
+function dropDatabaseConnections() {
+  return administerDatabase(
+    (name) =>
+      `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '${name}'`,
+  );
+}
+
+function setConnectionsAllowed(isAllowed: boolean) {
+  return administerDatabase((name) => `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);
+}
+
+it('returns 503 while the database refuses connections, and recovers with it', async () => {
+  const instance = await (await createDeployment(server)).startInstance();
+  const { api } = instance.createClient(await server.createOffice());
+
+  await setConnectionsAllowed(false);
+  await dropDatabaseConnections();
+  const failedResponses = [await api.get('/health'), await api.get('/me')];
+  await setConnectionsAllowed(true);
+
+  expect(failedResponses.map(({ status }) => status)).toEqual([503, 503]);
+  await api.get('/me').expect(200);
+});
 
 it('serves requests and runs tasks after every database connection is dropped', async () => {
   const instance = await (await createDeployment(server)).startInstance();
   const { user } = await server.createCandidate();
   const client = instance.createClient(await server.createOffice());
-  await client.get('/health').expect(200);
+  await client.api.get('/health').expect(200);
 
   await dropDatabaseConnections();
-  await waitUntil(async () => (await client.get('/health')).ok);
-  await client.post('/shifts').send(createPostingBody()).expect(200);
+  await waitUntil(async () => (await client.api.get('/health')).ok);
+  await postFutureShift(client).expect(200);
   await waitUntil(() => server.emails.length > 0);
 
   expect(server.emails).toMatchObject([{ to: user.email }]);
@@ -67,7 +93,7 @@ it('sends a sign-in code ahead of stalled alert e-mails', async () => {
   const client = (await deployment.startInstance()).createClient(await server.createOffice());
   await Promise.all(Array.from({ length: 30 }, () => server.createCandidate()));
   deployment.smtp.mode = 'stall';
-  await client.post('/shifts').send(createPostingBody()).expect(200);
+  await postFutureShift(client).expect(200);
   await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
   deployment.smtp.mode = 'forward';
 
@@ -84,9 +110,9 @@ it('returns 503 while the upload directory is unwritable, and recovers with it',
 
   // Renamed, because permission bits do not stop a test that runs as root.
   await rename(directory, `${directory}-unmounted`);
-  const failedResponse = await uploadCredential(client);
+  const failedResponse = await uploadUnexpiredCredential(client);
   await rename(`${directory}-unmounted`, directory);
-  const retryResponse = await uploadCredential(client);
+  const retryResponse = await uploadUnexpiredCredential(client);
 
   expect([failedResponse.status, retryResponse.status]).toEqual([503, 200]);
 });

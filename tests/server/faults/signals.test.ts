@@ -5,9 +5,10 @@ import { credentials } from '@/drizzle/schema/credentials';
 import { notifications } from '@/drizzle/schema/notifications';
 import { shifts } from '@/drizzle/schema/shifts';
 import { DAY_MS, MINUTE_MS } from '@/shared/rules/time';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createDeployment, waitUntil } from './support/deployment';
-import { acceptShift, createPostingBody, uploadCredential } from './support/requests';
+import { postFutureShift, uploadUnexpiredCredential } from './support/requests';
 
 const server = setUpTestServer();
 
@@ -55,12 +56,37 @@ it('completes a running request before it exits on SIGTERM', async () => {
   expect([(await response).status, await exitCode]).toEqual([200, 0]);
 });
 
+it('completes a running request when SIGTERM arrives twice', async () => {
+  const { instance, lock, response } = await startBlockedAccept();
+
+  void instance.sendSignal('SIGTERM');
+  await waitUntil(() => instance.logMessages.includes('shutting down'));
+  const exitCode = instance.sendSignal('SIGTERM');
+  await lock.release();
+
+  expect([(await response).status, await exitCode]).toEqual([200, 0]);
+});
+
+it('serves the file of an acknowledged upload after SIGKILL', async () => {
+  const instance = await (await createDeployment(server)).startInstance();
+  const coordinator = await server.createCoordinator();
+  const { body } = await uploadUnexpiredCredential(
+    instance.createClient(await server.createCandidate()),
+  );
+
+  await instance.sendSignal('SIGKILL');
+  server.clock.advance(DAY_MS);
+  await server.runTasks();
+
+  await coordinator.api.get(`/credentials/${body.id}/file`).expect(200);
+});
+
 it('leaves neither a credential nor a file after SIGKILL during an upload', async () => {
   const deployment = await createDeployment(server);
   const instance = await deployment.startInstance();
   const client = instance.createClient(await server.createCandidate());
   const lock = await deployment.lockTable('credentials');
-  uploadCredential(client).catch(() => {});
+  uploadUnexpiredCredential(client).catch(() => {});
   await lock.waitForWriter();
   const keysAtKill = await server.context.fileStore.listKeys();
 
@@ -80,7 +106,7 @@ it('sends each alert once after SIGKILL during a fan-out', { timeout: 3 * MINUTE
   const candidates = await Promise.all(Array.from({ length: 20 }, () => server.createCandidate()));
   const client = instance.createClient(await server.createOffice());
   const lock = await deployment.lockTable('notifications');
-  await client.post('/shifts').send(createPostingBody()).expect(200);
+  await postFutureShift(client).expect(200);
   await lock.waitForWriter();
 
   await instance.sendSignal('SIGKILL');
@@ -98,10 +124,7 @@ it('leaves a backlog of e-mails to the next instance on SIGTERM', async () => {
   const instance = await deployment.startInstance();
   await Promise.all(Array.from({ length: 40 }, () => server.createCandidate()));
   deployment.smtp.mode = 'stall';
-  await instance
-    .createClient(await server.createOffice())
-    .post('/shifts')
-    .send(createPostingBody());
+  await postFutureShift(instance.createClient(await server.createOffice()));
   await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
 
   const exitCode = await instance.sendSignal('SIGTERM');

@@ -1,10 +1,10 @@
 import { isNull } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { shifts } from '@/drizzle/schema/shifts';
-import { addDays } from '@/shared/rules/calendar';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createDeployment, waitUntil } from './support/deployment';
-import { acceptShift, createPostingBody, requestCode } from './support/requests';
+import { getFutureDate, postFutureShift, requestCode } from './support/requests';
 
 const server = setUpTestServer();
 
@@ -39,9 +39,7 @@ it('shares the daily alert limit', async () => {
   const offices = await Promise.all(Array.from({ length: 16 }, () => server.createOffice()));
 
   await Promise.all(
-    offices.map((office, index) =>
-      createClient(index, office).post('/shifts').send(createPostingBody()).expect(200),
-    ),
+    offices.map((office, index) => postFutureShift(createClient(index, office)).expect(200)),
   );
   await waitUntil(async () => (await server.db.$count(shifts, isNull(shifts.alertedAt))) === 0);
 
@@ -60,7 +58,7 @@ it('shares the rate limit of sign-in codes', async () => {
 
 it('sends one reminder when two processes run the tasks at once', async () => {
   const deployment = await createDeployment(server);
-  const expiresOn = addDays(new Date().toISOString().slice(0, 10), 20);
+  const expiresOn = getFutureDate(20);
   await server.createCredential(await server.createCandidate(), { expiresOn });
 
   await Promise.all([

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { insertFavorite } from '@/dev/factories/availability';
 import { MINUTE_MS } from '@/shared/rules/time';
+import { listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -15,17 +16,15 @@ beforeEach(async () => {
   await server.createWorkedShift(office, candidate, { date: '2027-01-04' });
 });
 
-async function listFavorites({ api } = office) {
-  return (await api.get('/favorites').expect(200)).body.items;
-}
-
 it('adds one favorite for concurrent requests', async () => {
   await Promise.all([
     office.api.put(favoritePath).expect(200),
     office.api.put(favoritePath).expect(200),
   ]);
 
-  expect(await listFavorites()).toMatchObject([{ id: candidate.userId, isFavorite: true }]);
+  expect(await listItems(office, '/favorites')).toMatchObject([
+    { id: candidate.userId, isFavorite: true },
+  ]);
 });
 
 it('removes a favorite, and succeeds again for a repeated request', async () => {
@@ -34,7 +33,7 @@ it('removes a favorite, and succeeds again for a repeated request', async () => 
   await office.api.delete(favoritePath).expect(200);
   await office.api.delete(favoritePath).expect(200);
 
-  expect(await listFavorites()).toEqual([]);
+  expect(await listItems(office, '/favorites')).toEqual([]);
 });
 
 it('includes the latest shift worked at this office', async () => {
@@ -43,7 +42,7 @@ it('includes the latest shift worked at this office', async () => {
 
   await office.api.put(favoritePath);
 
-  expect(await listFavorites()).toMatchObject([{ lastShift: { id: shift.id } }]);
+  expect(await listItems(office, '/favorites')).toMatchObject([{ lastShift: { id: shift.id } }]);
 });
 
 it('lists the latest favorite first', async () => {
@@ -55,17 +54,20 @@ it('lists the latest favorite first', async () => {
     await server.createCandidate({ firstName: 'Priya' }),
   );
 
-  expect(await listFavorites()).toMatchObject([{ name: 'Priya T.' }, { name: 'Maya Tremblay' }]);
+  expect(await listItems(office, '/favorites')).toMatchObject([
+    { name: 'Priya T.' },
+    { name: 'Maya Tremblay' },
+  ]);
 });
 
 it('does not list another office’s favorites', async () => {
   await office.api.put(favoritePath);
 
-  expect(await listFavorites(await server.createOffice())).toEqual([]);
+  expect(await listItems(await server.createOffice(), '/favorites')).toEqual([]);
 });
 
 it('hides an inactive favorite', async () => {
   await insertFavorite(server.context, office, await server.createCandidate({ isActive: false }));
 
-  expect(await listFavorites()).toEqual([]);
+  expect(await listItems(office, '/favorites')).toEqual([]);
 });

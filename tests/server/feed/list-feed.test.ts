@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { AUSTIN, TORONTO } from '@/dev/factories/accounts';
-import { userBlocks } from '@/drizzle/schema/blocks';
-import { moveNorth } from '@/tests/support/coordinates';
+import { insertUserBlock } from '@/dev/factories/availability';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -72,12 +72,7 @@ describe('matching', () => {
     async (blockedBy) => {
       await server.createShift(office);
       await server.createShift(office, { offeredToId: candidate.userId });
-      await server.db.insert(userBlocks).values({
-        candidateId: candidate.userId,
-        officeId: office.id,
-        blockedBy,
-        createdAt: server.clock.now(),
-      });
+      await insertUserBlock(server.context, office, candidate, blockedBy);
 
       expect(await listFeedIds()).toEqual([]);
     },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { userBlocks } from '@/drizzle/schema/blocks';
+import { insertUserBlock } from '@/dev/factories/availability';
+import { listIds } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -11,10 +12,6 @@ beforeEach(async () => {
   candidate = await server.createVerifiedCandidate();
   office = await server.createOffice();
 });
-
-async function listIds(path, account = candidate) {
-  return (await account.api.get(path).expect(200)).body.items.map(({ id }) => id);
-}
 
 describe('GET /shifts/:id for a candidate', () => {
   it('lists the other open dates of the posting', async () => {
@@ -57,12 +54,7 @@ describe.each([
   [
     'a shift of an office that blocked the candidate',
     async () => {
-      await server.db.insert(userBlocks).values({
-        candidateId: candidate.userId,
-        officeId: office.id,
-        blockedBy: 'office',
-        createdAt: server.clock.now(),
-      });
+      await insertUserBlock(server.context, office, candidate, 'office');
       return server.createShift(office);
     },
   ],
@@ -93,8 +85,8 @@ describe('skipping', () => {
     await candidate.api.put(`/shifts/${shift.id}/skip`).expect(200);
     await candidate.api.put(`/shifts/${shift.id}/skip`).expect(200);
 
-    expect(await listIds('/shifts/feed')).toEqual([]);
-    expect(await listIds('/shifts/skipped')).toEqual([shift.id]);
+    expect(await listIds(candidate, '/shifts/feed')).toEqual([]);
+    expect(await listIds(candidate, '/shifts/skipped')).toEqual([shift.id]);
   });
 
   it('leaves the shift in the feeds of other candidates', async () => {
@@ -102,7 +94,7 @@ describe('skipping', () => {
 
     await candidate.api.put(`/shifts/${shift.id}/skip`).expect(200);
 
-    expect(await listIds('/shifts/feed', await server.createCandidate())).toEqual([shift.id]);
+    expect(await listIds(await server.createCandidate(), '/shifts/feed')).toEqual([shift.id]);
   });
 
   it('returns a restored shift to the feed, also when repeated', async () => {
@@ -112,7 +104,7 @@ describe('skipping', () => {
     await candidate.api.delete(`/shifts/${shift.id}/skip`).expect(200);
     await candidate.api.delete(`/shifts/${shift.id}/skip`).expect(200);
 
-    expect(await listIds('/shifts/feed')).toEqual([shift.id]);
+    expect(await listIds(candidate, '/shifts/feed')).toEqual([shift.id]);
   });
 
   it('omits a started shift from the skipped list', async () => {
@@ -121,6 +113,6 @@ describe('skipping', () => {
 
     server.clock.set(shift.startsAt);
 
-    expect(await listIds('/shifts/skipped')).toEqual([]);
+    expect(await listIds(candidate, '/shifts/skipped')).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
+import { listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -21,8 +22,8 @@ function createApplication(status = 'applied') {
   return insertApplication(server.context, job, candidate, { status });
 }
 
-async function listApplicants() {
-  return (await office.api.get(`/jobs/${job.id}/applications`).expect(200)).body.items;
+function listApplicants() {
+  return listItems(office, `/jobs/${job.id}/applications`);
 }
 
 describe('POST /jobs/:id/applications', () => {

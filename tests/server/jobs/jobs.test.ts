@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { AUSTIN, TORONTO } from '@/dev/factories/accounts';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
-import { moveNorth } from '@/tests/support/coordinates';
+import { listIds } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -19,11 +20,6 @@ function createJobBody(overrides = {}) {
     description: 'Four days a week.',
     ...overrides,
   };
-}
-
-async function listFeedIds(candidate, query = {}) {
-  const response = await candidate.api.get('/jobs/feed').query(query).expect(200);
-  return response.body.items.map(({ id }) => id);
 }
 
 describe('POST /jobs', () => {
@@ -140,7 +136,7 @@ describe('GET /jobs/feed', () => {
     await insertJob(server.context, office, { profession: 'assistant' });
     await insertJob(server.context, await server.createOffice(moveNorth(TORONTO, 25_100)));
 
-    expect(await listFeedIds(candidate)).toEqual([matchingJob.id]);
+    expect(await listIds(candidate, '/jobs/feed')).toEqual([matchingJob.id]);
   });
 
   it('uses the radius of the query', async () => {
@@ -150,7 +146,7 @@ describe('GET /jobs/feed', () => {
       await server.createOffice(moveNorth(TORONTO, 40_000)),
     );
 
-    expect(await listFeedIds(candidate, { radius: 50 })).toEqual([job.id]);
+    expect(await listIds(candidate, '/jobs/feed', { radius: 50 })).toEqual([job.id]);
   });
 
   it.each([{ schedule: 'part_time' }, { profession: 'efda' }] as const)(
@@ -161,7 +157,7 @@ describe('GET /jobs/feed', () => {
       await insertJob(server.context, office);
       const matchingJob = await insertJob(server.context, office, filter);
 
-      expect(await listFeedIds(candidate, filter)).toEqual([matchingJob.id]);
+      expect(await listIds(candidate, '/jobs/feed', filter)).toEqual([matchingJob.id]);
     },
   );
 
@@ -173,7 +169,7 @@ describe('GET /jobs/feed', () => {
     );
 
     const firstPage = (await candidate.api.get('/jobs/feed')).body;
-    const secondPageIds = await listFeedIds(candidate, { cursor: firstPage.nextCursor });
+    const secondPageIds = await listIds(candidate, '/jobs/feed', { cursor: firstPage.nextCursor });
 
     expect([...firstPage.items.map(({ id }) => id), ...secondPageIds].sort()).toEqual(
       jobs.map(({ id }) => id).sort(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS, addMilliseconds } from '@/shared/rules/time';
+import { acceptShift, listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -16,12 +17,12 @@ function postMessage(sender, text = 'Running 10 minutes late', id = randomUUID()
   return sender.api.post(`/conversations/${booking.id}/messages`).send({ id, text });
 }
 
-async function listMessages(reader) {
-  return (await reader.api.get(`/conversations/${booking.id}/messages`).expect(200)).body.items;
+function listMessages(reader) {
+  return listItems(reader, `/conversations/${booking.id}/messages`);
 }
 
-async function listUnread(reader) {
-  return (await reader.api.get('/conversations/unread').expect(200)).body.items;
+function listUnread(reader) {
+  return listItems(reader, '/conversations/unread');
 }
 
 it('lists the messages of both sides, newest first', async () => {
@@ -95,10 +96,7 @@ it('hides the conversation from the next holder of the shift', async () => {
   await postMessage(candidate);
   await candidate.api.post(`/shifts/${shift.id}/cancel`).expect(200);
   const nextCandidate = await server.createVerifiedCandidate();
-  await nextCandidate.api
-    .post(`/shifts/${shift.id}/accept`)
-    .send({ expectedVersion: 1 })
-    .expect(200);
+  await acceptShift(nextCandidate, shift).expect(200);
 
   const response = await nextCandidate.api.get(`/conversations/${booking.id}/messages`);
 

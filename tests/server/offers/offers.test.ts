@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { TORONTO } from '@/dev/factories/accounts';
 import { insertAvailabilityBlock } from '@/dev/factories/availability';
-import { moveNorth } from '@/tests/support/coordinates';
+import { moveNorth } from '@/dev/factories/coordinates';
+import { acceptShift, listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -17,14 +18,6 @@ async function createAvailableCandidate(values = {}) {
 
 function postOffer({ userId } = candidate) {
   return office.api.post(`/shifts/${shift.id}/offer`).send({ candidateId: userId });
-}
-
-function postAccept({ api } = candidate) {
-  return api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 });
-}
-
-async function listFeed({ api }) {
-  return (await api.get('/shifts/feed').expect(200)).body.items;
 }
 
 beforeEach(async () => {
@@ -43,7 +36,7 @@ describe('POST /shifts/:id/offer', () => {
   it('leaves the shift in other feeds, without naming the candidate', async () => {
     await postOffer();
 
-    expect(await listFeed(await server.createCandidate())).toMatchObject([
+    expect(await listItems(await server.createCandidate(), '/shifts/feed')).toMatchObject([
       { id: shift.id, offeredToId: null },
     ]);
   });
@@ -53,7 +46,7 @@ describe('POST /shifts/:id/offer', () => {
 
     await postOffer(distantCandidate);
 
-    expect(await listFeed(distantCandidate)).toMatchObject([
+    expect(await listItems(distantCandidate, '/shifts/feed')).toMatchObject([
       { offeredToId: distantCandidate.userId },
     ]);
   });
@@ -63,7 +56,7 @@ describe('POST /shifts/:id/offer', () => {
 
     await postOffer();
 
-    expect(await listFeed(candidate)).toHaveLength(1);
+    expect(await listItems(candidate, '/shifts/feed')).toHaveLength(1);
   });
 
   it('keeps one of two concurrent offers to different candidates', async () => {
@@ -86,7 +79,7 @@ describe('POST /shifts/:id/offer', () => {
   });
 
   it('refuses a filled shift', async () => {
-    await postAccept(await createAvailableCandidate()).expect(200);
+    await acceptShift(await createAvailableCandidate(), shift).expect(200);
 
     const { body } = await postOffer().expect(409);
 
@@ -98,7 +91,7 @@ describe('POST /shifts/:id/offer', () => {
     await insertAvailabilityBlock(server.context, unverifiedCandidate);
     await postOffer(unverifiedCandidate).expect(200);
 
-    const { body } = await postAccept(unverifiedCandidate);
+    const { body } = await acceptShift(unverifiedCandidate, shift);
 
     expect(body.error.code).toBe('credentials_needed');
   });
@@ -122,7 +115,7 @@ describe('DELETE /shifts/:id/offer', () => {
 
   it('returns 409 after the candidate accepted', async () => {
     await postOffer();
-    await postAccept().expect(200);
+    await acceptShift(candidate, shift).expect(200);
 
     await office.api.delete(`/shifts/${shift.id}/offer`).expect(409);
   });
@@ -156,7 +149,7 @@ describe('POST /shifts/:id/decline', () => {
   it('removes the shift from the candidate’s feed', async () => {
     await candidate.api.post(`/shifts/${shift.id}/decline`);
 
-    expect(await listFeed(candidate)).toEqual([]);
+    expect(await listItems(candidate, '/shifts/feed')).toEqual([]);
   });
 
   it('returns 404 to a candidate without the offer', async () => {

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { insertAvailabilityBlock } from '@/dev/factories/availability';
 import { HOUR_MS } from '@/shared/rules/time';
+import { acceptShift, postShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -17,21 +17,8 @@ beforeEach(async () => {
 });
 
 async function postPrivateShift(values = {}) {
-  const { body } = await office.api
-    .post('/shifts')
-    .send({
-      postingId: randomUUID(),
-      profession: 'hygienist',
-      dates: ['2027-01-12'],
-      startTime: '08:00',
-      endTime: '16:00',
-      breakMinutes: 30,
-      hourlyRate: '60.00',
-      notes: '',
-      offeredToId: candidate.userId,
-      ...values,
-    })
-    .expect(200);
+  const offer = { dates: ['2027-01-12'], offeredToId: candidate.userId, ...values };
+  const { body } = await postShift(office, offer).expect(200);
   return body.items[0];
 }
 
@@ -62,10 +49,7 @@ describe('before the deadline, another candidate', () => {
   it('receives 404 by id', async () => {
     await otherCandidate.api.get(`/shifts/${shift.id}`).expect(404);
     await otherCandidate.api.put(`/shifts/${shift.id}/skip`).expect(404);
-    await otherCandidate.api
-      .post(`/shifts/${shift.id}/accept`)
-      .send({ expectedVersion: 1 })
-      .expect(404);
+    await acceptShift(otherCandidate, shift).expect(404);
   });
 
   it('is not alerted', async () => {
@@ -109,7 +93,7 @@ it('keeps the candidate’s offer after the deadline', async () => {
 
 it('keeps an accepted offer private after the deadline', async () => {
   const shift = await postPrivateShift();
-  await candidate.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 }).expect(200);
+  await acceptShift(candidate, shift).expect(200);
   server.clock.advance(4 * HOUR_MS);
 
   await server.runTasks();

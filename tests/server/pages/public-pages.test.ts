@@ -28,11 +28,17 @@ describe.each(['/privacy', '/terms', '/delete-account'])('GET %s', (path) => {
     expect(text).toContain(`<html lang="${expectedLanguage}">`);
   });
 
-  it('allows no script and no upgrade to https', async () => {
+  it('allows no script', async () => {
     const { headers } = await server.api.get(path);
 
     expect(headers['content-security-policy']).toMatch(/^default-src 'none'/);
-    expect(headers['content-security-policy']).not.toMatch(/script-src|upgrade-insecure-requests/);
+    expect(headers['content-security-policy']).not.toContain('script-src');
+  });
+
+  it('does not upgrade requests to https', async () => {
+    const { headers } = await server.api.get(path);
+
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
   });
 });
 

@@ -4,6 +4,7 @@ import { insertJob } from '@/dev/factories/jobs';
 import { jobs } from '@/drizzle/schema/jobs';
 import { shifts } from '@/drizzle/schema/shifts';
 import { DAY_MS } from '@/shared/rules/time';
+import { acceptShift } from '@/tests/support/requests';
 import { TEST_START_TIME } from '@/tests/support/test-environment';
 import { setUpTestServer } from '@/tests/support/test-server';
 
@@ -91,14 +92,21 @@ describe('POST /me/deletion-request', () => {
     ]);
   });
 
-  it('cancels an office’s open shifts and closes its jobs', async () => {
+  it('cancels an office’s open shifts', async () => {
     const office = await server.createOffice();
     await server.createShift(office);
-    await insertJob(server.context, office);
 
     await requestDeletion(office);
 
     expect(await server.db.select().from(shifts)).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it('closes an office’s jobs', async () => {
+    const office = await server.createOffice();
+    await insertJob(server.context, office);
+
+    await requestDeletion(office);
+
     expect(await server.db.select().from(jobs)).toMatchObject([{ status: 'closed' }]);
   });
 
@@ -112,9 +120,7 @@ describe('POST /me/deletion-request', () => {
       );
 
       const responses = await Promise.all([
-        ...openShifts.map(({ id }) =>
-          accounts.candidate.api.post(`/shifts/${id}/accept`).send({ expectedVersion: 1 }),
-        ),
+        ...openShifts.map((shift) => acceptShift(accounts.candidate, shift)),
         requestDeletion(accounts[role]),
       ]);
 

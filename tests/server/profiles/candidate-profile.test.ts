@@ -3,6 +3,7 @@ import { insertAvailabilityBlock } from '@/dev/factories/availability';
 import { availabilityBlocks } from '@/drizzle/schema/availability';
 import { candidateProfiles } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -200,7 +201,7 @@ describe('profession change', () => {
 
     const responses = await Promise.all([
       saveProfile(candidate, { profession: 'assistant' }),
-      candidate.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 }),
+      acceptShift(candidate, shift),
     ]);
 
     expect(responses.filter(({ ok }) => ok)).toHaveLength(1);

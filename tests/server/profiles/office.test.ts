@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { insertJob } from '@/dev/factories/jobs';
 import { jobs } from '@/drizzle/schema/jobs';
 import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
-import { moveNorth } from '@/tests/support/coordinates';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -212,7 +213,7 @@ describe('address change', () => {
 
     const responses = await Promise.all([
       saveOffice(office, { address: '1 King St W' }),
-      candidate.api.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 }),
+      acceptShift(candidate, shift),
     ]);
 
     expect(responses.filter(({ ok }) => ok)).toHaveLength(1);

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { beforeEach, expect, it } from 'vitest';
 import { createCoordinator } from '@/server/auth/create-coordinator';
+import { uploadCredential } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { uploadCredential } from '@/tests/support/upload-credential';
 
 const server = setUpTestServer();
 const CALGARY = { country: 'CA', region: 'AB', postalCode: 't2p-1j9' };

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { TORONTO } from '@/dev/factories/accounts';
-import { moveNorth } from '@/tests/support/coordinates';
+import { moveNorth } from '@/dev/factories/coordinates';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();

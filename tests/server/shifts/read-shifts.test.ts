@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '@/shared/rules/time';
+import { getIds } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
-
-function getIds(items) {
-  return items.map((item) => item.id);
-}
 
 async function createFilledShift() {
   const office = await server.createOffice({ postalCode: 'M5J 2Y6', lat: 43.64 });

@@ -4,6 +4,7 @@ import { bookings } from '@/drizzle/schema/bookings';
 import { shifts } from '@/drizzle/schema/shifts';
 import { supportTickets } from '@/drizzle/schema/support';
 import { MINUTE_MS } from '@/shared/rules/time';
+import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -68,10 +69,7 @@ describe('Release', () => {
     const { ticket, shift } = await createCancellation();
     await postDecision(ticket, 'release');
     const nextCandidate = await server.createVerifiedCandidate();
-    await nextCandidate.api
-      .post(`/shifts/${shift.id}/accept`)
-      .send({ expectedVersion: 1 })
-      .expect(200);
+    await acceptShift(nextCandidate, shift).expect(200);
 
     const { body } = await postDecision(ticket, 'release');
 

@@ -162,7 +162,7 @@ describe('POST /support-tickets/:id/answer', () => {
     expect(body.items).toMatchObject([{ status: 'answered', answer: 'No need.' }]);
   });
 
-  it('notifies and audits once for a repeated answer', async () => {
+  it('notifies once for a repeated answer', async () => {
     const { candidate, coordinator } = await createAccounts();
     const ticket = await insertSupportTicket(server.context, candidate);
 
@@ -171,6 +171,14 @@ describe('POST /support-tickets/:id/answer', () => {
     expect(await server.listNotifications(candidate)).toMatchObject([
       { link: `cuspday://requests/${ticket.id}` },
     ]);
+  });
+
+  it('records one audit event for a repeated answer', async () => {
+    const { candidate, coordinator } = await createAccounts();
+    const ticket = await insertSupportTicket(server.context, candidate);
+
+    await Promise.all([1, 2].map(() => postAnswer(coordinator, ticket).expect(200)));
+
     expect(await server.db.$count(auditEvents)).toBe(1);
   });
 

@@ -1,13 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { listDates } from '@/shared/rules/calendar';
+import { getIds } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { DISPUTED_ENTRY, createTimesheet } from '@/tests/support/timesheets';
 
 const server = setUpTestServer();
-
-function getIds({ items }) {
-  return items.map(({ id }) => id);
-}
 
 function createOffSiteTimesheet(values) {
   return createTimesheet(server, {
@@ -38,7 +35,7 @@ describe('GET /time-entries', () => {
 
     const { body } = await timesheet[role].api.get('/time-entries');
 
-    expect(getIds(body)).toEqual([timesheet.entry.id]);
+    expect(getIds(body.items)).toEqual([timesheet.entry.id]);
   });
 
   it('lists nothing for an office user without a profile', async () => {
@@ -79,7 +76,7 @@ describe('GET /time-entries', () => {
 
     const { body } = await office.api.get(`/time-entries?status=submitted&cursor=${nextCursor}`);
 
-    expect(getIds(body)).toEqual([newestEntry.id]);
+    expect(getIds(body.items)).toEqual([newestEntry.id]);
   });
 
   it('gives a coordinator the disputes, longest wait first', async () => {
@@ -92,7 +89,7 @@ describe('GET /time-entries', () => {
 
     const { body } = await coordinator.api.get('/time-entries');
 
-    expect(getIds(body)).toEqual([older.entry.id, newer.entry.id]);
+    expect(getIds(body.items)).toEqual([older.entry.id, newer.entry.id]);
   });
 
   it('gives a coordinator the entries of another status', async () => {
@@ -102,7 +99,7 @@ describe('GET /time-entries', () => {
 
     const { body } = await coordinator.api.get('/time-entries?status=submitted');
 
-    expect(getIds(body)).toEqual([entry.id]);
+    expect(getIds(body.items)).toEqual([entry.id]);
   });
 
   it.each(['status=paid', 'cursor=x', 'startDate=2027-02-30'])(

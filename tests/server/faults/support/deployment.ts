@@ -39,8 +39,9 @@ async function startInstance(env) {
       if (entry.msg === 'server listening') resolve(entry.port);
     });
   });
-  const createClient = (account = { token: '' }) =>
-    supertest.agent(`http://127.0.0.1:${port}`).auth(account.token, { type: 'bearer' });
+  const createClient = (account = { token: '' }) => ({
+    api: supertest.agent(`http://127.0.0.1:${port}`).auth(account.token, { type: 'bearer' }),
+  });
   return { createClient, sendSignal, logMessages };
 }
 

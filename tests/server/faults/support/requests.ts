@@ -1,40 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
-import { addDays } from '@/shared/rules/calendar';
+import { addDays, getLocalDate } from '@/shared/rules/calendar';
+import { postShift, uploadCredential } from '@/tests/support/requests';
 
-export function acceptShift(client, shift) {
-  return client.post(`/shifts/${shift.id}/accept`).send({ expectedVersion: 1 });
+// The built server runs in real time, so these requests use dates relative to today.
+
+export function getFutureDate(dayCount: number) {
+  return addDays(getLocalDate(new Date().toISOString()), dayCount);
 }
 
-export function requestCode(client) {
-  return client.post('/auth/code').send({ email: 'maya@example.com' });
+export function postFutureShift(office, overrides = {}) {
+  return postShift(office, { dates: [getFutureDate(5)], ...overrides });
 }
 
-export async function uploadCredential(client) {
-  const photo = await sharp({ create: { width: 80, height: 50, channels: 3, background: 'white' } })
-    .jpeg()
-    .toBuffer();
-  return client
-    .post(`/credentials/${randomUUID()}/file`)
-    .field({
-      type: 'cpr',
-      region: 'ON',
-      number: '1',
-      expiresOn: `${new Date().getFullYear() + 1}-12-31`,
-    })
-    .attach('file', photo, 'card.jpg');
+export function uploadUnexpiredCredential(candidate) {
+  return uploadCredential(candidate, { expiresOn: getFutureDate(365) });
 }
 
-export function createPostingBody() {
-  const date = addDays(new Date().toISOString().slice(0, 10), 5);
-  return {
-    postingId: randomUUID(),
-    profession: 'hygienist',
-    dates: [date],
-    startTime: '09:00',
-    endTime: '17:00',
-    breakMinutes: 30,
-    hourlyRate: '60.00',
-    notes: '',
-  };
+export function requestCode({ api }) {
+  return api.post('/auth/code').send({ email: 'maya@example.com' });
 }

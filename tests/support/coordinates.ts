@@ -1,1 +1,0 @@
-export { moveNorth } from '@/dev/factories/coordinates';
