@@ -1,5 +1,5 @@
 import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
-import { shifts } from '@/drizzle/schema/shifts';
+import { bookings } from '@/drizzle/schema/bookings';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { notifyParticipants } from '@/server/bookings/notify-participants';
 import { notifyDueBookings, processDueBookings } from '@/server/bookings/process-due-bookings';
@@ -12,13 +12,13 @@ import { saveTimeEntry, type EntryChanges } from './save-time-entry';
 
 const CLOCK_OUT_REMINDER_DELAY_MS = 30 * MINUTE_MS;
 
-/** Entries without a clock-out, whose shift ended at or before `cutoff`. */
+/** Entries without a clock-out, whose booked end is at or before `cutoff`. */
 function buildOverdueCondition(cutoff: Date): SQL | undefined {
   // The bound on shiftStartsAt is implied by the one on endsAt, but only shiftStartsAt is indexed.
   return and(
     isNull(timeEntries.clockOutAt),
     lte(timeEntries.shiftStartsAt, cutoff),
-    lte(shifts.endsAt, cutoff),
+    lte(bookings.endsAt, cutoff),
   );
 }
 

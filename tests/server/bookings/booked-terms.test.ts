@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createTimestamp } from '@/tests/support/booking-scenario';
+import { listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -30,7 +32,7 @@ async function createBookingOfEditedShift() {
       notes: 'Front door',
     })
     .expect(200);
-  return { office, candidate, bookingId: body.bookingId };
+  return { office, candidate, shift, bookingId: body.bookingId };
 }
 
 function enterMissedHours({ candidate, bookingId }) {
@@ -82,4 +84,27 @@ it('exports the accepted date and rate', async () => {
     .query({ startDate: '2027-01-15', endDate: '2027-01-15' });
 
   expect(text).toMatch(/2027-01-15,.*,60\.00,450\.00,/);
+});
+
+it('auto-closes an entry 4 h after the accepted end', async () => {
+  const { office, candidate, shift } = await createBookingOfEditedShift();
+  const sentAt = ACCEPTED_TIMES.startsAt;
+  server.clock.set(sentAt);
+  await candidate.api
+    .post('/time-entries')
+    .send({
+      eventId: randomUUID(),
+      shiftId: shift.id,
+      type: 'clock_in',
+      occurredAt: sentAt,
+      sentAt,
+    })
+    .expect(200);
+
+  server.clock.set(createTimestamp('21:00'));
+  await server.runTasks();
+
+  expect(await listItems(office, '/time-entries')).toMatchObject([
+    { clockOutAt: ACCEPTED_TIMES.endsAt },
+  ]);
 });
