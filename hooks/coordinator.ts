@@ -18,7 +18,8 @@ export function useUserSearch(query: string): ApiList<UserSummary> {
   return useApiList('/users', { params: { query } });
 }
 
-function useCachedUserSummary(id: string): UserSummary | undefined {
+/** The user from any cached list of the console, without a request. */
+export function useCachedUserSummary(id: string): UserSummary | undefined {
   const searchResults = useCachedListItems<UserSummary>('/users');
   const deletionRequests = useCachedListItems<DeletionRequest>('/deletion-requests');
   const tickets = useCachedListItems<CoordinatorTicket>('/support-tickets');
@@ -30,10 +31,8 @@ function useCachedUserSummary(id: string): UserSummary | undefined {
   ].find((user) => user.id === id);
 }
 
-/** `data` is the user's summary from a cached list until the detail arrives. */
-export function useUserDetail(id: string): ApiQuery<UserSummary | UserDetail> {
-  const placeholder = useCachedUserSummary(id);
-  return useApiQuery(`/users/${id}`, { placeholder });
+export function useUserDetail(id: string): ApiQuery<UserDetail> {
+  return useApiQuery(`/users/${id}`);
 }
 
 export function useChangeSuspension(

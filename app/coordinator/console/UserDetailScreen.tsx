@@ -9,13 +9,13 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { QueryFallback, QueryView } from '@/components/ui/QueryView';
+import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Stat } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
-import { useUserDetail } from '@/hooks/coordinator';
+import { useCachedUserSummary, useUserDetail } from '@/hooks/coordinator';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { UserDetail } from '@/shared/schemas/users';
 
@@ -98,25 +98,18 @@ function UserSections({ user }: { user: UserDetail }): ReactNode {
 export function UserDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useUserDetail(route.params.id);
+  const cachedSummary = useCachedUserSummary(route.params.id);
+  const summary = query.data ?? cachedSummary;
   return (
     <Screen title={t('coordinator.user.title')} onRefresh={query.refetch}>
-      <QueryView query={query}>
-        {(user) => {
-          const hasDetail = 'credentials' in user;
-          return (
-            <>
-              <Card variant="brand" gap="md">
-                <UserHeader user={user} />
-                {hasDetail && <UserStats user={user} />}
-              </Card>
-              {hasDetail ? (
-                <UserSections user={user} />
-              ) : (
-                <QueryFallback query={query} skeleton="rows" />
-              )}
-            </>
-          );
-        }}
+      {summary && (
+        <Card variant="brand" gap="md">
+          <UserHeader user={summary} />
+          {query.data && <UserStats user={query.data} />}
+        </Card>
+      )}
+      <QueryView query={query} skeleton="rows">
+        {(user) => <UserSections user={user} />}
       </QueryView>
     </Screen>
   );
