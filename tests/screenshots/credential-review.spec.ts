@@ -53,11 +53,8 @@ test('credential review', async ({ server, openApp }) => {
 test('verified credential', async ({ server, openApp }) => {
   const { id } = await insertCredentialWithFile(server.context, await server.createCandidate());
   const app = await openApp(await server.createCoordinator());
-  async function openReview() {
-    await app.tapTab('Verified');
-    await app.tapButton(/Maya Tremblay/);
-  }
-  await openReview();
+  await app.tapTab('Verified');
+  await app.tapButton(/Maya Tremblay/);
   await app.tapButton('Revoke');
   await captureState(app, 'coordinator/credential-review-revoke');
 
@@ -66,7 +63,13 @@ test('verified credential', async ({ server, openApp }) => {
     app,
     'coordinator/credential-review',
     `/credentials/${id}`,
-    openReview,
+    // Unlike the queue, a user's detail caches no review, so the request states show.
+    async () => {
+      await app.tapTab('Account');
+      await app.tapButton(/Find a user/);
+      await app.tapButton(/Maya Tremblay/);
+      await app.tapButton(/Dental hygienist license/);
+    },
   );
 });
 
