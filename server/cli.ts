@@ -1,7 +1,7 @@
+import { migrateDatabase } from '@/server/core/migrate-database';
 import { emailSchema } from '@/shared/schemas/auth';
 import { createCoordinator } from './auth/create-coordinator';
 import { closeContext, createContext, type Context } from './core/context';
-import { migrateDatabase } from './core/database';
 import { exitWithError } from './core/exit-with-error';
 import { createProductionDependencies } from './production-dependencies';
 import { runAllTasks } from './tasks';

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { migrateDatabase } from '@/server/core/migrate-database';
 import { createApp } from './app';
 import { closeContext, createContext, type Context, type Dependencies } from './core/context';
-import { migrateDatabase } from './core/database';
 import { startTaskRunners } from './tasks';
 
 export interface RunningServer {

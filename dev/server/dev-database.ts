@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { closeContext, createContext } from '@/server/core/context';
-import { migrateDatabase } from '@/server/core/database';
+import { migrateDatabase } from '@/server/core/migrate-database';
 import { seedDatabase } from '../seed/seed-database';
 import {
   DEV_DATABASE_NAME,

@@ -21,7 +21,7 @@ export function createMatchAlert(record: ShiftWithOffice, shiftCount: number): N
     en: { title: `New shift at ${office.name}`, body: terms.en },
     fr: { title: `Nouveau quart chez ${office.name}`, body: `Le ${terms.fr}` },
   };
-  const severalShiftsText = {
+  const multipleShiftText = {
     en: { title: `${shiftCount} new shifts at ${office.name}`, body: `From ${terms.en}` },
     fr: { title: `${shiftCount} nouveaux quarts chez ${office.name}`, body: `Dès le ${terms.fr}` },
   };
@@ -29,6 +29,6 @@ export function createMatchAlert(record: ShiftWithOffice, shiftCount: number): N
     type: 'match_alert',
     link: createLink('ShiftDetail', shift.id),
     deduplicationKey: getMatchAlertKey(shift.fanOutId),
-    text: shiftCount === 1 ? singleShiftText : severalShiftsText,
+    text: shiftCount === 1 ? singleShiftText : multipleShiftText,
   };
 }

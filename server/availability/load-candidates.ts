@@ -9,7 +9,7 @@ import { serializeCandidateSummary } from '@/server/profiles/serialize-candidate
 import {
   getCandidateReliability,
   loadCandidateReliabilities,
-} from '@/server/reliability/load-reliability';
+} from '@/server/reliability/load-candidate-reliability';
 import { serializeShift } from '@/server/shifts/serialize-shift';
 import type { CandidateDetail, CandidateListing } from '@/shared/schemas/candidates';
 import {
@@ -73,7 +73,7 @@ export async function loadCandidateDetails(
     });
 }
 
-export async function getCandidateDetail(
+export async function loadVisibleCandidate(
   context: Context,
   office: OfficeRow,
   candidateId: string,

@@ -14,7 +14,7 @@ import { idParamsSchema, pageQuerySchema } from '@/shared/schemas/common';
 import { createAvailability } from './create-availability';
 import { deleteAvailability } from './delete-availability';
 import { loadCalendar } from './load-calendar';
-import { getCandidateDetail } from './load-candidates';
+import { loadVisibleCandidate } from './load-candidates';
 import {
   countWeekAvailability,
   searchAvailability,
@@ -79,7 +79,7 @@ export function createAvailabilityRouter(context: Context): Router {
   router.get('/candidates/:id', async (request, response) => {
     const office = await requireOffice(context, request);
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await getCandidateDetail(context, office, id));
+    response.json(await loadVisibleCandidate(context, office, id));
   });
 
   return router;

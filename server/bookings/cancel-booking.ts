@@ -8,7 +8,7 @@ import { unassignCandidate } from '@/server/shifts/transitions';
 import { getCancellationMode } from '@/shared/rules/cancellation';
 import type { Booking } from '@/shared/schemas/bookings';
 import type { CandidateShift } from '@/shared/schemas/shifts';
-import { getBooking } from './list-bookings';
+import { loadBooking } from './list-bookings';
 import { lockOwnBooking, lockOwnBookingOfShift, type LockedBooking } from './lock-booking';
 import { BOOKING_CANCELLED, LATE_CANCELLATION_REQUESTED } from './notifications';
 import { notifyParticipants } from './notify-participants';
@@ -65,7 +65,7 @@ export function requestLateCancellation(
       supportTickets,
       and(eq(supportTickets.bookingId, bookingId), eq(supportTickets.type, 'late_cancellation')),
     );
-    if (ticketCount > 0) return getBooking(tx, candidate, bookingId);
+    if (ticketCount > 0) return loadBooking(tx, candidate, bookingId);
 
     const now = clock.now();
     assertCancellable(locked, now);
@@ -84,6 +84,6 @@ export function requestLateCancellation(
       createdAt: now,
     });
     await notifyParticipants(tx, locked, LATE_CANCELLATION_REQUESTED, now);
-    return getBooking(tx, candidate, bookingId);
+    return loadBooking(tx, candidate, bookingId);
   });
 }

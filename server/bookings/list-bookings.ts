@@ -92,7 +92,7 @@ export async function listBookings(
   );
 }
 
-export async function getBooking(
+export async function loadBooking(
   db: Queryable,
   candidate: CandidateRow,
   bookingId: string,

@@ -4,7 +4,7 @@ import type { Context } from '@/server/core/context';
 import { bookingListQuerySchema } from '@/shared/schemas/bookings';
 import { idParamsSchema, reasonBodySchema } from '@/shared/schemas/common';
 import { requestLateCancellation } from './cancel-booking';
-import { getBooking, listBookings } from './list-bookings';
+import { listBookings, loadBooking } from './list-bookings';
 
 export function createBookingRouter(context: Context): Router {
   const router = Router();
@@ -18,7 +18,7 @@ export function createBookingRouter(context: Context): Router {
   router.get('/bookings/:id', async (request, response) => {
     const candidate = await requireCandidate(context, request);
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await getBooking(context.db, candidate, id));
+    response.json(await loadBooking(context.db, candidate, id));
   });
 
   router.post('/bookings/:id/cancellation-request', async (request, response) => {

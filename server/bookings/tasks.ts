@@ -19,13 +19,13 @@ import { releaseBooking } from './release-booking';
 /** The reminder precedes the cancellation deadline by this duration. */
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
 
-const IS_AWAITING_CLOCK_IN = and(eq(shifts.status, 'filled'), isNull(bookings.endedAt));
+const isAwaitingClockIn = and(eq(shifts.status, 'filled'), isNull(bookings.endedAt));
 
 function sendShiftReminders({ db, clock }: Context): Promise<void> {
   const now = clock.now();
   const earliestStart = addMilliseconds(now, CANCELLATION_NOTICE_MS);
   const latestStart = addMilliseconds(earliestStart, REMINDER_LEAD_MS);
-  const isDue = and(IS_AWAITING_CLOCK_IN, between(shifts.startsAt, earliestStart, latestStart));
+  const isDue = and(isAwaitingClockIn, between(shifts.startsAt, earliestStart, latestStart));
   return notifyDueBookings(db, isDue, SHIFT_REMINDER, now);
 }
 
@@ -36,7 +36,7 @@ function releaseUnansweredCancellations({ db, clock }: Context): Promise<void> {
     .from(supportTickets)
     .where(and(eq(supportTickets.status, 'open'), eq(supportTickets.type, 'late_cancellation')));
   const isDue = and(
-    IS_AWAITING_CLOCK_IN,
+    isAwaitingClockIn,
     lte(shifts.startsAt, now),
     inArray(bookings.id, requestedBookingIds),
   );
@@ -49,7 +49,7 @@ function cancelShiftsWithoutClockIn({ db, clock }: Context): Promise<void> {
   const now = clock.now();
   const cutoff = addMilliseconds(now, -AUTO_CLOSE_DELAY_MS);
   // The bound on startsAt is implied by the one on endsAt, but only startsAt is indexed.
-  const isDue = and(IS_AWAITING_CLOCK_IN, lte(shifts.startsAt, cutoff), lte(shifts.endsAt, cutoff));
+  const isDue = and(isAwaitingClockIn, lte(shifts.startsAt, cutoff), lte(shifts.endsAt, cutoff));
   return processDueBookings(db, isDue, async (tx, locked) => {
     await markShiftCancelled(tx, locked.shift.id, 'no_clock_in', now);
     await notifyParticipants(tx, locked, NO_CLOCK_IN, now);
@@ -59,7 +59,7 @@ function cancelShiftsWithoutClockIn({ db, clock }: Context): Promise<void> {
 function notifyOverdueClockIns({ db, clock }: Context): Promise<void> {
   const now = clock.now();
   const cutoff = addMilliseconds(now, -NO_SHOW_DELAY_MS);
-  const isDue = and(IS_AWAITING_CLOCK_IN, lte(shifts.startsAt, cutoff));
+  const isDue = and(isAwaitingClockIn, lte(shifts.startsAt, cutoff));
   return notifyDueBookings(db, isDue, CLOCK_IN_OVERDUE, now);
 }
 

@@ -34,7 +34,7 @@ function assertCorrectable({ shift, entry }: LockedBooking, now: Date): void {
   }
 }
 
-function validateTimes({ clockInAt, clockOutAt, breakMinutes }: WorkedTimes, now: Date): void {
+function assertValidTimes({ clockInAt, clockOutAt, breakMinutes }: WorkedTimes, now: Date): void {
   const durationMinutes = countMinutesBetween(clockInAt, clockOutAt);
   if (clockOutAt > now) {
     const message = `clockOutAt (${clockOutAt.toISOString()}) must not be in the future`;
@@ -73,7 +73,7 @@ export function correctTimes(
 
     const now = clock.now();
     assertCorrectable(locked, now);
-    validateTimes(times, now);
+    assertValidTimes(times, now);
     const changes = { ...times, flags: getCorrectedFlags(entry, times), editReason: input.reason };
     return serializeTimeEntry(await saveTimeEntry(tx, locked, changes, now), locked);
   });

@@ -4,9 +4,9 @@ import type { Context } from '@/server/core/context';
 import { auditQuerySchema } from '@/shared/schemas/audit';
 import { idParamsSchema, reasonBodySchema } from '@/shared/schemas/common';
 import { userSearchQuerySchema } from '@/shared/schemas/users';
-import { getQueueOverview } from './get-queue-overview';
-import { getUserDetail } from './get-user-detail';
 import { listAuditEvents } from './list-audit-events';
+import { loadQueueOverview } from './load-queue-overview';
+import { loadUserDetail } from './load-user-detail';
 import { searchUsers } from './search-users';
 import { restoreUser, suspendUser } from './suspend-user';
 
@@ -15,7 +15,7 @@ export function createCoordinatorRouter(context: Context): Router {
 
   router.get('/coordinator/queues', async (request, response) => {
     await requireCoordinator(context, request);
-    response.json(await getQueueOverview(context));
+    response.json(await loadQueueOverview(context));
   });
 
   router.get('/users', async (request, response) => {
@@ -27,7 +27,7 @@ export function createCoordinatorRouter(context: Context): Router {
   router.get('/users/:id', async (request, response) => {
     await requireCoordinator(context, request);
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await getUserDetail(context, id));
+    response.json(await loadUserDetail(context, id));
   });
 
   router.post('/users/:id/suspend', async (request, response) => {
@@ -35,7 +35,7 @@ export function createCoordinatorRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     const { reason } = reasonBodySchema.parse(request.body);
     await suspendUser(context, { coordinatorId: coordinator.id, userId: id, reason });
-    response.json(await getUserDetail(context, id));
+    response.json(await loadUserDetail(context, id));
   });
 
   router.post('/users/:id/restore', async (request, response) => {
@@ -43,7 +43,7 @@ export function createCoordinatorRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     const { reason } = reasonBodySchema.parse(request.body);
     await restoreUser(context, { coordinatorId: coordinator.id, userId: id, reason });
-    response.json(await getUserDetail(context, id));
+    response.json(await loadUserDetail(context, id));
   });
 
   router.get('/audit-events', async (request, response) => {

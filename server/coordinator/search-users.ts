@@ -8,7 +8,7 @@ import type { Page } from '@/shared/schemas/common';
 import type { UserSummary } from '@/shared/schemas/users';
 import { serializeUserSummary } from './serialize-user-summary';
 
-const CANDIDATE_NAME = sql`${candidateProfiles.firstName} || ' ' || ${candidateProfiles.lastName}`;
+const candidateName = sql`${candidateProfiles.firstName} || ' ' || ${candidateProfiles.lastName}`;
 const MIN_SELECTIVE_QUERY_LENGTH = 5;
 
 /**
@@ -26,7 +26,7 @@ function buildNameCondition(name: SQLWrapper, query: string): SQL {
  * For a longer one that scan is slow, so ARRAY makes PostgreSQL start from the trigram index.
  */
 function buildCandidateCondition(query: string): SQL {
-  const isMatch = buildNameCondition(CANDIDATE_NAME, query);
+  const isMatch = buildNameCondition(candidateName, query);
   if (query.length < MIN_SELECTIVE_QUERY_LENGTH) return isMatch;
   return sql`${users.id} = ANY(ARRAY(
     SELECT ${candidateProfiles.userId} FROM ${candidateProfiles} WHERE ${isMatch}))`;

@@ -1,11 +1,8 @@
-import { fileURLToPath } from 'node:url';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDeadlock, isForeignKeyViolation } from './database-errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -15,14 +12,7 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const REQUEST_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
-// Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors.
-const CONNECTION_ERROR_CODE_PATTERN = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|08|53|57P)/;
-const DEADLOCK_DETECTED = '40P01';
-const FOREIGN_KEY_VIOLATION = '23503';
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
-const MIGRATION_LOCK_KEY = 1;
-// Two levels below the project root both as source (server/core) and as a bundle (dist/server).
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle/migrations', import.meta.url));
 
 export function createPool(databaseUrl: string, logger: Logger, maxSize: number): pg.Pool {
   const pool = new pg.Pool({
@@ -37,18 +27,6 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize: number)
   return pool;
 }
 
-/** The SQLSTATE of a failed statement. Drizzle wraps the driver's error. */
-function getSqlState(error: unknown): string | undefined {
-  return error instanceof Error && error.cause instanceof pg.DatabaseError
-    ? error.cause.code
-    : undefined;
-}
-
-/** Whether a statement referred to a row that a concurrent transaction deleted. */
-export function isForeignKeyViolation(error: unknown): boolean {
-  return getSqlState(error) === FOREIGN_KEY_VIOLATION;
-}
-
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(databaseUrl, logger, REQUEST_POOL_SIZE);
   const db = drizzle(pool, DRIZZLE_OPTIONS);
@@ -61,8 +39,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
       } catch (error) {
         // Suspension and deletion change rows of every feature, partly through cascades that
         // follow no lock order. A transaction that loses against one is run again.
-        const isRetryable =
-          getSqlState(error) === DEADLOCK_DETECTED || isForeignKeyViolation(error);
+        const isRetryable = isDeadlock(error) || isForeignKeyViolation(error);
         if (!isRetryable || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
         logger.warn({ err: error, attemptCount }, 'retrying transaction');
       } finally {
@@ -87,36 +64,11 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   }
 }
 
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = await connectClient(databaseUrl);
-  try {
-    // Instances that start together migrate in turn. Closing the connection releases the lock.
-    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
-    await runMigrations({
-      connectionString: databaseUrl,
-      logger: new WorkerLogger(() => () => {}),
-    });
-  } finally {
-    await client.end();
-  }
-}
-
 /** The row of a statement that returns exactly one. */
 export function getSingleRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('expected 1 row, received 0');
   return row;
-}
-
-/** Whether `error` or its cause means that the database is unreachable, not that a statement is wrong. */
-export function isConnectionError(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  if (error instanceof DrizzleQueryError) return isConnectionError(error.cause);
-  // The errors that pg itself creates for a lost connection or a timeout have no code.
-  return 'code' in error
-    ? CONNECTION_ERROR_CODE_PATTERN.test(String(error.code))
-    : /connect/i.test(error.message);
 }
 
 /** Builds a Drizzle `.prepare()` statement once per database. */

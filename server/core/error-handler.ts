@@ -1,7 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import { ZodError } from 'zod';
 import { getFieldErrors, type ErrorBody } from '@/shared/schemas/field-errors';
-import { isConnectionError, isForeignKeyViolation } from './database';
+import { isConnectionError, isForeignKeyViolation } from './database-errors';
 import { HttpError, ValidationError } from './errors';
 
 /** Express and its body parser mark a malformed request with a 4xx `status`. */

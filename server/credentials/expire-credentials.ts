@@ -19,7 +19,7 @@ interface ExpiryStep {
 }
 
 const BATCH_SIZE = 200;
-const OWNER_JOIN_CONDITION = eq(candidateProfiles.userId, credentials.candidateId);
+const isOwner = eq(candidateProfiles.userId, credentials.candidateId);
 
 function getLastDueDate(step: ExpiryStep, now: Date, timezone: string): string {
   return addDays(getDateInZone(now, timezone), step.dayOffset);
@@ -37,7 +37,7 @@ function processBatch({ db, clock }: Context, step: ExpiryStep, timezone: string
         profession: candidateProfiles.profession,
       })
       .from(credentials)
-      .innerJoin(candidateProfiles, OWNER_JOIN_CONDITION)
+      .innerJoin(candidateProfiles, isOwner)
       .where(
         and(
           step.condition,
@@ -72,7 +72,7 @@ async function runExpiryStep(context: Context, step: ExpiryStep): Promise<void> 
   const zones = await context.db
     .select({ timezone: candidateProfiles.timezone, earliestExpiry: min(credentials.expiresOn) })
     .from(credentials)
-    .innerJoin(candidateProfiles, OWNER_JOIN_CONDITION)
+    .innerJoin(candidateProfiles, isOwner)
     .where(and(step.condition, lte(credentials.expiresOn, latestDueDate)))
     .groupBy(candidateProfiles.timezone);
 

@@ -12,10 +12,10 @@ import {
   rejectCredentialSchema,
   verifyCredentialSchema,
 } from '@/shared/schemas/credentials';
-import { getCredentialReview } from './get-credential-review';
 import { listCredentialQueue } from './list-credential-queue';
 import { listCredentialReaders } from './list-credential-readers';
 import { listOwnCredentials } from './list-own-credentials';
+import { loadCredentialReview } from './load-credential-review';
 import { readCredentialFile } from './read-credential-file';
 import { receiveUpload } from './receive-upload';
 import { removeCredential } from './remove-credential';
@@ -76,7 +76,7 @@ export function createCredentialRouter(context: Context): Router {
   router.get('/credentials/:id', async (request, response) => {
     await requireCoordinator(context, request);
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await getCredentialReview(context, id));
+    response.json(await loadCredentialReview(context, id));
   });
 
   router.post('/credentials/:id/verify', async (request, response) => {

@@ -10,7 +10,7 @@ import type { AcceptPostingInput, AcceptResult } from '@/shared/schemas/feed';
 import { bookShift } from './book-shift';
 import { createShiftFilledNotification } from './notifications';
 
-async function getPostingOfficeId(tx: Transaction, postingId: string): Promise<string> {
+async function loadPostingOfficeId(tx: Transaction, postingId: string): Promise<string> {
   const [shift] = await tx
     .select({ officeId: shifts.officeId })
     .from(shifts)
@@ -29,7 +29,7 @@ export function acceptPosting(
 ): Promise<AcceptResult[]> {
   return db.transaction(async (tx) => {
     // The office's lock prevents a deadlock with a statement that updates all of its shifts.
-    const office = await lockOffice(tx, await getPostingOfficeId(tx, postingId));
+    const office = await lockOffice(tx, await loadPostingOfficeId(tx, postingId));
     const candidate = await lockCandidate(tx, candidateId);
     const postingShifts = await tx
       .select()

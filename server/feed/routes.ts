@@ -5,8 +5,8 @@ import { idParamsSchema, pageQuerySchema } from '@/shared/schemas/common';
 import { acceptPostingSchema, acceptShiftSchema, feedQuerySchema } from '@/shared/schemas/feed';
 import { acceptPosting } from './accept-posting';
 import { acceptShift } from './accept-shift';
-import { getFeedShift } from './get-feed-shift';
 import { listFeed } from './list-feed';
+import { loadFeedShiftDetail } from './load-feed-shift-detail';
 import { listSkippedShifts, restoreShift, skipShift } from './skip-shift';
 
 export function createFeedRouter(context: Context): Router {
@@ -41,7 +41,7 @@ export function createFeedRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     const { expectedVersion } = acceptShiftSchema.parse(request.body);
     await acceptShift(context, candidate.userId, id, expectedVersion);
-    response.json(await getFeedShift(context, candidate, id));
+    response.json(await loadFeedShiftDetail(context, candidate, id));
   });
 
   router.post('/postings/:id/accept', async (request, response) => {

@@ -7,7 +7,7 @@ import type { Context } from '@/server/core/context';
 import { PAGE_QUERY_LIMIT, createKeyset } from '@/server/core/pagination';
 import type { Page } from '@/shared/schemas/common';
 import type { FeedShift, FeedShiftDetail } from '@/shared/schemas/feed';
-import { getFeedShift } from './get-feed-shift';
+import { loadFeedShiftDetail } from './load-feed-shift-detail';
 import { loadFeedPage } from './load-feed-shifts';
 import { buildNotPrivateCondition, buildOpenCondition } from './shift-conditions';
 
@@ -16,7 +16,7 @@ export async function skipShift(
   candidate: CandidateRow,
   shiftId: string,
 ): Promise<FeedShiftDetail> {
-  const shift = await getFeedShift(context, candidate, shiftId);
+  const shift = await loadFeedShiftDetail(context, candidate, shiftId);
   await context.db
     .insert(shiftSkips)
     .values({ candidateId: candidate.userId, shiftId, at: context.clock.now() })
@@ -29,7 +29,7 @@ export async function restoreShift(
   candidate: CandidateRow,
   shiftId: string,
 ): Promise<FeedShiftDetail> {
-  const shift = await getFeedShift(context, candidate, shiftId);
+  const shift = await loadFeedShiftDetail(context, candidate, shiftId);
   await context.db
     .delete(shiftSkips)
     .where(and(eq(shiftSkips.candidateId, candidate.userId), eq(shiftSkips.shiftId, shiftId)));

@@ -7,7 +7,7 @@ import { ConflictError, NotFoundError } from '@/server/core/errors';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { assertProfileActive, lockCandidate } from '@/server/profiles/lock-profile';
 import type { Application } from '@/shared/schemas/jobs';
-import { describeCandidateAction } from './notifications';
+import { createApplicantNotification } from './notifications';
 import { serializeApplication } from './serialize-job';
 
 /** A repeat returns the existing application. A new `applicationId` replaces a withdrawn one. */
@@ -50,7 +50,7 @@ export function applyToJob(
     await notifyUser(
       tx,
       row.office.ownerUserId,
-      describeCandidateAction('applied', row, candidate),
+      createApplicantNotification('applied', row, candidate),
       now,
     );
     return serializeApplication(application, row.office);

@@ -9,7 +9,7 @@ import { notifyUser } from '@/server/notifications/notify-user';
 import type { ApplicationStatus } from '@/shared/enums';
 import { canChangeApplicationStatus } from '@/shared/rules/applications';
 import type { Application } from '@/shared/schemas/jobs';
-import { describeCandidateAction, describeOfficeDecision } from './notifications';
+import { createApplicantNotification, createDecisionNotification } from './notifications';
 import { serializeApplication } from './serialize-job';
 
 export function changeApplicationStatus(
@@ -59,12 +59,12 @@ export function changeApplicationStatus(
 
     await tx.update(applications).set({ status }).where(eq(applications.id, applicationId));
     if (caller.role === 'office') {
-      await notifyUser(tx, candidate.userId, describeOfficeDecision(status, row), clock.now());
+      await notifyUser(tx, candidate.userId, createDecisionNotification(status, row), clock.now());
     } else {
       await notifyUser(
         tx,
         office.ownerUserId,
-        describeCandidateAction(status, row, candidate),
+        createApplicantNotification(status, row, candidate),
         clock.now(),
       );
     }

@@ -6,8 +6,8 @@ import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { notifyUser } from '@/server/notifications/notify-user';
 import type { OfficeJob } from '@/shared/schemas/jobs';
-import { describeJobClosed } from './notifications';
-import { getOfficeJob } from './office-jobs';
+import { createJobClosedNotification } from './notifications';
+import { loadOfficeJob } from './office-jobs';
 
 /** Closes the office's job `jobId`, or all of its open jobs, and tells the waiting applicants. */
 export async function closeOpenJobs(
@@ -40,7 +40,7 @@ export async function closeOpenJobs(
         ),
       );
     for (const { candidateId } of waitingApplications) {
-      await notifyUser(tx, candidateId, describeJobClosed({ job, office }), now);
+      await notifyUser(tx, candidateId, createJobClosedNotification({ job, office }), now);
     }
   }
 }
@@ -51,5 +51,5 @@ export async function closeJob(
   jobId: string,
 ): Promise<OfficeJob> {
   await context.db.transaction((tx) => closeOpenJobs(tx, office, context.clock.now(), jobId));
-  return getOfficeJob(context, office, jobId);
+  return loadOfficeJob(context, office, jobId);
 }

@@ -9,7 +9,7 @@ import { listVerifiedCredentials } from '@/server/credentials/list-verified-cred
 import { serializeCandidateSummary } from '@/server/profiles/serialize-candidate';
 import type { Page } from '@/shared/schemas/common';
 import type { Applicant } from '@/shared/schemas/jobs';
-import { getOfficeJob } from './office-jobs';
+import { loadOfficeJob } from './office-jobs';
 import { serializeApplication } from './serialize-job';
 
 export async function listApplicants(
@@ -18,7 +18,7 @@ export async function listApplicants(
   jobId: string,
   cursor: string | undefined,
 ): Promise<Page<Applicant>> {
-  const job = await getOfficeJob(context, office, jobId);
+  const job = await loadOfficeJob(context, office, jobId);
   const keyset = createKeyset([applications.createdAt, applications.id], 'desc', cursor);
   const rows = await context.db
     .select({ application: applications, candidate: candidateProfiles, email: users.email })

@@ -7,7 +7,15 @@ import type { JobWithOffice } from './serialize-job';
 
 type Titles = Record<Language, string>;
 
-function describeForCandidate(
+const STATUS_TITLES: Record<ApplicationStatus, Titles> = {
+  applied: { en: 'New application', fr: 'Nouvelle candidature' },
+  withdrawn: { en: 'Application withdrawn', fr: 'Candidature retirée' },
+  shortlisted: { en: 'You’re on the shortlist', fr: 'Votre candidature est présélectionnée' },
+  rejected: { en: 'Your application wasn’t selected', fr: 'Votre candidature n’a pas été retenue' },
+  hired: { en: 'You got the job', fr: 'Vous avez obtenu le poste' },
+};
+
+function createCandidateNotification(
   type: string,
   titles: Titles,
   { job, office }: JobWithOffice,
@@ -21,48 +29,33 @@ function describeForCandidate(
   };
 }
 
-function describeForOffice(
-  type: string,
-  titles: Titles,
+/** For the office, when a candidate applies or withdraws. */
+export function createApplicantNotification(
+  status: ApplicationStatus,
   { job }: JobWithOffice,
   candidate: CandidateRow,
 ): NotificationContent {
+  const titles = STATUS_TITLES[status];
   const body = `${getFullName(candidate)} · ${job.title}`;
   return {
-    type,
+    type: `application_${status}`,
     text: { en: { title: titles.en, body }, fr: { title: titles.fr, body } },
     link: createLink('Applicants', job.id),
     subjectUserId: candidate.userId,
   };
 }
 
-const STATUS_TITLES: Record<ApplicationStatus, Titles> = {
-  applied: { en: 'New application', fr: 'Nouvelle candidature' },
-  withdrawn: { en: 'Application withdrawn', fr: 'Candidature retirée' },
-  shortlisted: { en: 'You’re on the shortlist', fr: 'Votre candidature est présélectionnée' },
-  rejected: { en: 'Your application wasn’t selected', fr: 'Votre candidature n’a pas été retenue' },
-  hired: { en: 'You got the job', fr: 'Vous avez obtenu le poste' },
-};
-
-export function describeCandidateAction(
-  status: ApplicationStatus,
-  row: JobWithOffice,
-  candidate: CandidateRow,
-): NotificationContent {
-  return describeForOffice(`application_${status}`, STATUS_TITLES[status], row, candidate);
-}
-
-export function describeOfficeDecision(
+export function createDecisionNotification(
   status: ApplicationStatus,
   row: JobWithOffice,
 ): NotificationContent {
-  return describeForCandidate(`application_${status}`, STATUS_TITLES[status], row);
+  return createCandidateNotification(`application_${status}`, STATUS_TITLES[status], row);
 }
 
-export function describeJobClosed(row: JobWithOffice): NotificationContent {
+export function createJobClosedNotification(row: JobWithOffice): NotificationContent {
   const titles = {
     en: 'A job you applied to has closed',
     fr: 'Un poste auquel vous avez postulé est fermé',
   };
-  return describeForCandidate('job_closed', titles, row);
+  return createCandidateNotification('job_closed', titles, row);
 }

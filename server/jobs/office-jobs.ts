@@ -66,7 +66,7 @@ export async function listOfficeJobs(
   );
 }
 
-export async function getOfficeJob(
+export async function loadOfficeJob(
   context: Context,
   office: OfficeRow,
   jobId: string,

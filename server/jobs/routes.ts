@@ -16,7 +16,7 @@ import { changeApplicationStatus } from './change-application-status';
 import { closeJob } from './close-job';
 import { listApplicants } from './list-applicants';
 import { listApplications } from './list-applications';
-import { getOfficeJob, listOfficeJobs } from './office-jobs';
+import { listOfficeJobs, loadOfficeJob } from './office-jobs';
 import { editJob, postJob } from './save-job';
 import { serializeCandidateJob } from './serialize-job';
 
@@ -45,7 +45,7 @@ export function createJobRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     response.json(
       caller.role === 'office'
-        ? await getOfficeJob(context, caller.office, id)
+        ? await loadOfficeJob(context, caller.office, id)
         : serializeCandidateJob(
             await loadCandidateJob(context.db, caller.user.id, id),
             caller.candidate,

@@ -6,7 +6,7 @@ import { ConflictError } from '@/server/core/errors';
 import { assertProfileActive, lockOffice } from '@/server/profiles/lock-profile';
 import { CURRENCY_BY_COUNTRY } from '@/shared/rules/country';
 import type { JobTerms, OfficeJob } from '@/shared/schemas/jobs';
-import { getOfficeJob } from './office-jobs';
+import { loadOfficeJob } from './office-jobs';
 
 export async function postJob(
   context: Context,
@@ -31,7 +31,7 @@ export async function postJob(
       .onConflictDoNothing();
     return lockedOffice;
   });
-  return getOfficeJob(context, office, input.id);
+  return loadOfficeJob(context, office, input.id);
 }
 
 export async function editJob(
@@ -44,7 +44,7 @@ export async function editJob(
     .update(jobs)
     .set({ ...terms, salaryMinCents: salaryMin, salaryMaxCents: salaryMax })
     .where(and(eq(jobs.id, jobId), eq(jobs.officeId, office.id), eq(jobs.status, 'open')));
-  const job = await getOfficeJob(context, office, jobId);
+  const job = await loadOfficeJob(context, office, jobId);
   if (rowCount === 0) throw new ConflictError('job_closed', `job (${jobId}) is closed`);
   return job;
 }

@@ -4,36 +4,18 @@ import type { Participant } from '@/server/auth/require-user';
 import type { Context } from '@/server/core/context';
 import { ConflictError, NotFoundError } from '@/server/core/errors';
 import { enforceRateLimit, type RateLimit } from '@/server/core/rate-limit';
-import { notifyUser, type NotificationContent } from '@/server/notifications/notify-user';
-import { getFullName } from '@/server/profiles/serialize-candidate';
-import { createLink } from '@/shared/links';
+import { notifyUser } from '@/server/notifications/notify-user';
 import { HOUR_MS } from '@/shared/rules/time';
 import type { Message, SendMessageInput } from '@/shared/schemas/messages';
 import { serializeMessage } from './list-messages';
 import { loadConversation } from './load-conversation';
+import { createMessageNotification } from './notifications';
 
 const MESSAGE_RATE_LIMIT: RateLimit = {
   name: 'messages_per_user',
   maxCount: 120,
   windowMs: HOUR_MS,
 };
-
-function describeMessage(
-  sender: Participant,
-  bookingId: string,
-  text: string,
-): NotificationContent {
-  const name = sender.role === 'office' ? sender.office.name : getFullName(sender.candidate);
-  return {
-    type: 'message',
-    text: {
-      en: { title: `Message from ${name}`, body: text },
-      fr: { title: `Message de ${name}`, body: text },
-    },
-    link: createLink('Conversation', bookingId),
-    subjectUserId: sender.user.id,
-  };
-}
 
 export async function sendMessage(
   context: Context,
@@ -60,7 +42,12 @@ export async function sendMessage(
       .values({ id, bookingId, senderUserId, recipientUserId, text, createdAt: now })
       .onConflictDoNothing();
     if (rowCount === 1)
-      await notifyUser(tx, recipientUserId, describeMessage(sender, bookingId, text), now);
+      await notifyUser(
+        tx,
+        recipientUserId,
+        createMessageNotification(sender, bookingId, text),
+        now,
+      );
 
     const [message] = await tx
       .select()

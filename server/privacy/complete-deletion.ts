@@ -94,7 +94,7 @@ export async function completeDeletion(
     .catch((err: unknown) => logger.warn({ err }, 'deletion e-mail failed'));
 }
 
-export async function getCompletedDeletion(
+export async function loadCompletedDeletion(
   { db }: Context,
   userId: string,
 ): Promise<CompletedDeletion> {

@@ -4,7 +4,7 @@ import { serializeUser } from '@/server/auth/serialize-user';
 import type { Context } from '@/server/core/context';
 import { pageQuerySchema } from '@/shared/schemas/common';
 import { deletionParamsSchema } from '@/shared/schemas/deletion';
-import { completeDeletion, getCompletedDeletion } from './complete-deletion';
+import { completeDeletion, loadCompletedDeletion } from './complete-deletion';
 import { exportAccount } from './export-account';
 import { listDeletionRequests } from './list-deletion-requests';
 import { requestDeletion, withdrawDeletionRequest } from './request-deletion';
@@ -39,7 +39,7 @@ export function createPrivacyRouter(context: Context): Router {
     const coordinator = await requireCoordinator(context, request);
     const { userId } = deletionParamsSchema.parse(request.params);
     await completeDeletion(context, userId, coordinator.id);
-    response.json(await getCompletedDeletion(context, userId));
+    response.json(await loadCompletedDeletion(context, userId));
   });
 
   return router;

@@ -1,6 +1,6 @@
 import type { CandidateRow, OfficeRow } from '@/drizzle/schema/profiles';
 import { DISTANCE_UNIT_BY_COUNTRY } from '@/shared/rules/country';
-import { approximateDistance, calculateDistanceMeters } from '@/shared/rules/distance';
+import { calculateDistanceMeters, roundUpDistance } from '@/shared/rules/distance';
 import type { CandidateProfile, CandidateSummary } from '@/shared/schemas/profiles';
 
 type CandidateName = Pick<CandidateRow, 'firstName' | 'lastName'>;
@@ -31,10 +31,7 @@ export function serializeCandidateSummary(
     id: candidate.userId,
     name: nameFormat === 'full' ? getFullName(candidate) : getAbbreviatedName(candidate),
     profession: candidate.profession,
-    approximateDistance: approximateDistance(
-      calculateDistanceMeters(candidate, office),
-      distanceUnit,
-    ),
+    approximateDistance: roundUpDistance(calculateDistanceMeters(candidate, office), distanceUnit),
     distanceUnit,
     yearsOfExperience: candidate.yearsOfExperience,
     software: candidate.software,

@@ -2,8 +2,8 @@ import { Router } from 'express';
 import { requireCandidate, requireUser } from '@/server/auth/require-user';
 import type { Context } from '@/server/core/context';
 import { idParamsSchema } from '@/shared/schemas/common';
-import { getOfficeReliability } from './get-office-reliability';
-import { getCandidateReliability, loadCandidateReliabilities } from './load-reliability';
+import { getCandidateReliability, loadCandidateReliabilities } from './load-candidate-reliability';
+import { loadOfficeReliability } from './load-office-reliability';
 
 export function createReliabilityRouter(context: Context): Router {
   const router = Router();
@@ -17,7 +17,7 @@ export function createReliabilityRouter(context: Context): Router {
   router.get('/offices/:id/reliability', async (request, response) => {
     const viewer = await requireUser(context, request);
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await getOfficeReliability(context, viewer, id));
+    response.json(await loadOfficeReliability(context, viewer, id));
   });
 
   return router;

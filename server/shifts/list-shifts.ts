@@ -9,7 +9,7 @@ import type { ShiftStatus } from '@/shared/enums';
 import type { Page } from '@/shared/schemas/common';
 import type { ShiftListQuery } from '@/shared/schemas/postings';
 import type { CandidateShift, OfficeShiftListItem } from '@/shared/schemas/shifts';
-import { IS_LATEST_BOOKING } from './latest-booking';
+import { isLatestBooking } from './latest-booking';
 import { serializeOfficeShifts } from './serialize-office-shifts';
 import { serializeCandidateShift } from './serialize-shift';
 
@@ -61,7 +61,7 @@ export async function listCandidateShifts(
     .where(
       and(
         eq(bookings.candidateId, candidate.userId),
-        IS_LATEST_BOOKING,
+        isLatestBooking,
         inArray(shifts.status, status),
         keyset.condition,
       ),

@@ -9,13 +9,13 @@ import { listVerifiedCredentials } from '@/server/credentials/list-verified-cred
 import {
   getCandidateReliability,
   loadCandidateReliabilities,
-} from '@/server/reliability/load-reliability';
+} from '@/server/reliability/load-candidate-reliability';
 import { FILE_ACCESS_PERIOD_MS } from '@/shared/rules/credentials';
 import { addMilliseconds } from '@/shared/rules/time';
 import type { BookedCandidateDetails, OfficeShiftDetail } from '@/shared/schemas/shifts';
 import { serializeOfficeShifts } from './serialize-office-shifts';
 
-async function loadCandidateDetails(
+async function loadBookedCandidateDetails(
   { db, clock }: Context,
   { candidateId, endsAt }: ShiftRow,
 ): Promise<BookedCandidateDetails | null> {
@@ -48,5 +48,5 @@ export async function loadOfficeShift(
   if (!shift) throw new NotFoundError('shift', shiftId);
 
   const officeShift = await serializeOfficeShifts(context.db, office, [shift]).then(getSingleRow);
-  return { ...officeShift, candidateDetails: await loadCandidateDetails(context, shift) };
+  return { ...officeShift, candidateDetails: await loadBookedCandidateDetails(context, shift) };
 }

@@ -64,7 +64,7 @@ export function createNoShowNotification(
   };
 }
 
-export function createUnfilledWarning(record: ShiftWithOffice): NotificationContent {
+export function createStillOpenNotification(record: ShiftWithOffice): NotificationContent {
   const { id, profession } = record.shift;
   return {
     type: 'shift_still_open',

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { requireOffice, requireParticipant } from '@/server/auth/require-user';
 import { cancelBooking } from '@/server/bookings/cancel-booking';
 import type { Context } from '@/server/core/context';
-import { getFeedShift } from '@/server/feed/get-feed-shift';
+import { loadFeedShiftDetail } from '@/server/feed/load-feed-shift-detail';
 import { idParamsSchema } from '@/shared/schemas/common';
 import {
   postingSchema,
@@ -55,7 +55,7 @@ export function createShiftRouter(context: Context): Router {
     response.json(
       caller.role === 'office'
         ? await loadOfficeShift(context, caller.office, id)
-        : await getFeedShift(context, caller.candidate, id),
+        : await loadFeedShiftDetail(context, caller.candidate, id),
     );
   });
 

@@ -12,7 +12,7 @@ import {
 } from '@/server/profiles/serialize-candidate';
 import { serializeTimeEntry } from '@/server/timesheets/serialize-time-entry';
 import type { CandidateReference, OfficeBooking, OfficeShift } from '@/shared/schemas/shifts';
-import { IS_LATEST_BOOKING } from './latest-booking';
+import { isLatestBooking } from './latest-booking';
 import { serializeShift } from './serialize-shift';
 
 async function loadBookingsByShiftId(
@@ -36,7 +36,7 @@ async function loadBookingsByShiftId(
     .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
     .leftJoin(candidateProfiles, eq(candidateProfiles.userId, bookings.candidateId))
     .leftJoin(timeEntries, eq(timeEntries.bookingId, bookings.id))
-    .where(and(inArray(bookings.shiftId, shiftIds), IS_LATEST_BOOKING));
+    .where(and(inArray(bookings.shiftId, shiftIds), isLatestBooking));
   return new Map(
     rows.map(({ booking, shift, candidate, entry, hasCancellationRequest }) => [
       booking.shiftId,

@@ -8,7 +8,7 @@ import { notifyUser } from '@/server/notifications/notify-user';
 import { UNFILLED_WARNING_LEAD_MS } from '@/shared/rules/attendance';
 import { addMilliseconds } from '@/shared/rules/time';
 import { lockShift } from './lock-shift';
-import { createUnfilledNotification, createUnfilledWarning } from './notifications';
+import { createStillOpenNotification, createUnfilledNotification } from './notifications';
 import { markShiftCancelled } from './transitions';
 
 async function cancelUnfilledShifts({ db, clock }: Context): Promise<void> {
@@ -49,7 +49,7 @@ async function warnAboutUnfilledShifts({ db, clock }: Context): Promise<void> {
     );
 
   for (const { shift, office, deduplicationKey } of dueWarnings) {
-    const content = { ...createUnfilledWarning({ shift, office }), deduplicationKey };
+    const content = { ...createStillOpenNotification({ shift, office }), deduplicationKey };
     await notifyUser(db, office.ownerUserId, content, now);
   }
 }

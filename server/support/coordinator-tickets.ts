@@ -148,7 +148,7 @@ async function loadReportedMessages(
   }));
 }
 
-export async function getCoordinatorTicket(
+export async function loadCoordinatorTicket(
   { db }: Context,
   ticketId: string,
 ): Promise<CoordinatorTicketDetail> {

@@ -4,7 +4,7 @@ import type { Context } from '@/server/core/context';
 import { enforceRateLimit, type RateLimit } from '@/server/core/rate-limit';
 import { HOUR_MS } from '@/shared/rules/time';
 import type { CreateTicketInput, SupportTicket } from '@/shared/schemas/support';
-import { getOwnTicket } from './own-tickets';
+import { loadOwnTicket } from './own-tickets';
 import { resolveReportSubject } from './resolve-report-subject';
 
 const TICKET_RATE_LIMIT: RateLimit = { name: 'tickets_per_user', maxCount: 30, windowMs: HOUR_MS };
@@ -30,5 +30,5 @@ export async function createTicket(
       createdAt: clock.now(),
     })
     .onConflictDoNothing();
-  return getOwnTicket(context, author, id);
+  return loadOwnTicket(context, author, id);
 }

@@ -9,7 +9,7 @@ import type { Page } from '@/shared/schemas/common';
 import type { SupportTicket } from '@/shared/schemas/support';
 import { serializeTicket } from './serialize-ticket';
 
-export async function getOwnTicket(
+export async function loadOwnTicket(
   { db }: Context,
   author: Account,
   ticketId: string,

@@ -4,10 +4,10 @@ import type { Context } from '@/server/core/context';
 import { idParamsSchema, pageQuerySchema, reasonBodySchema } from '@/shared/schemas/common';
 import { answerTicketSchema, createTicketSchema } from '@/shared/schemas/support';
 import { answerTicket } from './answer-ticket';
-import { getCoordinatorTicket, listTicketQueue } from './coordinator-tickets';
+import { listTicketQueue, loadCoordinatorTicket } from './coordinator-tickets';
 import { createTicket } from './create-ticket';
 import { declineCancellation, releaseCancellation } from './decide-cancellation';
-import { getOwnTicket, listOwnTickets } from './own-tickets';
+import { listOwnTickets, loadOwnTicket } from './own-tickets';
 
 export function createSupportRouter(context: Context): Router {
   const router = Router();
@@ -32,8 +32,8 @@ export function createSupportRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     response.json(
       caller.user.role === 'coordinator'
-        ? await getCoordinatorTicket(context, id)
-        : await getOwnTicket(context, caller, id),
+        ? await loadCoordinatorTicket(context, id)
+        : await loadOwnTicket(context, caller, id),
     );
   });
 
@@ -42,14 +42,14 @@ export function createSupportRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     const { answer } = answerTicketSchema.parse(request.body);
     await answerTicket(context, coordinator.id, id, answer);
-    response.json(await getCoordinatorTicket(context, id));
+    response.json(await loadCoordinatorTicket(context, id));
   });
 
   router.post('/support-tickets/:id/release', async (request, response) => {
     const coordinator = await requireCoordinator(context, request);
     const { id } = idParamsSchema.parse(request.params);
     await releaseCancellation(context, coordinator.id, id);
-    response.json(await getCoordinatorTicket(context, id));
+    response.json(await loadCoordinatorTicket(context, id));
   });
 
   router.post('/support-tickets/:id/decline', async (request, response) => {
@@ -57,7 +57,7 @@ export function createSupportRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     const { reason } = reasonBodySchema.parse(request.body);
     await declineCancellation(context, coordinator.id, id, reason);
-    response.json(await getCoordinatorTicket(context, id));
+    response.json(await loadCoordinatorTicket(context, id));
   });
 
   return router;

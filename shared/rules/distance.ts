@@ -43,7 +43,7 @@ export function calculateBoundingBox(center: Coordinates, radiusMeters: number):
 }
 
 /** Rounds up to a multiple of 5 `unit`, so that an office cannot locate a candidate's home. */
-export function approximateDistance(distanceMeters: number, unit: DistanceUnit): number {
+export function roundUpDistance(distanceMeters: number, unit: DistanceUnit): number {
   const stepCount = Math.ceil(distanceMeters / METERS_PER_UNIT[unit] / APPROXIMATE_DISTANCE_STEP);
   return Math.max(1, stepCount) * APPROXIMATE_DISTANCE_STEP;
 }

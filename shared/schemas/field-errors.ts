@@ -31,7 +31,7 @@ export function addFieldError(
   return z.NEVER;
 }
 
-function describeIssue(issue: z.core.$ZodIssue): ErrorDetail {
+function convertToErrorDetail(issue: z.core.$ZodIssue): ErrorDetail {
   const { message } = issue;
   switch (issue.code) {
     case 'custom':
@@ -59,7 +59,7 @@ function describeIssue(issue: z.core.$ZodIssue): ErrorDetail {
 export function getFieldErrors(error: z.ZodError): FieldErrors {
   const fields: FieldErrors = {};
   for (const issue of error.issues) {
-    fields[String(issue.path[0] ?? 'body')] ??= describeIssue(issue);
+    fields[String(issue.path[0] ?? 'body')] ??= convertToErrorDetail(issue);
   }
   return fields;
 }

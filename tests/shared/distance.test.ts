@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
   METERS_PER_UNIT,
-  approximateDistance,
   calculateBoundingBox,
   calculateDistanceMeters,
+  roundUpDistance,
 } from '@/shared/rules/distance';
 
 fc.configureGlobal({ seed: 1 });
@@ -60,5 +60,5 @@ it.each([
   [5001, 10, 'km'],
   [8100, 10, 'mi'],
 ] as const)('rounds %i m up to %i %s', (meters, expectedDistance, unit) => {
-  expect(approximateDistance(meters, unit)).toBe(expectedDistance);
+  expect(roundUpDistance(meters, unit)).toBe(expectedDistance);
 });

@@ -3,8 +3,8 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createNamedDatabase, dropDatabase, getDatabaseUrl } from '@/dev/server/databases';
 import { bundleServer } from '@/scripts/bundle-server';
-import { migrateDatabase } from '@/server/core/database';
 import { exitWithError } from '@/server/core/exit-with-error';
+import { migrateDatabase } from '@/server/core/migrate-database';
 
 /** Creates the migrated template database and the server bundles that every test server uses. */
 export default async function setUpTestRun() {

@@ -27,7 +27,7 @@ async function findPreviousRejectReason(
   return event?.note ?? null;
 }
 
-export async function getCredentialReview({ db }: Context, id: string): Promise<CredentialReview> {
+export async function loadCredentialReview({ db }: Context, id: string): Promise<CredentialReview> {
   const row = await loadCredential(db, id);
   const { credential, candidate } = row;
   const allCredentials = await loadCredentials(db, [candidate.userId]);

@@ -10,7 +10,7 @@ import { listUpcomingShiftIds } from './list-upcoming-shifts';
 import { loadAccount } from './load-accounts';
 import { formatCoordinatorTimestamp, serializeUserSummary } from './serialize-user-summary';
 
-export async function getUserDetail({ db, clock }: Context, userId: string): Promise<UserDetail> {
+export async function loadUserDetail({ db, clock }: Context, userId: string): Promise<UserDetail> {
   const account = await loadAccount(db, userId);
   const { user, candidate, office } = account;
   const credentials = await loadCredentials(db, [userId]);

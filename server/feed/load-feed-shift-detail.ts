@@ -31,7 +31,7 @@ async function listOtherDates(
   return rows.map((row) => serializeFeedShift(row, candidate));
 }
 
-export async function getFeedShift(
+export async function loadFeedShiftDetail(
   context: Context,
   candidate: CandidateRow,
   shiftId: string,

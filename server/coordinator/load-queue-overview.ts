@@ -22,7 +22,7 @@ async function summarizeQueue(
   return { count: rowCount, waitingSince: oldestAt && formatCoordinatorTimestamp(oldestAt) };
 }
 
-export async function getQueueOverview({ db }: Context): Promise<QueueOverview> {
+export async function loadQueueOverview({ db }: Context): Promise<QueueOverview> {
   return {
     credentials: await summarizeQueue(db, credentials.createdAt, eq(credentials.status, 'pending')),
     disputes: await summarizeQueue(db, timeEntries.disputedAt, eq(timeEntries.status, 'disputed')),
