@@ -5,7 +5,8 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useOfferShift } from '@/hooks/offers';
 import { useFormat } from '@/lib/i18n/use-format';
-import { subtractIntervals, type Interval } from '@/shared/rules/availability';
+import { subtractIntervals } from '@/shared/rules/availability';
+import type { Interval } from '@/shared/rules/time';
 import type { CandidateSummary } from '@/shared/schemas/profiles';
 import type { Shift } from '@/shared/schemas/shifts';
 

@@ -5,8 +5,7 @@ import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
 import { pickTerms } from '@/server/bookings/booked-terms';
 import type { Context } from '@/server/core/context';
 import { getSingleRow } from '@/server/core/database';
-import { calculatePayCents } from '@/shared/rules/money';
-import { calculateWorkedMinutes } from '@/shared/rules/time';
+import { calculateEntryTotals } from '@/server/timesheets/worked-times';
 import { insertShift, type ShiftValues } from './shifts';
 
 interface BookedShift {
@@ -57,7 +56,6 @@ export async function insertWorkedShift(
   const clockInAt = entryValues.clockInAt ?? shift.startsAt;
   const clockOutAt = entryValues.clockOutAt ?? shift.endsAt;
   const breakMinutes = entryValues.breakMinutes ?? shift.breakMinutes;
-  const workedMinutes = calculateWorkedMinutes(clockInAt, clockOutAt, breakMinutes);
   const entry = await context.db
     .insert(timeEntries)
     .values({
@@ -70,8 +68,7 @@ export async function insertWorkedShift(
       clockInAt,
       clockOutAt,
       breakMinutes,
-      workedMinutes,
-      payCents: calculatePayCents(workedMinutes, shift.hourlyRateCents),
+      ...calculateEntryTotals({ clockInAt, clockOutAt, breakMinutes }, shift.hourlyRateCents),
       submittedAt: clockOutAt,
       ...entryValues,
     })

@@ -1,8 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
+import { isHeldShift } from '@/server/shifts/shift-conditions';
 import type { Coordinates } from '@/shared/rules/distance';
 import { TORONTO } from '../factories/accounts';
 
@@ -15,7 +16,7 @@ export async function findWorkCoordinates(
     .select({ lat: offices.lat, lng: offices.lng })
     .from(shifts)
     .innerJoin(offices, eq(offices.id, shifts.officeId))
-    .where(and(eq(shifts.candidateId, user.id), inArray(shifts.status, ['filled', 'in_progress'])))
+    .where(and(eq(shifts.candidateId, user.id), isHeldShift))
     .orderBy(shifts.startsAt)
     .limit(1);
   const { lat, lng } = bookedOffice ?? office ?? candidate ?? TORONTO;

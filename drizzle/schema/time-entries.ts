@@ -38,6 +38,7 @@ export const timeEntries = pgTable(
       .references(() => offices.id),
     shiftStartsAt: timestamp(INSTANT).notNull(),
     status: timeEntryStatusEnum().notNull(),
+    /** Identifies the times and flags. Approval and dispute leave it unchanged. */
     version: integer().notNull().default(1),
     clockInAt: timestamp(INSTANT).notNull(),
     clockOutAt: timestamp(INSTANT),

@@ -1,9 +1,7 @@
 import type { NotificationContent } from '@/server/notifications/notify-user';
-import { describeShiftTime } from '@/server/shifts/describe-shift-time';
+import { describeShiftTerms } from '@/server/shifts/describe-shift';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
-import { FORMATTERS } from '@/shared/format';
 import { createLink } from '@/shared/links';
-import { convertToDecimal } from '@/shared/rules/money';
 
 export function getMatchAlertKey(fanOutId: string): string {
   return `match_alert:${fanOutId}`;
@@ -12,10 +10,9 @@ export function getMatchAlertKey(fanOutId: string): string {
 /** `record` holds the earliest of the fan-out's `shiftCount` shifts. */
 export function createMatchAlert(record: ShiftWithOffice, shiftCount: number): NotificationContent {
   const { shift, office } = record;
-  const rate = convertToDecimal(shift.hourlyRateCents);
   const terms = {
-    en: `${describeShiftTime(record, 'en')} · ${FORMATTERS.en.formatMoney(rate)}/h · ${office.city}`,
-    fr: `${describeShiftTime(record, 'fr')} · ${FORMATTERS.fr.formatMoney(rate)}/h · ${office.city}`,
+    en: `${describeShiftTerms(record, 'en')} · ${office.city}`,
+    fr: `${describeShiftTerms(record, 'fr')} · ${office.city}`,
   };
   const singleShiftText = {
     en: { title: `New shift at ${office.name}`, body: terms.en },

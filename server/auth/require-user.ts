@@ -7,18 +7,12 @@ import {
   type OfficeRow,
 } from '@/drizzle/schema/profiles';
 import { sessions, users, type UserRow } from '@/drizzle/schema/users';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { definePreparedQuery } from '@/server/core/database';
 import { ConflictError, HttpError } from '@/server/core/errors';
 import { ROLES, type Role } from '@/shared/enums';
 import { readSessionId } from './sessions';
-
-/** A user with the profile of their role. The profile is null until onboarding is complete. */
-export interface Account {
-  user: UserRow;
-  candidate: CandidateRow | null;
-  office: OfficeRow | null;
-}
 
 export interface Caller extends Account {
   sessionId: string;

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
 import { users } from '@/drizzle/schema/users';
+import { loadAccounts } from '@/server/accounts/load-accounts';
 import type { Context } from '@/server/core/context';
 import { HttpError } from '@/server/core/errors';
 import type { SignInResult, VerifyCodeInput } from '@/shared/schemas/auth';
@@ -23,12 +23,7 @@ export async function signIn(
         .values({ email, role, language, createdAt: now })
         .onConflictDoNothing();
     }
-    const [account] = await tx
-      .select({ user: users, candidate: candidateProfiles, office: offices })
-      .from(users)
-      .leftJoin(candidateProfiles, eq(candidateProfiles.userId, users.id))
-      .leftJoin(offices, eq(offices.ownerUserId, users.id))
-      .where(eq(users.email, email));
+    const [account] = await loadAccounts(tx, eq(users.email, email));
 
     if (!account)
       throw new HttpError(403, 'forbidden', 'role (coordinator) cannot be chosen at sign-up');

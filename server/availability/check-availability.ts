@@ -3,10 +3,14 @@ import { availabilityBlocks } from '@/drizzle/schema/availability';
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import type { Transaction } from '@/server/core/database';
 import { ConflictError, ValidationError } from '@/server/core/errors';
-import { getDateInZone, resolveTimeRange, type TimeRange } from '@/server/core/time-zone';
+import {
+  getDateInZone,
+  resolveTimeRange,
+  serializeTimeRange,
+  type TimeRange,
+} from '@/server/core/time-zone';
 import { getLastAvailabilityDate } from '@/shared/rules/availability';
 import type { UpdateAvailabilityInput } from '@/shared/schemas/availability';
-import { serializeInterval } from './serialize-availability';
 
 /** A block must end after `now`, and start at most 60 days after today in `timezone`. */
 export function assertWithinCalendar(
@@ -61,7 +65,7 @@ export async function assertNoOverlap(
     .limit(1);
   if (!conflictingBlock) return;
 
-  const { startsAt, endsAt } = serializeInterval(conflictingBlock, candidate.timezone);
+  const { startsAt, endsAt } = serializeTimeRange(conflictingBlock, candidate.timezone);
   throw new ConflictError(
     'availability_overlap',
     `the block overlaps block (${conflictingBlock.id}) from ${startsAt} to ${endsAt}`,

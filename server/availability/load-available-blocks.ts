@@ -1,13 +1,12 @@
 import { inArray } from 'drizzle-orm';
 import { availabilityBlocks } from '@/drizzle/schema/availability';
 import type { Database } from '@/server/core/database';
-import { getDateInZone } from '@/server/core/time-zone';
+import { getDateInZone, serializeTimeRange } from '@/server/core/time-zone';
 import { countIntervalMinutes, hasOverlap, subtractIntervals } from '@/shared/rules/availability';
 import type { AvailableBlock } from '@/shared/schemas/availability';
 import { loadCandidateListings } from './load-candidates';
 import { bookedShifts, isBookedDuringBlock } from './search-conditions';
 import type { SearchCriteria } from './search-queries';
-import { serializeInterval } from './serialize-availability';
 
 /** In the order of `blockIds`, without any block that was deleted or booked after the id query. */
 export async function loadAvailableBlocks(
@@ -37,7 +36,7 @@ export async function loadAvailableBlocks(
     const bookedRanges = blockRows.flatMap(({ bookedRange }) => bookedRange ?? []);
     const freeIntervals = subtractIntervals(block, bookedRanges)
       .filter((interval) => hasOverlap(interval, period))
-      .map((interval) => serializeInterval(interval, office.timezone));
+      .map((interval) => serializeTimeRange(interval, office.timezone));
     const [longestInterval] = [...freeIntervals].sort(
       (first, second) => countIntervalMinutes(second) - countIntervalMinutes(first),
     );

@@ -4,11 +4,11 @@ import { bookings } from '@/drizzle/schema/bookings';
 import { offices, type CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
-import { getDateInZone, resolveDateRange } from '@/server/core/time-zone';
+import { getDateInZone, resolveDateRange, serializeTimeRange } from '@/server/core/time-zone';
 import { getLastAvailabilityDate } from '@/shared/rules/availability';
 import { addDays, getWeekStart } from '@/shared/rules/calendar';
 import type { AvailabilityCalendar } from '@/shared/schemas/availability';
-import { serializeAvailabilityBlock, serializeInterval } from './serialize-availability';
+import { serializeAvailabilityBlock } from './serialize-availability';
 
 export async function loadCalendar(
   { db, clock }: Context,
@@ -51,8 +51,8 @@ export async function loadCalendar(
     bookings: bookingRows.map((row) => ({
       id: row.id,
       officeName: row.officeName,
-      ...serializeInterval(row, timezone),
-      officeInterval: serializeInterval(row, row.officeTimezone),
+      ...serializeTimeRange(row, timezone),
+      officeInterval: serializeTimeRange(row, row.officeTimezone),
     })),
   };
 }

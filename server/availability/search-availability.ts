@@ -1,11 +1,9 @@
-import { and, eq } from 'drizzle-orm';
 import type { OfficeRow } from '@/drizzle/schema/profiles';
-import { shifts } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
 import type { Database } from '@/server/core/database';
-import { NotFoundError } from '@/server/core/errors';
 import { createPage, decodeCursor } from '@/server/core/pagination';
 import { resolveDateRange, type TimeRange } from '@/server/core/time-zone';
+import { loadOwnShift } from '@/server/shifts/load-office-shift';
 import { listDates } from '@/shared/rules/calendar';
 import type {
   AvailabilityCounts,
@@ -73,11 +71,7 @@ export async function searchShiftAvailability(
   shiftId: string,
   cursor: string | undefined,
 ): Promise<Page<AvailableBlock>> {
-  const [shift] = await db
-    .select()
-    .from(shifts)
-    .where(and(eq(shifts.id, shiftId), eq(shifts.officeId, office.id)));
-  if (!shift) throw new NotFoundError('shift', shiftId);
+  const shift = await loadOwnShift(db, office, shiftId);
   return loadResultPage(
     db,
     { office, profession: shift.profession, period: shift },

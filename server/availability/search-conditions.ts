@@ -6,7 +6,6 @@ import { candidateProfiles } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { buildDistanceSql } from '@/server/geo/distance-sql';
 import { MAX_BLOCK_HOURS, SEARCH_RADIUS_METERS } from '@/shared/rules/availability';
-import type { BoundingBox } from '@/shared/rules/distance';
 import { buildReachableCondition } from './candidate-visibility';
 
 /** The office, its location and the period that it searches. The shifts table fits as it is. */
@@ -53,12 +52,4 @@ export function buildAvailableCondition(search: SqlSearch, coverage: Coverage): 
     AND (SELECT ${buildReachableCondition(search.officeId)} FROM ${candidateProfiles}
       WHERE ${candidateProfiles.userId} = ${blocks.candidateId})
     AND ${buildCoverageCondition(search, coverage)}`;
-}
-
-/** Lets the search index discard distant blocks without reading their rows. */
-export function buildBoundingBoxCondition(
-  box: Record<keyof BoundingBox, SQLWrapper | number>,
-): SQL {
-  return sql`${blocks.lat} BETWEEN ${box.minLat} AND ${box.maxLat}
-    AND ${blocks.lng} BETWEEN ${box.minLng} AND ${box.maxLng}`;
 }

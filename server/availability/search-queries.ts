@@ -5,16 +5,13 @@ import { availabilityBlocks as blocks } from '@/drizzle/schema/availability';
 import { favorites } from '@/drizzle/schema/favorites';
 import type { OfficeRow } from '@/drizzle/schema/profiles';
 import { definePreparedQuery, getSingleRow, type Database } from '@/server/core/database';
-import { PAGE_QUERY_LIMIT } from '@/server/core/pagination';
+import { NIL_UUID, PAGE_QUERY_LIMIT } from '@/server/core/pagination';
 import type { TimeRange } from '@/server/core/time-zone';
+import { buildBoundingBoxCondition } from '@/server/geo/distance-sql';
 import type { Profession } from '@/shared/enums';
 import { SEARCH_RADIUS_METERS } from '@/shared/rules/availability';
 import { calculateBoundingBox } from '@/shared/rules/distance';
-import {
-  buildAvailableCondition,
-  buildBoundingBoxCondition,
-  type Coverage,
-} from './search-conditions';
+import { buildAvailableCondition, type Coverage } from './search-conditions';
 
 export interface SearchCriteria {
   office: OfficeRow;
@@ -38,7 +35,7 @@ interface BlockIdsQuery {
 const KEY_BEFORE_FIRST_RESULT: SearchKey = {
   isFavorite: true,
   startsAt: new Date(0),
-  id: '00000000-0000-0000-0000-000000000000',
+  id: NIL_UUID,
 };
 
 const { placeholder } = sql;
@@ -50,7 +47,7 @@ const search = {
   startsAt: placeholder('startsAt'),
   endsAt: placeholder('endsAt'),
 };
-const isInBoundingBox = buildBoundingBoxCondition({
+const isInBoundingBox = buildBoundingBoxCondition(blocks, {
   minLat: placeholder('minLat'),
   maxLat: placeholder('maxLat'),
   minLng: placeholder('minLng'),

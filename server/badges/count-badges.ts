@@ -7,7 +7,7 @@ import { shifts } from '@/drizzle/schema/shifts';
 import { supportTickets } from '@/drizzle/schema/support';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { users } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import { buildNotBlockedCondition } from '@/server/blocks/check-block';
 import type { Context } from '@/server/core/context';
 import type { BadgeCounts } from '@/shared/schemas/badges';

@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { userBlocks } from '@/drizzle/schema/blocks';
 import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
+import { buildAccountCondition } from '@/server/accounts/account';
 import type { Participant } from '@/server/auth/require-user';
 import { buildNameFormatSql } from '@/server/availability/candidate-visibility';
 import type { Queryable } from '@/server/core/database';
@@ -17,9 +18,7 @@ const TARGET_COLUMNS = { candidate: userBlocks.officeId, office: userBlocks.cand
 export function buildOwnBlockCondition(caller: Participant, targetId?: string): SQL | undefined {
   return and(
     eq(userBlocks.blockedBy, caller.role),
-    caller.role === 'office'
-      ? eq(userBlocks.officeId, caller.office.id)
-      : eq(userBlocks.candidateId, caller.candidate.userId),
+    buildAccountCondition(userBlocks, caller),
     targetId === undefined ? undefined : eq(TARGET_COLUMNS[caller.role], targetId),
   );
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import { bookings, type BookingRow } from '@/drizzle/schema/bookings';
 import { offices, type CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
@@ -9,6 +9,7 @@ import { NotFoundError } from '@/server/core/errors';
 import { PAGE_QUERY_LIMIT, createKeyset, createPage } from '@/server/core/pagination';
 import { formatTimestamp } from '@/server/core/time-zone';
 import { serializeCandidateShift, type ShiftWithOffice } from '@/server/shifts/serialize-shift';
+import { isHeldShift } from '@/server/shifts/shift-conditions';
 import { serializeTimeEntry } from '@/server/timesheets/serialize-time-entry';
 import { getCorrectionDeadline } from '@/shared/rules/deadlines';
 import type { Booking, BookingListQuery } from '@/shared/schemas/bookings';
@@ -70,11 +71,7 @@ function buildPeriodCondition(
     );
   }
   // Matches the partial index of shifts_no_overlap, so that no past booking is read.
-  return and(
-    eq(shifts.candidateId, candidateId),
-    inArray(shifts.status, ['filled', 'in_progress']),
-    isNull(bookings.endedAt),
-  );
+  return and(eq(shifts.candidateId, candidateId), isHeldShift, isNull(bookings.endedAt));
 }
 
 export async function listBookings(

@@ -2,7 +2,7 @@ import type { Transaction } from '@/server/core/database';
 import { formatTimestamp } from '@/server/core/time-zone';
 import { notifyUser, type NotificationContent } from '@/server/notifications/notify-user';
 import { getFullName } from '@/server/profiles/serialize-candidate';
-import { describeShiftTime } from '@/server/shifts/describe-shift-time';
+import { describeShiftTime } from '@/server/shifts/describe-shift';
 import type { Language } from '@/shared/enums';
 import { FORMATTERS } from '@/shared/format';
 import { createLink } from '@/shared/links';

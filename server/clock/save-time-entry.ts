@@ -10,7 +10,7 @@ import {
 } from '@/server/bookings/notify-participants';
 import { getSingleRow, type Transaction } from '@/server/core/database';
 import { expireCancellationTicket } from '@/server/shifts/transitions';
-import { calculateEntryTotals } from '@/server/timesheets/worked-times';
+import { calculateEntryTotals, copyOriginalTimes } from '@/server/timesheets/worked-times';
 import { isChangeDisputed, isEndedByPerson, isFinalEntry } from '@/shared/rules/corrections';
 import { TIME_ENTRY_CHANGED, TIME_ENTRY_ESCALATED, TIME_ENTRY_SUBMITTED } from './notifications';
 
@@ -41,11 +41,7 @@ function getOriginalColumns(
   if (!entry || entry.originalClockInAt) return {};
   const isReviewed = entry.disputeCause === 'office' || isFinalEntry(entry);
   if (!isReviewed && !changes.editReason) return {};
-  return {
-    originalClockInAt: entry.clockInAt,
-    originalClockOutAt: entry.clockOutAt,
-    originalBreakMinutes: entry.breakMinutes,
-  };
+  return copyOriginalTimes(entry);
 }
 
 /** Moves the shift to the entry's stage. For a shift cancelled as no_clock_in, this reverses that. */

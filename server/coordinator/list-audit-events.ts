@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
+import { formatCoordinatorTimestamp } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { PAGE_QUERY_LIMIT, createKeyset, createPage } from '@/server/core/pagination';
 import type { AuditEvent } from '@/shared/schemas/audit';
 import type { Page } from '@/shared/schemas/common';
-import { loadUserSummaries } from './load-accounts';
-import { formatCoordinatorTimestamp } from './serialize-user-summary';
+import { loadUserSummaries } from './load-user-summaries';
 
 /** Newest first. With `subjectUserId`, only the events about that user. */
 export async function listAuditEvents(
@@ -13,16 +13,17 @@ export async function listAuditEvents(
   subjectUserId: string | undefined,
   cursor: string | undefined,
 ): Promise<Page<AuditEvent>> {
-  const { condition, order } = createKeyset(
-    [auditEvents.createdAt, auditEvents.id],
-    'desc',
-    cursor,
-  );
+  const keyset = createKeyset([auditEvents.createdAt, auditEvents.id], 'desc', cursor);
   const events = await db
     .select()
     .from(auditEvents)
-    .where(and(subjectUserId ? eq(auditEvents.subjectUserId, subjectUserId) : undefined, condition))
-    .orderBy(...order)
+    .where(
+      and(
+        subjectUserId ? eq(auditEvents.subjectUserId, subjectUserId) : undefined,
+        keyset.condition,
+      ),
+    )
+    .orderBy(...keyset.order)
     .limit(PAGE_QUERY_LIMIT);
   const getUser = await loadUserSummaries(
     db,

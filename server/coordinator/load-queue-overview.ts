@@ -4,10 +4,10 @@ import { credentials } from '@/drizzle/schema/credentials';
 import { supportTickets } from '@/drizzle/schema/support';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { users } from '@/drizzle/schema/users';
+import { formatCoordinatorTimestamp } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { getSingleRow, type Queryable } from '@/server/core/database';
 import type { QueueOverview, QueueSummary } from '@/shared/schemas/queues';
-import { formatCoordinatorTimestamp } from './serialize-user-summary';
 
 async function summarizeQueue(
   db: Queryable,

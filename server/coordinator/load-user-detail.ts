@@ -1,14 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { supportTickets } from '@/drizzle/schema/support';
-import { getAccountTimezone } from '@/server/auth/serialize-user';
+import { formatCoordinatorTimestamp, getAccountTimezone } from '@/server/accounts/account';
+import { listUpcomingShiftIds } from '@/server/accounts/list-upcoming-shifts';
+import { loadAccount } from '@/server/accounts/load-accounts';
 import type { Context } from '@/server/core/context';
 import { loadCredentials } from '@/server/credentials/load-credentials';
 import { serializeCredential } from '@/server/credentials/serialize-credential';
 import { formatAddress } from '@/shared/rules/address';
 import type { UserDetail } from '@/shared/schemas/users';
-import { listUpcomingShiftIds } from './list-upcoming-shifts';
-import { loadAccount } from './load-accounts';
-import { formatCoordinatorTimestamp, serializeUserSummary } from './serialize-user-summary';
+import { serializeUserSummary } from './serialize-user-summary';
 
 export async function loadUserDetail({ db, clock }: Context, userId: string): Promise<UserDetail> {
   const account = await loadAccount(db, userId);

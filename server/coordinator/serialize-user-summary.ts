@@ -1,13 +1,7 @@
-import type { Account } from '@/server/auth/require-user';
-import { COORDINATOR_TIMEZONE } from '@/server/auth/serialize-user';
-import { formatTimestamp } from '@/server/core/time-zone';
+import { formatCoordinatorTimestamp, type Account } from '@/server/accounts/account';
 import { getFullName } from '@/server/profiles/serialize-candidate';
 import { getDeletionDueTime } from '@/shared/rules/deletion';
 import type { UserSummary } from '@/shared/schemas/users';
-
-export function formatCoordinatorTimestamp(instant: Date): string {
-  return formatTimestamp(instant, COORDINATOR_TIMEZONE);
-}
 
 /** Only a coordinator may receive the result. */
 export function serializeUserSummary({ user, candidate, office }: Account): UserSummary {

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
 import { sessions } from '@/drizzle/schema/users';
+import { lockAccount } from '@/server/accounts/load-accounts';
+import { updateAccountStatus } from '@/server/accounts/update-account-status';
 import type { Context } from '@/server/core/context';
 import { ConflictError } from '@/server/core/errors';
 import { notifyUser } from '@/server/notifications/notify-user';
-import { loadAccount, lockUser } from './load-accounts';
 import { RESTORATION_NOTIFICATION, createSuspensionNotification } from './notifications';
-import { updateAccountStatus } from './update-account-status';
 
 interface SuspensionChange {
   coordinatorId: string;
@@ -20,8 +20,7 @@ export async function suspendUser(
 ): Promise<void> {
   const now = clock.now();
   await db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    const { user } = await loadAccount(tx, userId);
+    const { user } = await lockAccount(tx, userId);
     if (user.role === 'coordinator') {
       throw new ConflictError(
         'coordinator_not_suspendable',
@@ -49,8 +48,7 @@ export async function restoreUser(
 ): Promise<void> {
   const now = clock.now();
   await db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    const { user } = await loadAccount(tx, userId);
+    const { user } = await lockAccount(tx, userId);
     if (!user.suspendedAt) return;
 
     await updateAccountStatus(tx, userId, { suspendedAt: null, suspensionReason: null }, now);

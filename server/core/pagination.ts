@@ -1,11 +1,14 @@
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { idSchema, timestampSchema, type Page } from '@/shared/schemas/common';
+import { idSchema, instantSchema, type Page } from '@/shared/schemas/common';
 import { ValidationError } from './errors';
 
 const PAGE_SIZE = 20;
 /** One row more than a page. The extra row shows that a next page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+
+/** Precedes every id, so a prepared statement can use it in the sort key of its first page. */
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export type SortKey = [time: Date, id: string];
 
@@ -15,7 +18,7 @@ interface Keyset {
   order: SQL[];
 }
 
-const sortKeySchema = z.tuple([timestampSchema.transform((text) => new Date(text)), idSchema]);
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function encodeCursor([time, id]: SortKey): string {
   return Buffer.from(`${time.toISOString()} ${id}`).toString('base64url');

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { rateLimits } from '@/drizzle/schema/rate-limits';
 import { MINUTE_MS, addMilliseconds } from '@/shared/rules/time';
 import type { Context } from './context';
@@ -64,7 +64,7 @@ export async function refundRateLimit(
   await context.db
     .update(rateLimits)
     .set({ hitCount: sql`${rateLimits.hitCount} - 1` })
-    .where(sql`${rateLimits.keyHash} = ${hashKey(context, limit, key)}`);
+    .where(eq(rateLimits.keyHash, hashKey(context, limit, key)));
 }
 
 export async function deleteExpiredRateLimits({ db, clock }: Context): Promise<void> {

@@ -8,6 +8,7 @@ import {
   getLocalDate,
   type OffsetTransition,
 } from '@/shared/rules/calendar';
+import type { Interval } from '@/shared/rules/time';
 import { ValidationError } from './errors';
 
 interface LocalTimeRange {
@@ -16,10 +17,7 @@ interface LocalTimeRange {
   endTime: string;
 }
 
-export interface TimeRange {
-  startsAt: Date;
-  endsAt: Date;
-}
+export type TimeRange = Interval<Date>;
 
 function getZone(timezone: string): moment.MomentZone {
   const zone = moment.tz.zone(timezone);
@@ -31,6 +29,13 @@ function getZone(timezone: string): moment.MomentZone {
 export function formatTimestamp(instant: Date, timezone: string): string {
   // A page of shifts has over 100 timestamps, and a moment object for each is several times slower.
   return formatWithOffset(instant, -getZone(timezone).utcOffset(instant.getTime()));
+}
+
+export function serializeTimeRange({ startsAt, endsAt }: TimeRange, timezone: string): Interval {
+  return {
+    startsAt: formatTimestamp(startsAt, timezone),
+    endsAt: formatTimestamp(endsAt, timezone),
+  };
 }
 
 export function getDateInZone(instant: Date, timezone: string): string {

@@ -1,9 +1,10 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { CredentialRow } from '@/drizzle/schema/credentials';
 import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import type { Transaction } from '@/server/core/database';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
+import { isHeldShift } from '@/server/shifts/shift-conditions';
 import { findCredentialGaps } from '@/shared/rules/credentials';
 import { getShiftRequirement } from './check-credentials';
 import { loadCredentials } from './load-credentials';
@@ -21,13 +22,7 @@ export async function listDependentShifts(
     .select({ shift: shifts, office: offices })
     .from(shifts)
     .innerJoin(offices, eq(offices.id, shifts.officeId))
-    .where(
-      and(
-        eq(shifts.candidateId, credential.candidateId),
-        inArray(shifts.status, ['filled', 'in_progress']),
-        gt(shifts.endsAt, now),
-      ),
-    )
+    .where(and(eq(shifts.candidateId, credential.candidateId), isHeldShift, gt(shifts.endsAt, now)))
     .orderBy(shifts.startsAt);
   const allCredentials = await loadCredentials(tx, [credential.candidateId]);
   const otherCredentials = allCredentials.filter(({ id }) => id !== credential.id);

@@ -3,7 +3,7 @@ import { auditEvents } from '@/drizzle/schema/audit';
 import { bookings } from '@/drizzle/schema/bookings';
 import type { CredentialRow } from '@/drizzle/schema/credentials';
 import { shifts } from '@/drizzle/schema/shifts';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { NotFoundError } from '@/server/core/errors';
 import { FILE_ACCESS_PERIOD_MS } from '@/shared/rules/credentials';

@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
 import { credentials, type CredentialRow } from '@/drizzle/schema/credentials';
-import { releaseBooking } from '@/server/bookings/release-booking';
+import { releaseCandidateBookings } from '@/server/bookings/release-booking';
 import type { Context } from '@/server/core/context';
-import { getSingleRow, type Transaction } from '@/server/core/database';
+import { getSingleRow } from '@/server/core/database';
 import { ConflictError } from '@/server/core/errors';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { lockCandidate } from '@/server/profiles/lock-profile';
-import { lockShift } from '@/server/shifts/lock-shift';
 import type { QueuedCredential } from '@/shared/schemas/credentials';
 import { listDependentShifts } from './list-dependent-shifts';
 import { loadCredential } from './load-credentials';
@@ -43,22 +42,6 @@ function assertReviewable(credential: CredentialRow, { action, expectedFileKey }
   }
 }
 
-/** A shift that the candidate has clocked into keeps its booking, so that its hours are paid. */
-async function releaseDependentBookings(
-  tx: Transaction,
-  credential: CredentialRow,
-  now: Date,
-): Promise<void> {
-  const dependents = await listDependentShifts(tx, credential, now);
-  // Several shifts are locked in id order, as in Accept and suspension.
-  for (const shiftId of dependents.map(({ shift }) => shift.id).sort()) {
-    const { shift, office } = await lockShift(tx, shiftId);
-    if (shift.status === 'filled' && shift.candidateId === credential.candidateId) {
-      await releaseBooking(tx, { shift, office }, 'released', now);
-    }
-  }
-}
-
 /** Verifies, rejects or revokes a credential, records the decision and tells the candidate. */
 export async function reviewCredential(
   { db, clock }: Context,
@@ -75,8 +58,11 @@ export async function reviewCredential(
     const current = await loadCredential(tx, id);
     if (current.credential.status === status) return serializeQueuedCredential(current);
     assertReviewable(current.credential, review);
-    if (action === 'credential_revoked')
-      await releaseDependentBookings(tx, current.credential, now);
+    if (action === 'credential_revoked') {
+      const dependents = await listDependentShifts(tx, current.credential, now);
+      const shiftIds = dependents.map(({ shift }) => shift.id);
+      await releaseCandidateBookings(tx, candidateId, shiftIds, now);
+    }
 
     const credential = await tx
       .update(credentials)

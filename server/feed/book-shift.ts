@@ -3,14 +3,15 @@ import { bookings } from '@/drizzle/schema/bookings';
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import { pickTerms } from '@/server/bookings/booked-terms';
+import { assertVersion } from '@/server/core/check-version';
 import { getSingleRow, type Transaction } from '@/server/core/database';
 import { ConflictError } from '@/server/core/errors';
 import { assertCredentialsCoverShift } from '@/server/credentials/check-credentials';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { assertProfileActive } from '@/server/profiles/lock-profile';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
+import { buildOverlapCondition } from '@/server/shifts/shift-conditions';
 import { createOfferFilledNotification } from './notifications';
-import { buildOverlapCondition } from './shift-conditions';
 import { assertShiftVisible } from './shift-visibility';
 
 function assertShiftAvailable({ id, status, cancelReason, startsAt }: ShiftRow, now: Date): void {
@@ -26,12 +27,7 @@ function assertShiftAvailable({ id, status, cancelReason, startsAt }: ShiftRow, 
 }
 
 function assertTermsMatch(shift: ShiftRow, candidate: CandidateRow, expectedVersion: number): void {
-  if (shift.version !== expectedVersion) {
-    throw new ConflictError(
-      'shift_changed',
-      `expectedVersion (${expectedVersion}) must equal version (${shift.version})`,
-    );
-  }
+  assertVersion(shift, expectedVersion, 'shift_changed');
   if (shift.profession !== candidate.profession) {
     throw new ConflictError(
       'shift_profession_mismatch',

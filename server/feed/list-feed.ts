@@ -6,15 +6,13 @@ import { shifts } from '@/drizzle/schema/shifts';
 import { buildNotBlockedCondition } from '@/server/blocks/check-block';
 import type { Context } from '@/server/core/context';
 import { definePreparedQuery } from '@/server/core/database';
-import { PAGE_QUERY_LIMIT, decodeCursor } from '@/server/core/pagination';
+import { NIL_UUID, PAGE_QUERY_LIMIT, decodeCursor } from '@/server/core/pagination';
 import { buildDistanceSql } from '@/server/geo/distance-sql';
+import { buildOpenCondition } from '@/server/shifts/shift-conditions';
 import { METERS_PER_UNIT, calculateBoundingBox } from '@/shared/rules/distance';
 import type { Page } from '@/shared/schemas/common';
 import { ISO_WEEKDAYS, type FeedQuery, type FeedShift } from '@/shared/schemas/feed';
 import { loadFeedPage } from './load-feed-shifts';
-import { buildOpenCondition } from './shift-conditions';
-
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /**
  * The subquery hides the value from the planner, so PostgreSQL reuses one generic plan. Otherwise

@@ -5,9 +5,9 @@ import type { CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
 import { NotFoundError } from '@/server/core/errors';
+import { buildNotPrivateCondition, buildOpenCondition } from '@/server/shifts/shift-conditions';
 import type { FeedShift, FeedShiftDetail } from '@/shared/schemas/feed';
 import { loadFeedRows, serializeFeedShift } from './load-feed-shifts';
-import { buildNotPrivateCondition, buildOpenCondition } from './shift-conditions';
 import { assertShiftVisible } from './shift-visibility';
 
 async function listOtherDates(

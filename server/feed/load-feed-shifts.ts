@@ -7,13 +7,13 @@ import type { Context } from '@/server/core/context';
 import { definePreparedQuery } from '@/server/core/database';
 import { createPage } from '@/server/core/pagination';
 import { serializeCandidateShift, type ShiftWithOffice } from '@/server/shifts/serialize-shift';
-import type { Page } from '@/shared/schemas/common';
-import type { FeedShift } from '@/shared/schemas/feed';
 import {
   buildNotPrivateCondition,
   buildOpenCondition,
   buildOverlapCondition,
-} from './shift-conditions';
+} from '@/server/shifts/shift-conditions';
+import type { Page } from '@/shared/schemas/common';
+import type { FeedShift } from '@/shared/schemas/feed';
 
 type FeedRow = ShiftWithOffice & Pick<FeedShift, 'hasConflict' | 'workedCount' | 'otherDateCount'>;
 

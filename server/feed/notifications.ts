@@ -1,7 +1,7 @@
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import type { NotificationContent } from '@/server/notifications/notify-user';
 import { getFullName } from '@/server/profiles/serialize-candidate';
-import { describeShiftTime } from '@/server/shifts/describe-shift-time';
+import { describeShiftTime } from '@/server/shifts/describe-shift';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import { createLink } from '@/shared/links';
 

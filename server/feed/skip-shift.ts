@@ -5,11 +5,11 @@ import { shifts } from '@/drizzle/schema/shifts';
 import { buildNotBlockedCondition } from '@/server/blocks/check-block';
 import type { Context } from '@/server/core/context';
 import { PAGE_QUERY_LIMIT, createKeyset } from '@/server/core/pagination';
+import { buildNotPrivateCondition, buildOpenCondition } from '@/server/shifts/shift-conditions';
 import type { Page } from '@/shared/schemas/common';
 import type { FeedShift, FeedShiftDetail } from '@/shared/schemas/feed';
 import { loadFeedShiftDetail } from './load-feed-shift-detail';
 import { loadFeedPage } from './load-feed-shifts';
-import { buildNotPrivateCondition, buildOpenCondition } from './shift-conditions';
 
 export async function skipShift(
   context: Context,

@@ -2,6 +2,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   EARTH_RADIUS_METERS,
   calculateBoundingBox,
+  type BoundingBox,
   type Coordinates,
 } from '@/shared/rules/distance';
 
@@ -19,6 +20,15 @@ export function buildDistanceSql(from: SqlCoordinates, to: SqlCoordinates): SQL<
   ))))`;
 }
 
+/** Lets an index discard distant rows without reading them. */
+export function buildBoundingBoxCondition(
+  columns: SqlCoordinates,
+  box: Record<keyof BoundingBox, SQLWrapper | number>,
+): SQL {
+  return sql`${columns.lat} BETWEEN ${box.minLat} AND ${box.maxLat}
+    AND ${columns.lng} BETWEEN ${box.minLng} AND ${box.maxLng}`;
+}
+
 /** True within `radiusMeters` of `center`: an indexable bounding box, then the exact distance. */
 export function buildRadiusCondition(
   columns: SqlCoordinates,
@@ -26,7 +36,6 @@ export function buildRadiusCondition(
   radiusMeters: number,
 ): SQL {
   const box = calculateBoundingBox(center, radiusMeters);
-  return sql`(${columns.lat} BETWEEN ${box.minLat} AND ${box.maxLat}
-    AND ${columns.lng} BETWEEN ${box.minLng} AND ${box.maxLng}
+  return sql`(${buildBoundingBoxCondition(columns, box)}
     AND ${buildDistanceSql(center, columns)} <= ${radiusMeters})`;
 }

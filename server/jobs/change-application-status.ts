@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { applications, jobs } from '@/drizzle/schema/jobs';
 import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
+import { buildAccountCondition } from '@/server/accounts/account';
 import type { Participant } from '@/server/auth/require-user';
 import { buildNotBlockedCondition } from '@/server/blocks/check-block';
 import type { Context } from '@/server/core/context';
@@ -18,10 +19,7 @@ export function changeApplicationStatus(
   applicationId: string,
   status: ApplicationStatus,
 ): Promise<Application> {
-  const isOwnApplication =
-    caller.role === 'office'
-      ? eq(jobs.officeId, caller.office.id)
-      : eq(applications.candidateId, caller.user.id);
+  const ownerColumns = { officeId: jobs.officeId, candidateId: applications.candidateId };
 
   return db.transaction(async (tx) => {
     const [row] = await tx
@@ -38,7 +36,7 @@ export function changeApplicationStatus(
       .where(
         and(
           eq(applications.id, applicationId),
-          isOwnApplication,
+          buildAccountCondition(ownerColumns, caller),
           buildNotBlockedCondition(applications.candidateId, jobs.officeId),
         ),
       )

@@ -2,12 +2,13 @@ import { and, eq } from 'drizzle-orm';
 import { bookings } from '@/drizzle/schema/bookings';
 import { candidateProfiles, offices, type CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
+import { buildAccountCondition } from '@/server/accounts/account';
 import type { Participant } from '@/server/auth/require-user';
 import { isBlocked } from '@/server/blocks/check-block';
 import { BOOKED_SHIFT_COLUMNS } from '@/server/bookings/booked-terms';
 import type { Context } from '@/server/core/context';
 import { NotFoundError } from '@/server/core/errors';
-import { formatTimestamp } from '@/server/core/time-zone';
+import { serializeTimeRange } from '@/server/core/time-zone';
 import { getFullName } from '@/server/profiles/serialize-candidate';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import { DAY_MS, addMilliseconds } from '@/shared/rules/time';
@@ -27,17 +28,13 @@ export async function loadConversation(
   caller: Participant,
   bookingId: string,
 ): Promise<ConversationRecord> {
-  const isOwnBooking =
-    caller.role === 'office'
-      ? eq(bookings.officeId, caller.office.id)
-      : eq(bookings.candidateId, caller.user.id);
   const [row] = await db
     .select({ shift: BOOKED_SHIFT_COLUMNS, office: offices, candidate: candidateProfiles })
     .from(bookings)
     .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
     .innerJoin(offices, eq(offices.id, bookings.officeId))
     .leftJoin(candidateProfiles, eq(candidateProfiles.userId, bookings.candidateId))
-    .where(and(eq(bookings.id, bookingId), isOwnBooking));
+    .where(and(eq(bookings.id, bookingId), buildAccountCondition(bookings, caller)));
   if (!row) throw new NotFoundError('booking', bookingId);
 
   const { shift, office, candidate } = row;
@@ -56,8 +53,7 @@ export function serializeConversation(
   return {
     id: bookingId,
     otherPartyName: caller.role === 'candidate' ? office.name : candidate && getFullName(candidate),
-    startsAt: formatTimestamp(shift.startsAt, office.timezone),
-    endsAt: formatTimestamp(shift.endsAt, office.timezone),
+    ...serializeTimeRange(shift, office.timezone),
     isOpen,
   };
 }

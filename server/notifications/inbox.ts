@@ -1,7 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { notifications, type NotificationRow } from '@/drizzle/schema/notifications';
-import type { Account } from '@/server/auth/require-user';
-import { getAccountTimezone } from '@/server/auth/serialize-user';
+import { getAccountTimezone, type Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { NotFoundError } from '@/server/core/errors';
 import { PAGE_QUERY_LIMIT, createKeyset, createPage } from '@/server/core/pagination';

@@ -1,26 +1,23 @@
 import type { CandidateRow } from '@/drizzle/schema/profiles';
 import type { NotificationContent } from '@/server/notifications/notify-user';
 import { getAbbreviatedName } from '@/server/profiles/serialize-candidate';
-import { describeShiftTime } from '@/server/shifts/describe-shift-time';
+import { describeShiftTerms, describeShiftTime } from '@/server/shifts/describe-shift';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
-import { FORMATTERS } from '@/shared/format';
 import { createLink } from '@/shared/links';
-import { convertToDecimal } from '@/shared/rules/money';
 
 export function createOfferNotification(offer: ShiftWithOffice): NotificationContent {
   const { shift, office } = offer;
-  const hourlyRate = convertToDecimal(shift.hourlyRateCents);
   return {
     type: 'offer_received',
     link: createLink('ShiftDetail', shift.id),
     text: {
       en: {
         title: `${office.name} offered you a shift`,
-        body: `${describeShiftTime(offer, 'en')} · ${FORMATTERS.en.formatMoney(hourlyRate)}/h`,
+        body: describeShiftTerms(offer, 'en'),
       },
       fr: {
         title: `${office.name} vous offre un quart`,
-        body: `${describeShiftTime(offer, 'fr')} · ${FORMATTERS.fr.formatMoney(hourlyRate)}/h`,
+        body: describeShiftTerms(offer, 'fr'),
       },
     },
   };

@@ -1,18 +1,18 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
 import { shifts } from '@/drizzle/schema/shifts';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { users, type UserRow } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
-import { loadAccounts, lockUser } from '@/server/coordinator/load-accounts';
-import { updateAccountStatus } from '@/server/coordinator/update-account-status';
+import { buildAccountCondition, type Account } from '@/server/accounts/account';
+import { loadAccounts, lockUser } from '@/server/accounts/load-accounts';
+import { updateAccountStatus } from '@/server/accounts/update-account-status';
 import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { ConflictError, NotFoundError } from '@/server/core/errors';
 import { deleteOrphanFiles } from '@/server/credentials/delete-orphan-files';
+import { isHeldShift } from '@/server/shifts/shift-conditions';
 import { resolveDisputeAsSubmitted } from '@/server/timesheets/resolve-dispute';
 import type { CompletedDeletion } from '@/shared/schemas/deletion';
-import { buildAccountCondition } from './account-condition';
 import { eraseAccount } from './erase-account';
 import { createDeletionCompletedEmail } from './notifications';
 
@@ -20,7 +20,7 @@ import { createDeletionCompletedEmail } from './notifications';
 async function assertNoRunningShift(tx: Transaction, account: Account): Promise<void> {
   const shiftCount = await tx.$count(
     shifts,
-    and(buildAccountCondition(shifts, account), inArray(shifts.status, ['filled', 'in_progress'])),
+    and(buildAccountCondition(shifts, account), isHeldShift),
   );
   if (shiftCount > 0) {
     throw new ConflictError(

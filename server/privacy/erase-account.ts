@@ -1,16 +1,15 @@
 import { eq, inArray } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
-import { bookings } from '@/drizzle/schema/bookings';
 import { userBlocks } from '@/drizzle/schema/blocks';
+import { bookings } from '@/drizzle/schema/bookings';
 import { favorites } from '@/drizzle/schema/favorites';
 import { jobs } from '@/drizzle/schema/jobs';
 import { offices, type OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
 import { signInCodes, users } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
+import { buildAccountCondition, type Account } from '@/server/accounts/account';
 import type { Transaction } from '@/server/core/database';
-import { buildAccountCondition } from './account-condition';
 
 const ERASED_TIME_ENTRY_VALUES: Partial<TimeEntryRow> = {
   inLat: null,

@@ -18,14 +18,13 @@ import { shifts } from '@/drizzle/schema/shifts';
 import { supportTickets } from '@/drizzle/schema/support';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { sessions } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
+import { buildAccountCondition, type Account } from '@/server/accounts/account';
 import { BOOKED_SHIFT_COLUMNS } from '@/server/bookings/booked-terms';
 import type { Context } from '@/server/core/context';
 import type { Queryable } from '@/server/core/database';
 import { enforceRateLimit, type RateLimit } from '@/server/core/rate-limit';
 import { serializeCandidateProfile } from '@/server/profiles/serialize-candidate';
 import { HOUR_MS } from '@/shared/rules/time';
-import { buildAccountCondition } from './account-condition';
 
 type RowsByTable = Record<string, object[]>;
 

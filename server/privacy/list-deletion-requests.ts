@@ -2,10 +2,8 @@ import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
 import { timeEntries } from '@/drizzle/schema/time-entries';
 import { users } from '@/drizzle/schema/users';
-import {
-  formatCoordinatorTimestamp,
-  serializeUserSummary,
-} from '@/server/coordinator/serialize-user-summary';
+import { formatCoordinatorTimestamp } from '@/server/accounts/account';
+import { serializeUserSummary } from '@/server/coordinator/serialize-user-summary';
 import type { Context } from '@/server/core/context';
 import { PAGE_QUERY_LIMIT, createKeyset, createPage } from '@/server/core/pagination';
 import { getDeletionDueTime } from '@/shared/rules/deletion';
@@ -17,7 +15,7 @@ export async function listDeletionRequests(
   { db }: Context,
   cursor: string | undefined,
 ): Promise<Page<DeletionRequest>> {
-  const { condition, order } = createKeyset([users.deletionRequestedAt, users.id], 'asc', cursor);
+  const keyset = createKeyset([users.deletionRequestedAt, users.id], 'asc', cursor);
   const disputedIds = db
     .select({ id: timeEntries.id })
     .from(timeEntries)
@@ -38,8 +36,8 @@ export async function listDeletionRequests(
     .from(users)
     .leftJoin(candidateProfiles, eq(candidateProfiles.userId, users.id))
     .leftJoin(offices, eq(offices.ownerUserId, users.id))
-    .where(and(isNotNull(users.deletionRequestedAt), condition))
-    .orderBy(...order)
+    .where(and(isNotNull(users.deletionRequestedAt), keyset.condition))
+    .orderBy(...keyset.order)
     .limit(PAGE_QUERY_LIMIT);
 
   return createPage(

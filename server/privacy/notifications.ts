@@ -1,6 +1,5 @@
 import type { UserRow } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
-import { getAccountTimezone } from '@/server/auth/serialize-user';
+import { getAccountTimezone, type Account } from '@/server/accounts/account';
 import type { Email } from '@/server/core/mailer';
 import { renderEmail } from '@/server/core/render-email';
 import { getDateInZone } from '@/server/core/time-zone';

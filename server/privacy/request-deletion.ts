@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { users } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
-import { loadAccount, lockUser } from '@/server/coordinator/load-accounts';
-import { updateAccountStatus } from '@/server/coordinator/update-account-status';
+import type { Account } from '@/server/accounts/account';
+import { lockAccount } from '@/server/accounts/load-accounts';
+import { updateAccountStatus } from '@/server/accounts/update-account-status';
 import type { Context } from '@/server/core/context';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { createDeletionRequestNotification } from './notifications';
@@ -11,8 +11,7 @@ import { createDeletionRequestNotification } from './notifications';
 export function requestDeletion({ db, clock }: Context, userId: string): Promise<Account> {
   const now = clock.now();
   return db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    const account = await loadAccount(tx, userId);
+    const account = await lockAccount(tx, userId);
     if (account.user.deletionRequestedAt) return account;
 
     await notifyUser(tx, userId, createDeletionRequestNotification(account, now), now);
@@ -32,8 +31,7 @@ export async function requestDeletionByEmail(
 
 export function withdrawDeletionRequest({ db, clock }: Context, userId: string): Promise<Account> {
   return db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    const account = await loadAccount(tx, userId);
+    const account = await lockAccount(tx, userId);
     if (!account.user.deletionRequestedAt) return account;
 
     return updateAccountStatus(tx, userId, { deletionRequestedAt: null }, clock.now());

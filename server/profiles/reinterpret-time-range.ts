@@ -1,4 +1,4 @@
-import { formatTimestamp, resolveTimeRange, type TimeRange } from '@/server/core/time-zone';
+import { resolveTimeRange, serializeTimeRange, type TimeRange } from '@/server/core/time-zone';
 import { getLocalDate, getLocalTime } from '@/shared/rules/calendar';
 
 /** The instants in `newTimezone` with the local date and times that `range` has in `oldTimezone`. */
@@ -7,8 +7,7 @@ export function reinterpretTimeRange(
   oldTimezone: string,
   newTimezone: string,
 ): TimeRange {
-  const startsAt = formatTimestamp(range.startsAt, oldTimezone);
-  const endsAt = formatTimestamp(range.endsAt, oldTimezone);
+  const { startsAt, endsAt } = serializeTimeRange(range, oldTimezone);
   return resolveTimeRange(
     {
       date: getLocalDate(startsAt),

@@ -1,13 +1,14 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { availabilityBlocks } from '@/drizzle/schema/availability';
 import { candidateProfiles, type CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { getSingleRow, type Transaction } from '@/server/core/database';
 import { ConflictError } from '@/server/core/errors';
 import { geocodeLocation } from '@/server/geo/geocode';
 import { endOffers } from '@/server/offers/end-offers';
+import { isHeldShift } from '@/server/shifts/shift-conditions';
 import { DISTANCE_UNIT_BY_COUNTRY } from '@/shared/rules/country';
 import type { GeocodedLocation } from '@/shared/schemas/geo';
 import type { CandidateProfileInput } from '@/shared/schemas/profiles';
@@ -29,10 +30,7 @@ function resolveHomeLocation(
 async function assertNoUpcomingBookings(tx: Transaction, candidate: CandidateRow): Promise<void> {
   const bookingCount = await tx.$count(
     shifts,
-    and(
-      eq(shifts.candidateId, candidate.userId),
-      inArray(shifts.status, ['filled', 'in_progress']),
-    ),
+    and(eq(shifts.candidateId, candidate.userId), isHeldShift),
   );
   if (bookingCount > 0) {
     throw new ConflictError(

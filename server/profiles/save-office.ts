@@ -1,5 +1,5 @@
 import { offices, type OfficeRow } from '@/drizzle/schema/profiles';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { getSingleRow } from '@/server/core/database';
 import { ValidationError } from '@/server/core/errors';

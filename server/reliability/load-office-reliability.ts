@@ -3,7 +3,7 @@ import { bookings } from '@/drizzle/schema/bookings';
 import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { timeEntries } from '@/drizzle/schema/time-entries';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { getSingleRow, type Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
+import { assertVersion } from '@/server/core/check-version';
 import type { Context } from '@/server/core/context';
 import { ConflictError } from '@/server/core/errors';
 import { enqueueTask } from '@/server/core/task-queue';
@@ -10,19 +10,13 @@ import { assertProfileActive } from '@/server/profiles/lock-profile';
 import type { ShiftEditInput } from '@/shared/schemas/postings';
 import { lockOfficeShift } from './lock-shift';
 import { assertStartInRange, resolveShiftTerms, type ShiftTerms } from './resolve-shift-terms';
+import { createFanOutColumns } from './transitions';
 
 /** How new terms change who sees the shift. */
 function getAudienceChanges(shift: ShiftRow, terms: ShiftTerms, now: Date): Partial<ShiftRow> {
   // Another profession has other candidates: the offer ends, and they are alerted.
   if (terms.profession !== shift.profession) {
-    return {
-      offeredToId: null,
-      declinedById: null,
-      privateUntil: null,
-      fanOutId: randomUUID(),
-      alertedAt: null,
-      alertedCount: 0,
-    };
+    return { ...createFanOutColumns(), declinedById: null };
   }
   // An earlier start can shorten a private offer. No edit extends one.
   const deadline = getPrivateOfferDeadline(now, terms.startsAt);
@@ -46,12 +40,7 @@ export async function editShift(
     if (shift.status !== 'open') {
       throw new ConflictError('shift_not_editable', `status (${shift.status}) must be open`);
     }
-    if (shift.version !== input.expectedVersion) {
-      throw new ConflictError(
-        'shift_edit_conflict',
-        `expectedVersion (${input.expectedVersion}) must equal version (${shift.version})`,
-      );
-    }
+    assertVersion(shift, input.expectedVersion, 'shift_edit_conflict');
     // A shift that keeps its start can be edited in its last hour, to raise the rate for example.
     if (terms.startsAt.getTime() !== shift.startsAt.getTime()) {
       assertStartInRange(terms.startsAt, now, office.timezone, 'date');

@@ -9,9 +9,9 @@ import type { ShiftStatus } from '@/shared/enums';
 import type { Page } from '@/shared/schemas/common';
 import type { ShiftListQuery } from '@/shared/schemas/postings';
 import type { CandidateShift, OfficeShiftListItem } from '@/shared/schemas/shifts';
-import { isLatestBooking } from './latest-booking';
 import { serializeOfficeShifts } from './serialize-office-shifts';
 import { serializeCandidateShift } from './serialize-shift';
+import { isLatestBooking } from './shift-conditions';
 
 /** A list that includes finished shifts starts with the latest, and any other with the soonest. */
 function getSortDirection(statuses: ShiftStatus[]): 'asc' | 'desc' {

@@ -3,7 +3,7 @@ import { candidateProfiles, type OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import { users } from '@/drizzle/schema/users';
 import type { Context } from '@/server/core/context';
-import { getSingleRow } from '@/server/core/database';
+import { getSingleRow, type Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
 import { listVerifiedCredentials } from '@/server/credentials/list-verified-credentials';
 import {
@@ -36,16 +36,25 @@ async function loadBookedCandidateDetails(
 }
 
 /** Throws 404 for another office's shift. */
+export async function loadOwnShift(
+  db: Queryable,
+  office: OfficeRow,
+  shiftId: string,
+): Promise<ShiftRow> {
+  const [shift] = await db
+    .select()
+    .from(shifts)
+    .where(and(eq(shifts.id, shiftId), eq(shifts.officeId, office.id)));
+  if (!shift) throw new NotFoundError('shift', shiftId);
+  return shift;
+}
+
 export async function loadOfficeShift(
   context: Context,
   office: OfficeRow,
   shiftId: string,
 ): Promise<OfficeShiftDetail> {
-  const [shift] = await context.db
-    .select()
-    .from(shifts)
-    .where(and(eq(shifts.id, shiftId), eq(shifts.officeId, office.id)));
-  if (!shift) throw new NotFoundError('shift', shiftId);
+  const shift = await loadOwnShift(context.db, office, shiftId);
 
   const officeShift = await serializeOfficeShifts(context.db, office, [shift]).then(getSingleRow);
   return { ...officeShift, candidateDetails: await loadBookedCandidateDetails(context, shift) };

@@ -1,7 +1,7 @@
 import type { NotificationContent } from '@/server/notifications/notify-user';
 import { createLink } from '@/shared/links';
 import { PROFESSION_NAMES } from '@/shared/profession-names';
-import { describeShiftTime } from './describe-shift-time';
+import { describeShiftTime } from './describe-shift';
 import type { ShiftWithOffice } from './serialize-shift';
 
 export function createOfficeCancellationNotification(

@@ -12,8 +12,8 @@ import {
 } from '@/server/profiles/serialize-candidate';
 import { serializeTimeEntry } from '@/server/timesheets/serialize-time-entry';
 import type { CandidateReference, OfficeBooking, OfficeShift } from '@/shared/schemas/shifts';
-import { isLatestBooking } from './latest-booking';
 import { serializeShift } from './serialize-shift';
+import { isLatestBooking } from './shift-conditions';
 
 async function loadBookingsByShiftId(
   db: Queryable,

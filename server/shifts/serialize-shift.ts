@@ -1,6 +1,6 @@
 import type { CandidateRow, OfficeRow } from '@/drizzle/schema/profiles';
 import type { ShiftRow } from '@/drizzle/schema/shifts';
-import { formatTimestamp } from '@/server/core/time-zone';
+import { formatTimestamp, serializeTimeRange } from '@/server/core/time-zone';
 import { serializeOffice } from '@/server/profiles/serialize-office';
 import {
   getCancelDeadline,
@@ -27,8 +27,7 @@ export function serializeShift({ shift, office }: ShiftWithOffice): Shift {
     officeId: office.id,
     office: serializeOffice(office),
     profession: shift.profession,
-    startsAt: formatTimestamp(shift.startsAt, timezone),
-    endsAt: formatTimestamp(shift.endsAt, timezone),
+    ...serializeTimeRange(shift, timezone),
     breakMinutes: shift.breakMinutes,
     paidMinutes,
     hourlyRate: convertToDecimal(shift.hourlyRateCents),

@@ -21,6 +21,17 @@ const END_REASON_BY_CANCEL_REASON: Record<CancelReason, BookingEndReason | null>
   unfilled: null,
 };
 
+/** The columns that end a shift's offer, and make createMatchAlerts alert it again. */
+export function createFanOutColumns(): Partial<ShiftRow> {
+  return {
+    offeredToId: null,
+    privateUntil: null,
+    fanOutId: randomUUID(),
+    alertedAt: null,
+    alertedCount: 0,
+  };
+}
+
 /** Closes the booking's unanswered late-cancellation ticket, if it has one. */
 export async function expireCancellationTicket(
   tx: Transaction,
@@ -87,15 +98,7 @@ export async function unassignCandidate(
 
   const shift = await tx
     .update(shifts)
-    .set({
-      status: 'open',
-      candidateId: null,
-      offeredToId: null,
-      privateUntil: null,
-      fanOutId: randomUUID(),
-      alertedAt: null,
-      alertedCount: 0,
-    })
+    .set({ status: 'open', candidateId: null, ...createFanOutColumns() })
     .where(eq(shifts.id, filledShift.id))
     .returning()
     .then(getSingleRow);

@@ -7,13 +7,10 @@ import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { supportTickets, type SupportTicketRow } from '@/drizzle/schema/support';
 import { users } from '@/drizzle/schema/users';
-import { COORDINATOR_TIMEZONE } from '@/server/auth/serialize-user';
+import { COORDINATOR_TIMEZONE, formatCoordinatorTimestamp } from '@/server/accounts/account';
 import { pickTerms } from '@/server/bookings/booked-terms';
-import { loadUserSummaries } from '@/server/coordinator/load-accounts';
-import {
-  formatCoordinatorTimestamp,
-  serializeUserSummary,
-} from '@/server/coordinator/serialize-user-summary';
+import { loadUserSummaries } from '@/server/coordinator/load-user-summaries';
+import { serializeUserSummary } from '@/server/coordinator/serialize-user-summary';
 import type { Context } from '@/server/core/context';
 import type { Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';

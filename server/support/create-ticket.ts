@@ -1,5 +1,5 @@
 import { supportTickets } from '@/drizzle/schema/support';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { enforceRateLimit, type RateLimit } from '@/server/core/rate-limit';
 import { HOUR_MS } from '@/shared/rules/time';

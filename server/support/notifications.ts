@@ -1,6 +1,6 @@
 import type { SupportTicketRow } from '@/drizzle/schema/support';
 import type { NotificationContent } from '@/server/notifications/notify-user';
-import { describeShiftTime } from '@/server/shifts/describe-shift-time';
+import { describeShiftTime } from '@/server/shifts/describe-shift';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import { createLink } from '@/shared/links';
 

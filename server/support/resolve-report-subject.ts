@@ -6,7 +6,7 @@ import { shifts } from '@/drizzle/schema/shifts';
 import type { UserRow } from '@/drizzle/schema/users';
 import type { Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
-import { buildNotPrivateCondition } from '@/server/feed/shift-conditions';
+import { buildNotPrivateCondition } from '@/server/shifts/shift-conditions';
 import type { ReportSubjectType, Role } from '@/shared/enums';
 import type { ReportSubject } from '@/shared/schemas/support';
 

@@ -1,13 +1,14 @@
 import { and, asc, eq, inArray, lte } from 'drizzle-orm';
 import type { OfficeRow } from '@/drizzle/schema/profiles';
 import { timeEntries } from '@/drizzle/schema/time-entries';
+import { assertVersion } from '@/server/core/check-version';
 import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { AUTO_APPROVAL_DELAY_MS } from '@/shared/rules/deadlines';
 import { addMilliseconds } from '@/shared/rules/time';
 import type { BulkApprovalInput, BulkApprovalResult } from '@/shared/schemas/time-entries';
-import { assertStatus, assertVersion, lockTimesheet, updateTimesheet } from './change-timesheet';
+import { assertStatus, lockTimesheet, updateTimesheet } from './change-timesheet';
 import { createApprovalNotification, createAutoApprovalNotification } from './notifications';
 import type { TimesheetRecord } from './timesheet-query';
 
@@ -33,7 +34,7 @@ export function approveTimeEntry(
 ): Promise<TimesheetRecord> {
   return db.transaction(async (tx) => {
     const record = await lockTimesheet(tx, id, eq(timeEntries.officeId, office.id));
-    assertVersion(record.entry, expectedVersion);
+    assertVersion(record.entry, expectedVersion, 'time_entry_changed');
     if (record.entry.status === 'approved') return record;
 
     assertStatus(record.entry, 'submitted');

@@ -41,16 +41,6 @@ export function assertStatus({ status }: TimeEntryRow, expected: 'submitted' | '
   }
 }
 
-/** `version` identifies the entry's times and flags. Approval and dispute leave it unchanged. */
-export function assertVersion({ version }: TimeEntryRow, expectedVersion = version): void {
-  if (version !== expectedVersion) {
-    throw new ConflictError(
-      'time_entry_changed',
-      `expectedVersion (${expectedVersion}) must equal version (${version})`,
-    );
-  }
-}
-
 export async function updateTimesheet(
   tx: Transaction,
   record: TimesheetRecord,

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { CandidateRow, OfficeRow } from '@/drizzle/schema/profiles';
 import { timeEntries } from '@/drizzle/schema/time-entries';
+import { assertVersion } from '@/server/core/check-version';
 import type { Context } from '@/server/core/context';
 import { notifyUser } from '@/server/notifications/notify-user';
 import type { DisputeInput } from '@/shared/schemas/time-entries';
-import { assertStatus, assertVersion, lockTimesheet, updateTimesheet } from './change-timesheet';
+import { assertStatus, lockTimesheet, updateTimesheet } from './change-timesheet';
 import { createDisputeNotification, createReplyNotification } from './notifications';
 import type { TimesheetRecord } from './timesheet-query';
 
@@ -18,7 +19,7 @@ export function disputeTimeEntry(
     const record = await lockTimesheet(tx, id, eq(timeEntries.officeId, office.id));
     const { entry } = record;
     if (entry.status === 'disputed' && entry.disputeReason === reason) return record;
-    assertVersion(entry, expectedVersion);
+    assertVersion(entry, expectedVersion, 'time_entry_changed');
     assertStatus(entry, 'submitted');
 
     const now = clock.now();

@@ -5,7 +5,7 @@ import { bookings } from '@/drizzle/schema/bookings';
 import { candidateProfiles, offices, type OfficeRow } from '@/drizzle/schema/profiles';
 import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import type { Queryable } from '@/server/core/database';
 import { formatTimestamp } from '@/server/core/time-zone';

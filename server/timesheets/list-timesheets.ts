@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { timeEntries } from '@/drizzle/schema/time-entries';
-import type { Account } from '@/server/auth/require-user';
+import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { createKeyset, createPage } from '@/server/core/pagination';
 import type { Page } from '@/shared/schemas/common';

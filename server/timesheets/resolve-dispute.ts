@@ -2,15 +2,17 @@ import { eq } from 'drizzle-orm';
 import { auditEvents } from '@/drizzle/schema/audit';
 import { shifts } from '@/drizzle/schema/shifts';
 import type { UserRow } from '@/drizzle/schema/users';
+import { assertVersion } from '@/server/core/check-version';
 import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { notifyUser } from '@/server/notifications/notify-user';
 import type { ResolutionInput } from '@/shared/schemas/time-entries';
-import { assertStatus, assertVersion, lockTimesheet, updateTimesheet } from './change-timesheet';
+import { assertStatus, lockTimesheet, updateTimesheet } from './change-timesheet';
 import { createResolutionNotification } from './notifications';
 import type { TimesheetRecord } from './timesheet-query';
 import {
   calculateEntryTotals,
+  copyOriginalTimes,
   hasSameTimes,
   resolveWorkedTimes,
   type WorkedTimes,
@@ -34,11 +36,7 @@ async function markResolved(
   const resolved = await updateTimesheet(tx, record, {
     ...times,
     ...calculateEntryTotals(times, shift.hourlyRateCents),
-    ...(isFirstChange && {
-      originalClockInAt: entry.clockInAt,
-      originalClockOutAt: entry.clockOutAt,
-      originalBreakMinutes: entry.breakMinutes,
-    }),
+    ...(isFirstChange && copyOriginalTimes(entry)),
     status: 'resolved',
     version: entry.version + 1,
     resolvedAt: now,
@@ -79,7 +77,7 @@ export function resolveDispute(
     if (isRepeat) return record;
 
     assertStatus(entry, 'disputed');
-    assertVersion(entry, expectedVersion);
+    assertVersion(entry, expectedVersion, 'time_entry_changed');
     return markResolved(tx, record, { times, note, coordinatorId: coordinator.id }, clock.now());
   });
 }

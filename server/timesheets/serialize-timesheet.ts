@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@/server/core/time-zone';
+import { formatTimestamp, serializeTimeRange } from '@/server/core/time-zone';
 import { getFullName } from '@/server/profiles/serialize-candidate';
 import type { Role } from '@/shared/enums';
 import { getLocationFlags } from '@/shared/rules/clock';
@@ -35,8 +35,7 @@ export function serializeTimesheet(
     officeName: office.name,
     shift: {
       profession: shift.profession,
-      startsAt: formatTimestamp(shift.startsAt, office.timezone),
-      endsAt: formatTimestamp(shift.endsAt, office.timezone),
+      ...serializeTimeRange(shift, office.timezone),
       breakMinutes: shift.breakMinutes,
       hourlyRate: convertToDecimal(shift.hourlyRateCents),
     },

@@ -3,7 +3,7 @@ import { bookings } from '@/drizzle/schema/bookings';
 import { candidateProfiles, offices, type CandidateRow } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { timeEntries, type TimeEntryRow } from '@/drizzle/schema/time-entries';
-import type { Account } from '@/server/auth/require-user';
+import { buildAccountCondition, getAccountTimezone, type Account } from '@/server/accounts/account';
 import { BOOKED_SHIFT_COLUMNS } from '@/server/bookings/booked-terms';
 import type { Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
@@ -21,17 +21,17 @@ export interface TimesheetRecord extends ShiftWithOffice {
 }
 
 /** Selects the entries that `viewer` may see. A coordinator sees all of them. */
-export function buildVisibilityCondition({ user, office }: Account): SQL | undefined {
-  if (user.role === 'coordinator') return undefined;
-  return office ? eq(timeEntries.officeId, office.id) : eq(timeEntries.candidateId, user.id);
+export function buildVisibilityCondition(viewer: Account): SQL | undefined {
+  if (viewer.user.role === 'coordinator') return undefined;
+  return buildAccountCondition(timeEntries, viewer);
 }
 
 /** Selects the entries whose shift starts between the inclusive dates, in the viewer's zone. */
 export function buildDateCondition(
-  { office, candidate }: Account,
+  viewer: Account,
   { startDate, endDate }: Partial<Period>,
 ): SQL | undefined {
-  const timezone = (office ?? candidate)?.timezone ?? 'UTC';
+  const timezone = getAccountTimezone(viewer);
   const { shiftStartsAt } = timeEntries;
   return and(
     startDate

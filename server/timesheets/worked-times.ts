@@ -1,6 +1,6 @@
 import type { TimeEntryRow } from '@/drizzle/schema/time-entries';
 import { ValidationError } from '@/server/core/errors';
-import { formatTimestamp, resolveTimeRange } from '@/server/core/time-zone';
+import { resolveTimeRange, serializeTimeRange } from '@/server/core/time-zone';
 import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import { calculatePayCents } from '@/shared/rules/money';
 import { calculateWorkedMinutes, countMinutesBetween } from '@/shared/rules/time';
@@ -21,11 +21,7 @@ export function resolveWorkedTimes(
   { startTime, endTime, breakMinutes }: WorkedTimesInput,
   { shift, office: { timezone } }: ShiftWithOffice,
 ): WorkedTimes {
-  const schedule = {
-    startsAt: formatTimestamp(shift.startsAt, timezone),
-    endsAt: formatTimestamp(shift.endsAt, timezone),
-  };
-  const date = getClockInDate(schedule, startTime);
+  const date = getClockInDate(serializeTimeRange(shift, timezone), startTime);
   const { startsAt, endsAt } = resolveTimeRange({ date, startTime, endTime }, timezone);
 
   const durationMinutes = countMinutesBetween(startsAt, endsAt);
@@ -57,4 +53,13 @@ export function calculateEntryTotals(
 ): { workedMinutes: number; payCents: number } {
   const workedMinutes = calculateWorkedMinutes(clockInAt, clockOutAt, breakMinutes);
   return { workedMinutes, payCents: calculatePayCents(workedMinutes, hourlyRateCents) };
+}
+
+/** The columns that keep the entry's current times as those before its first change. */
+export function copyOriginalTimes(entry: TimeEntryRow): Partial<TimeEntryRow> {
+  return {
+    originalClockInAt: entry.clockInAt,
+    originalClockOutAt: entry.clockOutAt,
+    originalBreakMinutes: entry.breakMinutes,
+  };
 }

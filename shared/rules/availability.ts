@@ -1,11 +1,5 @@
 import { addDays, countDaysBetween } from './calendar';
-import { countMinutesBetween, type Instant } from './time';
-
-/** `endsAt` is exclusive. */
-export interface Interval<Time extends Instant = string> {
-  startsAt: Time;
-  endsAt: Time;
-}
+import { countMinutesBetween, type Instant, type Interval } from './time';
 
 export const SEARCH_RADIUS_METERS = 50_000;
 export const MIN_BLOCK_MINUTES = 30;

@@ -24,6 +24,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** The same day of the next year. Feb 29 gives Mar 1. */
+export function addYear(date: string): string {
+  return addDays(getMonthStart(date, 12), countDaysBetween(getMonthStart(date), date));
+}
+
 /** 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;

@@ -1,6 +1,12 @@
 import type { TimeEntryFlag } from '@/shared/enums';
 import { getClockInCloseTime, getClockInOpenTime } from './deadlines';
-import { MINUTE_MS, addMilliseconds, countMinutesBetween, type Instant } from './time';
+import {
+  MINUTE_MS,
+  addMilliseconds,
+  countMinutesBetween,
+  type Instant,
+  type Interval,
+} from './time';
 
 const MAX_ON_SITE_DISTANCE_METERS = 300;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -9,7 +15,7 @@ const MAX_USUAL_REMAINING_MINUTES = 60;
 const MIN_USUAL_ELAPSED_MINUTES = 5;
 
 export function getClockInWindowState(
-  { startsAt, endsAt }: { startsAt: Instant; endsAt: Instant },
+  { startsAt, endsAt }: Interval<Instant>,
   time: Date,
 ): 'not_open' | 'open' | 'closed' {
   if (time < getClockInOpenTime(startsAt)) return 'not_open';

@@ -4,7 +4,7 @@ import {
   type CredentialType,
   type Profession,
 } from '@/shared/enums';
-import { addDays, countDaysBetween, getMonthStart } from './calendar';
+import { addYear, countDaysBetween } from './calendar';
 import { DAY_MS } from './time';
 
 export const EXPIRY_REMINDER_DAYS = 30;
@@ -58,7 +58,7 @@ export function getPresetExpiryDate(
   today: string,
 ): string | undefined {
   if (getCredentialKind(credential) !== 'qualification') return undefined;
-  return addDays(getMonthStart(today, 12), countDaysBetween(getMonthStart(today), today));
+  return addYear(today);
 }
 
 /** A credential is valid through its expiry date, whether or not the expiry task has run. */

@@ -1,9 +1,8 @@
 import type { ShiftTermsValues } from '@/shared/schemas/postings';
 import type { Shift } from '@/shared/schemas/shifts';
-import type { Interval } from './availability';
 import { applyOffsetOf, getLocalDate, getLocalTime } from './calendar';
 import { MAX_SHIFT_MINUTES, MIN_SHIFT_MINUTES, getEarliestStart } from './posting';
-import { MINUTE_MS, addMilliseconds, calculateWorkedMinutes } from './time';
+import { MINUTE_MS, addMilliseconds, calculateWorkedMinutes, type Interval } from './time';
 
 export type PostingPrefill = Partial<ShiftTermsValues> & { date?: string };
 

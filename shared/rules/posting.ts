@@ -1,4 +1,4 @@
-import { addDays, getEndDate, getMonthStart, type OffsetTransition } from './calendar';
+import { addYear, getEndDate, type OffsetTransition } from './calendar';
 import { HOUR_MS, MINUTE_MS, countMinutesBetween } from './time';
 
 interface LocalSchedule {
@@ -20,7 +20,7 @@ export function getEarliestStart(now: Date, stepMs = MINUTE_MS): Date {
 
 /** The last date that a posting may name: one year after `today`. */
 export function getLatestPostingDate(today: string): string {
-  return addDays(getMonthStart(today, 12), Number(today.slice(8)) - 1);
+  return addYear(today);
 }
 
 /** The paid minutes that the server will compute for a shift, for a form's live total. */

@@ -1,6 +1,12 @@
 /** A point in time: a Date, or an ISO 8601 timestamp with an offset. */
 export type Instant = Date | string;
 
+/** `endsAt` is exclusive. */
+export interface Interval<Time extends Instant = string> {
+  startsAt: Time;
+  endsAt: Time;
+}
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -1,6 +1,7 @@
 // Positions on a day's timeline, in minutes of local time from the start of that day.
-import { subtractIntervals, type Interval } from './availability';
+import { subtractIntervals } from './availability';
 import { countDaysBetween, getLocalDate, getLocalTime, getMinuteOfDay } from './calendar';
+import type { Interval } from './time';
 
 export interface DaySpan {
   startMinute: number;

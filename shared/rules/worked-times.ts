@@ -6,13 +6,7 @@ import {
   getLocalTime,
   getMinuteOfDay,
 } from './calendar';
-import { DAY_MS, MINUTE_MS, calculateWorkedMinutes } from './time';
-
-/** Timestamps with the office's offset. */
-interface Schedule {
-  startsAt: string;
-  endsAt: string;
-}
+import { DAY_MS, MINUTE_MS, calculateWorkedMinutes, type Interval } from './time';
 
 interface RecordedTimes {
   clockInAt: string;
@@ -41,7 +35,7 @@ export function getWorkedTimesValues({
  * The local date of a typed clock-in time: the one nearest to the middle of the shift.
  * For a 22:00 to 06:00 shift, "00:15" is on the second day.
  */
-export function getClockInDate(shift: Schedule, startTime: string): string {
+export function getClockInDate(shift: Interval, startTime: string): string {
   const midpointMs = (Date.parse(shift.startsAt) + Date.parse(shift.endsAt)) / 2;
   const midpoint = applyOffsetOf(shift.startsAt, new Date(midpointMs));
   const minuteDifference = getMinuteOfDay(getLocalTime(midpoint)) - getMinuteOfDay(startTime);
@@ -53,7 +47,7 @@ export function getClockInDate(shift: Schedule, startTime: string): string {
  * Null when the clocks change during the shift: only the server has the zone's rules.
  */
 export function previewWorkedMinutes(
-  shift: Schedule,
+  shift: Interval,
   {
     startTime,
     endTime,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { PROFESSIONS } from '@/shared/enums';
-import { MIN_BLOCK_MINUTES, type Interval } from '@/shared/rules/availability';
+import { MIN_BLOCK_MINUTES } from '@/shared/rules/availability';
 import { getEndDate } from '@/shared/rules/calendar';
-import { countMinutesBetween } from '@/shared/rules/time';
+import { countMinutesBetween, type Interval } from '@/shared/rules/time';
 import type { CandidateListing } from './candidates';
 import { createTextSchema, dateSchema, idSchema, pageQuerySchema, timeSchema } from './common';
 import { addFieldError } from './field-errors';

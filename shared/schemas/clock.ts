@@ -4,13 +4,11 @@ import {
   coordinatesSchema,
   createTextSchema,
   idSchema,
+  instantSchema,
   reasonSchema,
-  timestampSchema,
 } from './common';
 import { addFieldError } from './field-errors';
 import { workedTimesSchema } from './worked-times';
-
-const instantSchema = timestampSchema.transform((timestamp) => new Date(timestamp));
 
 export const clockEventSchema = z
   .object({

@@ -40,6 +40,16 @@ export function createAmountSchema(maxDollars: number): z.ZodType<number, string
   });
 }
 
+/** One of `values`, or several separated by commas. */
+export function createEnumListSchema<Value extends string>(
+  values: readonly Value[],
+): z.ZodType<Value[], string> {
+  return z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(z.string().pipe(z.enum(values))));
+}
+
 // Years 2000 to 2099: date arithmetic on them stays inside the ranges of Date and PostgreSQL.
 const SUPPORTED_YEAR_PATTERN = /^20/;
 
@@ -51,6 +61,8 @@ export const timeSchema = z.iso.time({ precision: -1, abort: true });
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
   .regex(SUPPORTED_YEAR_PATTERN, { abort: true });
+export const instantSchema = timestampSchema.transform((timestamp) => new Date(timestamp));
+export const versionSchema = z.int32().min(0);
 export const reasonSchema = createRequiredTextSchema(500);
 
 export const reasonBodySchema = z.object({ reason: reasonSchema });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { convertToDecimal } from '@/shared/rules/money';
 import { MAX_DATES_PER_POSTING } from '@/shared/rules/posting';
-import { createAmountSchema, idSchema, pageQuerySchema } from './common';
+import { idSchema, pageQuerySchema, versionSchema } from './common';
 import type { ErrorDetail } from './field-errors';
+import { hourlyRateSchema } from './postings';
 import type { CandidateShift } from './shifts';
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -14,7 +15,7 @@ export const feedQuerySchema = pageQuerySchema.extend({
     .regex(/^[1-7](,[1-7]){0,6}$/)
     .transform((text) => text.split(',').map(Number))
     .optional(),
-  minimumRate: createAmountSchema(1000).optional(),
+  minimumRate: hourlyRateSchema.optional(),
 });
 
 /** The filter form, and the filters that the phone stores. */
@@ -29,7 +30,7 @@ export const feedFiltersSchema = z.object({
     .transform((cents) => (cents ? convertToDecimal(cents) : '')),
 });
 
-export const acceptShiftSchema = z.object({ expectedVersion: z.int() });
+export const acceptShiftSchema = z.object({ expectedVersion: versionSchema });
 
 export const acceptPostingSchema = z.object({
   shifts: z

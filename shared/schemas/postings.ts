@@ -3,16 +3,20 @@ import { PROFESSIONS, SHIFT_STATUSES, type Currency } from '@/shared/enums';
 import { MAX_DATES_PER_POSTING } from '@/shared/rules/posting';
 import {
   createAmountSchema,
+  createEnumListSchema,
   createTextSchema,
   dateSchema,
   idSchema,
   pageQuerySchema,
   timeSchema,
+  versionSchema,
 } from './common';
 import { addFieldError } from './field-errors';
 import { workedTimesSchema } from './worked-times';
 
-const MAX_HOURLY_RATE = 1000;
+const MAX_HOURLY_RATE_DOLLARS = 1000;
+
+export const hourlyRateSchema = createAmountSchema(MAX_HOURLY_RATE_DOLLARS);
 
 const datesSchema = z.array(dateSchema).transform((dates, context) => {
   const uniqueDates = [...new Set(dates)].sort();
@@ -35,7 +39,7 @@ const shiftTermsSchema = z.object({
   startTime: timeSchema,
   endTime: timeSchema,
   breakMinutes: workedTimesSchema.shape.breakMinutes.default(0),
-  hourlyRate: createAmountSchema(MAX_HOURLY_RATE),
+  hourlyRate: hourlyRateSchema,
   notes: createTextSchema(1000).default(''),
 });
 
@@ -46,17 +50,12 @@ export const postingSchema = shiftTermsSchema.extend({
 });
 
 export const shiftEditSchema = shiftTermsSchema.extend({
-  expectedVersion: z.number().int().min(1),
+  expectedVersion: versionSchema,
   date: dateSchema,
 });
 
 export const shiftListQuerySchema = pageQuerySchema.extend({
-  /** One status, or several with commas between them. */
-  status: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(z.enum(SHIFT_STATUSES)))
-    .default([...SHIFT_STATUSES]),
+  status: createEnumListSchema(SHIFT_STATUSES).default([...SHIFT_STATUSES]),
 });
 
 export const rateGuidanceQuerySchema = z.object({ profession: z.enum(PROFESSIONS) });

@@ -7,22 +7,23 @@ import {
   type TimeEntryFlag,
   type TimeEntryStatus,
 } from '@/shared/enums';
-import { dateSchema, idSchema, pageQuerySchema, reasonBodySchema, reasonSchema } from './common';
+import {
+  createEnumListSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+  reasonBodySchema,
+  reasonSchema,
+  versionSchema,
+} from './common';
 import { addFieldError } from './field-errors';
 import type { Shift } from './shifts';
 import { workedTimesSchema } from './worked-times';
 
 export const MAX_BULK_APPROVAL_COUNT = 200;
 
-const versionSchema = z.int32().min(0);
-
 export const timeEntryQuerySchema = pageQuerySchema.extend({
-  /** One status, or several separated by commas. */
-  status: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(z.enum(TIME_ENTRY_STATUSES)))
-    .optional(),
+  status: createEnumListSchema(TIME_ENTRY_STATUSES).optional(),
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional(),
 });

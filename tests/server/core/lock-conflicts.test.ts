@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { loadAccount } from '@/server/coordinator/load-accounts';
+import { loadAccount } from '@/server/accounts/load-accounts';
 import { eraseAccount } from '@/server/privacy/erase-account';
 import { lockShift } from '@/server/shifts/lock-shift';
 import { setUpTestServer } from '@/tests/support/test-server';

@@ -1,4 +1,15 @@
-import { sql, type Column, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  inArray,
+  isNull,
+  or,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { bookings } from '@/drizzle/schema/bookings';
+import { shifts } from '@/drizzle/schema/shifts';
 
 // Statuses are SQL literals, because a prepared statement's parameter cannot select a partial index.
 
@@ -7,6 +18,15 @@ type ShiftColumns = Record<
   'status' | 'startsAt' | 'endsAt' | 'candidateId' | 'offeredToId' | 'privateUntil',
   Column
 >;
+
+/** True for a booked shift that is not finished. It matches the index of shifts_no_overlap. */
+export const isHeldShift = sql`${shifts.status} IN ('filled', 'in_progress')`;
+
+/** Selects a shift's current booking, or the one that ended with the shift's cancellation. */
+export const isLatestBooking = or(
+  isNull(bookings.endedAt),
+  inArray(bookings.endReason, ['office_cancelled', 'no_show', 'no_clock_in']),
+);
 
 /** True for an open shift that has not started. */
 export function buildOpenCondition(table: ShiftColumns, now: Date | SQLWrapper): SQL {

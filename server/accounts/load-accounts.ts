@@ -1,11 +1,9 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
 import { users } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
 import type { Queryable, Transaction } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
-import type { UserSummary } from '@/shared/schemas/users';
-import { serializeUserSummary } from './serialize-user-summary';
+import type { Account } from './account';
 
 export function loadAccounts(db: Queryable, condition: SQL): Promise<Account[]> {
   return db
@@ -27,15 +25,7 @@ export async function lockUser(tx: Transaction, userId: string): Promise<void> {
   await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
 }
 
-/** Loads the users in one query, and returns a lookup that gives null for a deleted user. */
-export async function loadUserSummaries(
-  db: Queryable,
-  userIds: (string | null)[],
-): Promise<(userId: string | null) => UserSummary | null> {
-  const definedIds = userIds.filter((id) => id !== null);
-  const accounts = await loadAccounts(db, inArray(users.id, definedIds));
-  const summaries = new Map<string | null, UserSummary>(
-    accounts.map((account) => [account.user.id, serializeUserSummary(account)]),
-  );
-  return (userId) => summaries.get(userId) ?? null;
+export async function lockAccount(tx: Transaction, userId: string): Promise<Account> {
+  await lockUser(tx, userId);
+  return loadAccount(tx, userId);
 }

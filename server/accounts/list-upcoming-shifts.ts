@@ -1,12 +1,12 @@
-import { and, asc, eq, gt, inArray } from 'drizzle-orm';
+import { and, asc, gt, inArray } from 'drizzle-orm';
 import { shifts } from '@/drizzle/schema/shifts';
-import type { Account } from '@/server/auth/require-user';
 import type { Queryable } from '@/server/core/database';
+import { buildAccountCondition, type Account } from './account';
 
 /** The shifts that have not started and that the office posted or the candidate holds. */
 export async function listUpcomingShiftIds(
   db: Queryable,
-  { user, office }: Account,
+  account: Account,
   now: Date,
 ): Promise<string[]> {
   const rows = await db
@@ -14,7 +14,7 @@ export async function listUpcomingShiftIds(
     .from(shifts)
     .where(
       and(
-        office ? eq(shifts.officeId, office.id) : eq(shifts.candidateId, user.id),
+        buildAccountCondition(shifts, account),
         inArray(shifts.status, ['open', 'filled']),
         gt(shifts.startsAt, now),
       ),

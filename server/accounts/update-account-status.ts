@@ -2,31 +2,20 @@ import { eq } from 'drizzle-orm';
 import { candidateProfiles, offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import { users, type UserRow } from '@/drizzle/schema/users';
-import type { Account } from '@/server/auth/require-user';
-import { releaseBooking } from '@/server/bookings/release-booking';
+import { releaseCandidateBookings } from '@/server/bookings/release-booking';
 import { getSingleRow, type Transaction } from '@/server/core/database';
 import { closeOpenJobs } from '@/server/jobs/close-job';
 import { endOffers } from '@/server/offers/end-offers';
 import { cancelLockedShift } from '@/server/shifts/cancel-shift';
 import { lockShift } from '@/server/shifts/lock-shift';
+import type { Account } from './account';
 import { listUpcomingShiftIds } from './list-upcoming-shifts';
 import { loadAccount } from './load-accounts';
 
 type AccountStatus = Pick<UserRow, 'suspendedAt' | 'suspensionReason' | 'deletionRequestedAt'>;
 
-async function releaseBookings(tx: Transaction, account: Account, now: Date): Promise<void> {
-  const candidateId = account.user.id;
-  for (const shiftId of await listUpcomingShiftIds(tx, account, now)) {
-    const { shift, office } = await lockShift(tx, shiftId);
-    if (shift.status === 'filled' && shift.candidateId === candidateId) {
-      await releaseBooking(tx, { shift, office }, 'released', now);
-    }
-  }
-  await endOffers(tx, [eq(shifts.offeredToId, candidateId)]);
-}
-
-async function cancelShifts(tx: Transaction, account: Account, now: Date): Promise<void> {
-  for (const shiftId of await listUpcomingShiftIds(tx, account, now)) {
+async function cancelShifts(tx: Transaction, shiftIds: string[], now: Date): Promise<void> {
+  for (const shiftId of shiftIds) {
     const { shift, office } = await lockShift(tx, shiftId);
     if (shift.status === 'open' || shift.status === 'filled') {
       await cancelLockedShift(tx, { shift, office }, now);
@@ -58,11 +47,13 @@ export async function updateAccountStatus(
   const account = await loadAccount(tx, userId);
   if (isActive) return account;
 
+  const shiftIds = await listUpcomingShiftIds(tx, account, now);
   if (account.office) {
-    await cancelShifts(tx, account, now);
+    await cancelShifts(tx, shiftIds, now);
     await closeOpenJobs(tx, account.office, now);
   } else {
-    await releaseBookings(tx, account, now);
+    await releaseCandidateBookings(tx, userId, shiftIds, now);
+    await endOffers(tx, [eq(shifts.offeredToId, userId)]);
   }
   return account;
 }
