@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApiClient } from '@/lib/api/api-client';
 import { getApiError, type ApiError } from '@/lib/api/api-error';
 import { translateError } from '@/lib/i18n';
-import { useFeedback } from './feedback';
+import { useFeedback, type ConfirmationOptions } from './feedback';
 import { useSession } from './session';
 
 interface ActionOptions<Input, Result> {
@@ -23,6 +23,12 @@ interface RunOptions<Result> {
 
 export interface ApiAction<Input, Result = unknown> {
   run: (input: Input, options?: RunOptions<Result>) => void;
+  /** Calls `run` if the user confirms. Retry does not ask again. */
+  confirmAndRun: (
+    confirmation: ConfirmationOptions,
+    input: Input,
+    options?: RunOptions<Result>,
+  ) => void;
   isPending: boolean;
 }
 
@@ -37,7 +43,7 @@ export function useApiAction<Input = void, Result = unknown>({
 }: ActionOptions<Input, Result>): ApiAction<Input, Result> {
   const { t } = useTranslation();
   const { api } = useSession();
-  const { showToast } = useFeedback();
+  const { showToast, requestConfirmation } = useFeedback();
   const queryClient = useQueryClient();
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (input: Input) => request(api, input),
@@ -71,5 +77,15 @@ export function useApiAction<Input = void, Result = unknown>({
     mutateAsync(input).then(handleSuccess, handleFailure);
   }
 
-  return { run, isPending };
+  function confirmAndRun(
+    confirmation: ConfirmationOptions,
+    input: Input,
+    options?: RunOptions<Result>,
+  ): void {
+    void requestConfirmation(confirmation).then((isConfirmed) => {
+      if (isConfirmed) run(input, options);
+    });
+  }
+
+  return { run, confirmAndRun, isPending };
 }

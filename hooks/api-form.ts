@@ -19,7 +19,7 @@ interface FormOptions<Values extends FieldValues, Result> {
   /** The schema that the server applies. The form sends the values as they were typed. */
   schema: z.ZodType<unknown, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
-  action: ApiAction<NoInfer<Values>, Result>;
+  action: Pick<ApiAction<NoInfer<Values>, Result>, 'run' | 'isPending'>;
   onSuccess?: (result: Result) => void;
   /** Receives each error that names none of the form's fields. Returns true if it showed it. */
   onError?: (error: ApiError) => boolean;

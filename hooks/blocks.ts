@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { UserBlock } from '@/shared/schemas/blocks';
 import { useApiAction, type ApiAction } from './api-action';
 import { updateCachedLists, useApiList, type ApiList } from './api-query';
-import { useFeedback } from './feedback';
 import { useUser } from './user';
 
 type BlockTarget = Pick<UserBlock, 'id' | 'name'>;
@@ -16,25 +15,23 @@ export function useUserBlocks(): ApiList<UserBlock> {
 export function useConfirmBlock(): (target: BlockTarget, onBlocked?: () => void) => void {
   const { t } = useTranslation();
   const { office } = useUser();
-  const { requestConfirmation } = useFeedback();
-  const blockAction = useApiAction<string, UserBlock>({
+  const blockUser = useApiAction<string, UserBlock>({
     request: (api, id) => api.put(`/blocks/${id}`),
     successMessage: ({ name }) => t('blocks.blockedToast', { name }),
   });
 
   return ({ id, name }, onBlocked) => {
-    void requestConfirmation({
+    const confirmation = {
       title: t('blocks.confirmTitle', { name }),
       body: t(office ? 'blocks.office.confirmBody' : 'blocks.candidate.confirmBody'),
       confirmLabel: t('blocks.block'),
       isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) blockAction.run(id, { onSuccess: () => onBlocked?.() });
-    });
+    };
+    blockUser.confirmAndRun(confirmation, id, { onSuccess: () => onBlocked?.() });
   };
 }
 
-export function useUnblock({ id, name }: BlockTarget): ApiAction<void> {
+export function useUnblockUser({ id, name }: BlockTarget): ApiAction<void> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useApiAction({

@@ -19,7 +19,6 @@ import {
   type ApiList,
   type ApiQuery,
 } from './api-query';
-import { useFeedback } from './feedback';
 
 export type JobFilters = Omit<JobFeedQuery, 'cursor'>;
 
@@ -72,22 +71,19 @@ export function useSaveJob(isNew: boolean): ApiAction<JobFormValues, OfficeJob> 
 }
 
 /** Returns a function that asks whether to close the job, and closes it. */
-export function useConfirmCloseJob(jobId: string): () => Promise<void> {
+export function useConfirmCloseJob(jobId: string): () => void {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
   const closeJob = useApiAction({
     request: (api) => api.post<OfficeJob>(`/jobs/${jobId}/close`),
     successMessage: t('jobs.office.closed'),
     onSuccess: useCacheJob(),
   });
-  return async () => {
-    const isConfirmed = await requestConfirmation({
+  return () =>
+    closeJob.confirmAndRun({
       title: t('jobs.office.closeTitle'),
       body: t('jobs.office.closeBody'),
       confirmLabel: t('jobs.office.close'),
       cancelLabel: t('jobs.office.keepOpen'),
       isDestructive: true,
     });
-    if (isConfirmed) closeJob.run();
-  };
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useDeleteAvailability } from '@/hooks/availability';
-import { useFeedback } from '@/hooks/feedback';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { AvailabilityBlock, DeletionScope } from '@/shared/schemas/availability';
 
@@ -17,12 +16,11 @@ export function DeleteAvailabilityRows({
 }: DeleteAvailabilityRowsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTimeRange } = useFormat();
-  const { requestConfirmation } = useFeedback();
   const deleteAvailability = useDeleteAvailability(block.id);
   const scopes: DeletionScope[] = block.repeatsWeekly ? ['single', 'following'] : ['single'];
 
-  async function confirmDeletion(scope: DeletionScope): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(scope: DeletionScope): void {
+    const confirmation = {
       title: t('availability.deletion.title'),
       body: t(`availability.deletion.${scope}Body`, {
         date: formatDate(block.startsAt, 'long'),
@@ -30,8 +28,8 @@ export function DeleteAvailabilityRows({
       }),
       confirmLabel: t('availability.deletion.confirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) deleteAvailability.run(scope, { onSuccess: onDeleted });
+    };
+    deleteAvailability.confirmAndRun(confirmation, scope, { onSuccess: onDeleted });
   }
 
   return (

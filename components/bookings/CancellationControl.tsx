@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCancelBooking, useRequestCancellation } from '@/hooks/bookings';
-import { useFeedback } from '@/hooks/feedback';
 import { useNow } from '@/hooks/time';
 import type { ApiError } from '@/lib/api/api-error';
 import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
@@ -46,8 +45,7 @@ function RequestSheet({
 function CancelRow({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { requestConfirmation } = useFeedback();
-  const cancelAction = useCancelBooking(booking);
+  const cancelBooking = useCancelBooking(booking);
   const [isRequesting, setIsRequesting] = useState(false);
   const { startsAt, cancelDeadlineAt, office } = booking.shift;
   const isDirect = getCancellationMode(startsAt, useNow()) === 'direct';
@@ -59,15 +57,15 @@ function CancelRow({ booking }: { booking: Booking }): ReactNode {
     return isDeadlinePassed;
   }
 
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmCancellation(): void {
+    const confirmation = {
       title: t('bookings.cancel.title'),
       body: t('bookings.cancel.body', { name: office.name, date: formatDate(startsAt, 'long') }),
       confirmLabel: t('bookings.cancel.confirm'),
       cancelLabel: t('bookings.cancel.keep'),
       isDestructive: true,
-    });
-    if (isConfirmed) cancelAction.run(undefined, { onError: handleError });
+    };
+    cancelBooking.confirmAndRun(confirmation, undefined, { onError: handleError });
   }
 
   return (
@@ -88,7 +86,7 @@ function CancelRow({ booking }: { booking: Booking }): ReactNode {
       <Button
         variant="secondary"
         label={t('common.cancel')}
-        isLoading={cancelAction.isPending}
+        isLoading={cancelBooking.isPending}
         onPress={isDirect ? confirmCancellation : () => setIsRequesting(true)}
       />
       {isRequesting && (

@@ -23,8 +23,8 @@ export function DecisionButtons({
   onDecided,
 }: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const verification = useReviewCredential(credential, 'verify');
-  const rejection = useReviewCredential(credential, 'reject');
+  const verifyCredential = useReviewCredential(credential, 'verify');
+  const rejectCredential = useReviewCredential(credential, 'reject');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Row wrap>
@@ -32,7 +32,7 @@ export function DecisionButtons({
         size="large"
         variant="secondary"
         label={t('credentials.review.reject')}
-        isDisabled={verification.isPending}
+        isDisabled={verifyCredential.isPending}
         onPress={() => setIsSheetOpen(true)}
       />
       <Button
@@ -40,8 +40,8 @@ export function DecisionButtons({
         size="large"
         label={hasNext ? t('credentials.review.verifyAndNext') : t('credentials.review.verify')}
         isDisabled={!canVerify}
-        isLoading={verification.isPending}
-        onPress={() => verification.run({}, { onSuccess: onDecided })}
+        isLoading={verifyCredential.isPending}
+        onPress={() => verifyCredential.run({}, { onSuccess: onDecided })}
       />
       {isSheetOpen && (
         <ReasonSheet
@@ -56,7 +56,7 @@ export function DecisionButtons({
           }))}
           submitLabel={t('credentials.review.rejectSubmit')}
           isDestructive
-          action={rejection}
+          action={rejectCredential}
           onSuccess={onDecided}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -7,7 +7,7 @@ import type { QueuedCredential } from '@/shared/schemas/credentials';
 
 export function RevokeButton({ credential }: { credential: QueuedCredential }): ReactNode {
   const { t } = useTranslation();
-  const revocation = useReviewCredential(credential, 'revoke');
+  const revokeCredential = useReviewCredential(credential, 'revoke');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -27,7 +27,7 @@ export function RevokeButton({ credential }: { credential: QueuedCredential }): 
           fieldLabel={t(`credentials.review.reasonLabel.${credential.candidateLanguage}`)}
           submitLabel={t('credentials.review.revokeSubmit')}
           isDestructive
-          action={revocation}
+          action={revokeCredential}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

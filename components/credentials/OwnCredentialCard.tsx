@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRemoveCredential } from '@/hooks/credentials';
-import { useFeedback } from '@/hooks/feedback';
 import type { Credential } from '@/shared/schemas/credentials';
 import { getRenewalPrefill, getReplacementPrefill } from './credential-prefill';
 import { CredentialCard } from './CredentialCard';
@@ -20,9 +19,8 @@ interface OwnCredentialCardProps {
 export function OwnCredentialCard({ credential, needsRenewal }: OwnCredentialCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
   const { title, details } = useCredentialText(credential);
-  const removal = useRemoveCredential(credential.id);
+  const removeCredential = useRemoveCredential(credential.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isReplaceable = credential.status === 'pending' || credential.status === 'rejected';
   const formAction = isReplaceable ? 'uploadAgain' : 'renew';
@@ -36,15 +34,14 @@ export function OwnCredentialCard({ credential, needsRenewal }: OwnCredentialCar
     );
   }
 
-  async function confirmRemoval(): Promise<void> {
+  function confirmRemoval(): void {
     setIsSheetOpen(false);
-    const isConfirmed = await requestConfirmation({
+    removeCredential.confirmAndRun({
       title: t('credentials.list.removeTitle'),
       body: t('credentials.list.removeBody'),
       confirmLabel: t('credentials.actions.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removal.run();
   }
 
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { useDecideApplication } from '@/hooks/applications';
-import { useFeedback } from '@/hooks/feedback';
 import { canChangeApplicationStatus } from '@/shared/rules/applications';
 import type { Applicant } from '@/shared/schemas/jobs';
 
@@ -14,28 +13,27 @@ export interface ApplicantProps {
 
 export function ApplicantDecisions({ applicant, onHired }: ApplicantProps): ReactNode {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
   const decideApplication = useDecideApplication(applicant);
   const { name } = applicant.candidate;
   const isDisabled = decideApplication.isPending;
 
-  async function confirmRejection(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRejection(): void {
+    const confirmation = {
       title: t('jobs.applicants.rejectTitle', { name }),
       body: t('jobs.applicants.rejectBody'),
       confirmLabel: t('jobs.applicants.reject'),
       isDestructive: true,
-    });
-    if (isConfirmed) decideApplication.run('rejected');
+    };
+    decideApplication.confirmAndRun(confirmation, 'rejected');
   }
 
-  async function confirmHire(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmHire(): void {
+    const confirmation = {
       title: t('jobs.applicants.hireTitle', { name }),
       body: t('jobs.applicants.hireBody'),
       confirmLabel: t('jobs.applicants.hire'),
-    });
-    if (isConfirmed) decideApplication.run('hired', { onSuccess: onHired });
+    };
+    decideApplication.confirmAndRun(confirmation, 'hired', { onSuccess: onHired });
   }
 
   if (!canChangeApplicationStatus('office', applicant.status, 'hired')) return null;

@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { useWithdrawApplication } from '@/hooks/applications';
-import { useFeedback } from '@/hooks/feedback';
 import { useFormat } from '@/lib/i18n/use-format';
 import { canChangeApplicationStatus } from '@/shared/rules/applications';
 import type { Application, CandidateJob } from '@/shared/schemas/jobs';
@@ -20,17 +19,16 @@ export function ApplicationCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { requestConfirmation } = useFeedback();
   const withdrawApplication = useWithdrawApplication(job);
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmWithdrawal(): void {
+    const confirmation = {
       title: t('jobs.detail.withdrawTitle'),
       body: t('jobs.detail.withdrawBody', { name: job.office.name }),
       confirmLabel: t('jobs.detail.withdrawConfirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) withdrawApplication.run(application.id);
+    };
+    withdrawApplication.confirmAndRun(confirmation, application.id);
   }
 
   return (

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Text } from '@/components/ui/Text';
-import { useFeedback } from '@/hooks/feedback';
 import { useWithdrawOffer } from '@/hooks/offers';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { OfficeShift } from '@/shared/schemas/shifts';
@@ -18,17 +17,15 @@ interface PendingOfferCardProps {
 export function PendingOfferCard({ shift, candidateName }: PendingOfferCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const { requestConfirmation } = useFeedback();
   const withdrawOffer = useWithdrawOffer(shift.id);
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmWithdrawal(): void {
+    withdrawOffer.confirmAndRun({
       title: t('offers.withdraw.title', { name: candidateName }),
       body: t('offers.withdraw.body'),
       confirmLabel: t('offers.withdraw.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) withdrawOffer.run();
   }
 
   return (

@@ -8,26 +8,24 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
-import { useFeedback } from '@/hooks/feedback';
 import { useCompleteDeletion } from '@/hooks/privacy';
 import type { DeletionRequest } from '@/shared/schemas/deletion';
 
 export function DeletionRequestCard({ request }: { request: DeletionRequest }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
   const completeDeletion = useCompleteDeletion();
   const { user, requestedAt, dueAt, disputedTimeEntryIds } = request;
   const [firstDisputeId] = disputedTimeEntryIds;
 
-  async function confirmCompletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmCompletion(): void {
+    const confirmation = {
       title: t('privacy.queue.confirmTitle', { name: user.name }),
       body: t('privacy.queue.confirmBody'),
       confirmLabel: t('privacy.queue.confirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) completeDeletion.run(user.id);
+    };
+    completeDeletion.confirmAndRun(confirmation, user.id);
   }
 
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import { useFeedback } from '@/hooks/feedback';
 import { useDeclineCancellation, useReleaseCancellation } from '@/hooks/support';
 import type { CoordinatorTicket } from '@/shared/schemas/support';
 import { AnswerSheet } from './AnswerSheet';
@@ -16,19 +15,18 @@ interface TicketActionsProps {
 
 function CancellationActions({ ticket, size, onSuccess }: TicketActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
-  const release = useReleaseCancellation(ticket.id);
-  const decline = useDeclineCancellation(ticket.id);
+  const releaseCancellation = useReleaseCancellation(ticket.id);
+  const declineCancellation = useDeclineCancellation(ticket.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { name } = ticket.author;
 
-  async function confirmRelease(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRelease(): void {
+    const confirmation = {
       title: t('support.release.title', { name }),
       body: t('support.release.body'),
       confirmLabel: t('support.release.confirm'),
-    });
-    if (isConfirmed) release.run(undefined, { onSuccess });
+    };
+    releaseCancellation.confirmAndRun(confirmation, undefined, { onSuccess });
   }
 
   return (
@@ -43,12 +41,12 @@ function CancellationActions({ ticket, size, onSuccess }: TicketActionsProps): R
         fill
         size={size}
         label={t('support.release.action')}
-        isLoading={release.isPending}
+        isLoading={releaseCancellation.isPending}
         onPress={confirmRelease}
       />
       {isSheetOpen && (
         <ReasonSheet
-          action={decline}
+          action={declineCancellation}
           icon="x-circle"
           tone="error"
           title={t('support.decline.title')}

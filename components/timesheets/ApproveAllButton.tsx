@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useFeedback } from '@/hooks/feedback';
 import { useApproveTimesheets } from '@/hooks/timesheets';
 import { useFormat } from '@/lib/i18n/use-format';
 import { convertToCents, convertToDecimal } from '@/shared/rules/money';
@@ -11,30 +10,29 @@ import { MAX_BULK_APPROVAL_COUNT, type TimeEntry } from '@/shared/schemas/time-e
 export function ApproveAllButton({ entries }: { entries: TimeEntry[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatMoney } = useFormat();
-  const { requestConfirmation } = useFeedback();
-  const approveAll = useApproveTimesheets();
+  const approveTimesheets = useApproveTimesheets();
   const unflaggedEntries = entries
     .filter(({ flags }) => flags.length === 0)
     .slice(0, MAX_BULK_APPROVAL_COUNT);
   const count = unflaggedEntries.length;
   if (count < 2) return null;
 
-  async function confirmApproval(): Promise<void> {
+  function confirmApproval(): void {
     let totalMinutes = 0;
     let totalCents = 0;
     for (const { workedMinutes, pay } of unflaggedEntries) {
       totalMinutes += workedMinutes ?? 0;
       totalCents += convertToCents(pay ?? '0');
     }
-    const isConfirmed = await requestConfirmation({
+    const confirmation = {
       title: t('timesheets.approveAll.title', { count }),
       body: t('timesheets.approveAll.body', {
         duration: formatDuration(totalMinutes),
         pay: formatMoney(convertToDecimal(totalCents)),
       }),
       confirmLabel: t('timesheets.approveAll.confirm'),
-    });
-    if (isConfirmed) approveAll.run(unflaggedEntries);
+    };
+    approveTimesheets.confirmAndRun(confirmation, unflaggedEntries);
   }
 
   return (
@@ -42,7 +40,7 @@ export function ApproveAllButton({ entries }: { entries: TimeEntry[] }): ReactNo
       variant="secondary"
       icon="check-circle"
       label={t('timesheets.approveAll.action', { count })}
-      isLoading={approveAll.isPending}
+      isLoading={approveTimesheets.isPending}
       onPress={confirmApproval}
     />
   );

@@ -15,8 +15,8 @@ interface ReviewActionsProps {
 /** Dispute and Approve for a submitted entry, with its auto-approval time. */
 export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
-  const approve = useApproveTimesheet();
-  const dispute = useDisputeTimesheet(entry);
+  const approveTimesheet = useApproveTimesheet();
+  const disputeTimesheet = useDisputeTimesheet(entry);
   const [isDisputing, setIsDisputing] = useState(false);
   return (
     <>
@@ -31,14 +31,14 @@ export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
           fill
           size={size}
           label={t('timesheets.approve.action')}
-          isLoading={approve.isPending}
-          onPress={() => approve.run(entry)}
+          isLoading={approveTimesheet.isPending}
+          onPress={() => approveTimesheet.run(entry)}
         />
       </Row>
       <AutoApprovalNote entry={entry} />
       {isDisputing && (
         <ReasonSheet
-          action={dispute}
+          action={disputeTimesheet}
           icon="alert-triangle"
           tone="warning"
           title={t('timesheets.dispute.title')}

@@ -8,7 +8,7 @@ import { CardHeader } from '@/components/ui/CardHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useUnblock, useUserBlocks } from '@/hooks/blocks';
+import { useUnblockUser, useUserBlocks } from '@/hooks/blocks';
 import { useUser } from '@/hooks/user';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { UserBlock } from '@/shared/schemas/blocks';
@@ -16,7 +16,7 @@ import type { UserBlock } from '@/shared/schemas/blocks';
 function UserBlockCard({ block }: { block: UserBlock }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const unblock = useUnblock(block);
+  const unblockUser = useUnblockUser(block);
   return (
     <Card gap="md">
       <CardHeader
@@ -27,8 +27,8 @@ function UserBlockCard({ block }: { block: UserBlock }): ReactNode {
       <Button
         variant="secondary"
         label={t('blocks.unblock')}
-        isLoading={unblock.isPending}
-        onPress={unblock.run}
+        isLoading={unblockUser.isPending}
+        onPress={unblockUser.run}
       />
     </Card>
   );

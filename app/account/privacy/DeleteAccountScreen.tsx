@@ -8,7 +8,6 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFeedback } from '@/hooks/feedback';
 import { useOpenPublicPage } from '@/hooks/links';
 import { useDeletionDueTime, useRequestDeletion, useWithdrawDeletion } from '@/hooks/privacy';
 import { useUser } from '@/hooks/user';
@@ -21,18 +20,16 @@ const STAGES = [
 
 function RequestButton({ consequence }: { consequence: string }): ReactNode {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
   const requestDeletion = useRequestDeletion();
 
-  async function confirmRequest(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRequest(): void {
+    requestDeletion.confirmAndRun({
       title: t('privacy.confirmTitle'),
       body: consequence,
       confirmLabel: t('privacy.confirm'),
       cancelLabel: t('privacy.keepAccount'),
       isDestructive: true,
     });
-    if (isConfirmed) requestDeletion.run();
   }
 
   return (

@@ -35,7 +35,7 @@ export function AddCredentialScreen({ route }: AddCredentialScreenProps): ReactN
   const { profession, country, region } = useCandidateProfile();
   const prefill = route.params;
   const [id] = useState(() => prefill.id ?? randomUUID());
-  const upload = useUploadCredential(id);
+  const uploadCredential = useUploadCredential(id);
 
   function getDefaultExpiry(type: CredentialType): string {
     return getPresetExpiryDate({ type, profession }, today) ?? '';
@@ -52,7 +52,7 @@ export function AddCredentialScreen({ route }: AddCredentialScreenProps): ReactN
       expiresOn: prefill.expiresOn ?? getDefaultExpiry(prefill.type),
       file: undefined,
     },
-    action: upload,
+    action: uploadCredential,
     onSuccess: () => {
       // A slow upload can finish after the user has left the form.
       if (navigation.isFocused()) navigation.goBack();
@@ -83,7 +83,7 @@ export function AddCredentialScreen({ route }: AddCredentialScreenProps): ReactN
         <UploadButton
           label={t('credentials.form.submit')}
           isUploading={form.isPending}
-          progress={upload.progress}
+          progress={uploadCredential.progress}
           onPress={form.submit}
         />
       }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import { useFeedback } from '@/hooks/feedback';
 import { useOpenOfferForm } from '@/hooks/offers';
 import { useCancelShift, useReportNoShow } from '@/hooks/shifts';
 import { useNow } from '@/hooks/time';
@@ -17,8 +16,7 @@ interface ShiftProps {
 
 function CancelButton({ shift }: ShiftProps): ReactNode {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
-  const cancelAction = useCancelShift(shift.id);
+  const cancelShift = useCancelShift(shift.id);
   const isLate = useNow() > new Date(shift.cancelDeadlineAt);
 
   function describeConsequence(): string {
@@ -27,15 +25,14 @@ function CancelButton({ shift }: ShiftProps): ReactNode {
     return t(isLate ? 'shifts.cancel.lateBody' : 'shifts.cancel.filledBody', { name });
   }
 
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmCancellation(): void {
+    cancelShift.confirmAndRun({
       title: t('shifts.cancel.title'),
       body: describeConsequence(),
       confirmLabel: t('shifts.cancel.confirm'),
       cancelLabel: t('shifts.cancel.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) cancelAction.run();
   }
 
   return (
@@ -44,7 +41,7 @@ function CancelButton({ shift }: ShiftProps): ReactNode {
       size="large"
       variant="secondary"
       label={t('shifts.cancel.action')}
-      isLoading={cancelAction.isPending}
+      isLoading={cancelShift.isPending}
       onPress={confirmCancellation}
     />
   );
@@ -52,18 +49,16 @@ function CancelButton({ shift }: ShiftProps): ReactNode {
 
 function NoShowButton({ shift }: ShiftProps): ReactNode {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
-  const reportAction = useReportNoShow(shift.id);
+  const reportNoShow = useReportNoShow(shift.id);
 
-  async function confirmReport(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmReport(): void {
+    reportNoShow.confirmAndRun({
       title: t('shifts.noShow.title'),
       body: t('shifts.noShow.body', { name: shift.booking?.candidate?.name }),
       confirmLabel: t('shifts.noShow.confirm'),
       cancelLabel: t('shifts.noShow.wait'),
       isDestructive: true,
     });
-    if (isConfirmed) reportAction.run();
   }
 
   return (
@@ -72,7 +67,7 @@ function NoShowButton({ shift }: ShiftProps): ReactNode {
       size="large"
       variant="destructive"
       label={t('shifts.noShow.action')}
-      isLoading={reportAction.isPending}
+      isLoading={reportNoShow.isPending}
       onPress={confirmReport}
     />
   );
