@@ -1,16 +1,10 @@
 // A query's key is [path] or [path, params]. It refetches on focus, on reconnect, after every
 // write, and on an interval while its screen is visible.
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { getApiError } from '@/lib/api/api-error';
 import type { Page } from '@/shared/schemas/common';
+import { createQueryKey, flattenPages } from './api-cache';
 import { useSession } from './session';
 
 const REFETCH_INTERVAL_MS = 30_000;
@@ -37,12 +31,6 @@ interface QueryOptions {
   refetchIntervalMs?: number;
 }
 
-type CachedList<Item> = InfiniteData<Page<Item>>;
-
-function createQueryKey(path: string, params: object | undefined): QueryKey {
-  return params ? [path, params] : [path];
-}
-
 function useCommonOptions(
   path: string,
   {
@@ -63,10 +51,6 @@ function useCommonOptions(
     subscribed: useIsFocused() || isAlwaysSubscribed,
     refetchInterval: refetchIntervalMs,
   };
-}
-
-function flattenPages<Item>(list: CachedList<Item>): Item[] {
-  return list.pages.flatMap((page) => page.items);
 }
 
 /** `placeholder` is shown until the response arrives, usually an item from useCachedListItem. */
@@ -99,51 +83,4 @@ export function useApiList<Item>(path: string, options: QueryOptions = {}): ApiL
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   });
-}
-
-/** The items of every cached list of `path`, without a request. */
-export function useCachedListItems<Item>(path: string): Item[] {
-  return useQueryClient()
-    .getQueriesData<CachedList<Item>>({ queryKey: [path] })
-    .flatMap(([, list]) => (list ? flattenPages(list) : []));
-}
-
-/** An item from any cached list of `path`, so that its detail screen renders at once. */
-export function useCachedListItem<Item extends { id: string }>(
-  path: string,
-  id: string,
-): Item | undefined {
-  return useCachedListItems<Item>(path).find((item) => item.id === id);
-}
-
-/** Adds a new item to the start of the cached list of `path`, unless a refetch already has. */
-export function prependCachedItem<Item extends { id: string }>(
-  queryClient: QueryClient,
-  path: string,
-  item: Item,
-  params?: object,
-): void {
-  queryClient.setQueryData<CachedList<Item>>(createQueryKey(path, params), (list) => {
-    if (!list || flattenPages(list).some(({ id }) => id === item.id)) return list;
-    const pages = list.pages.map((page, index) =>
-      index === 0 ? { ...page, items: [item, ...page.items] } : page,
-    );
-    return { ...list, pages };
-  });
-}
-
-/** Changes each cached page of `path`, so that a list shows a write before its refetch returns. */
-export function updateCachedLists<Item>(
-  queryClient: QueryClient,
-  path: string,
-  updateItems: (items: Item[]) => Item[],
-): void {
-  queryClient.setQueriesData<CachedList<Item>>(
-    { queryKey: [path] },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
-      },
-  );
 }

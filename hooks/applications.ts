@@ -8,7 +8,8 @@ import type {
   CandidateJob,
 } from '@/shared/schemas/jobs';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { updateCachedLists } from './api-cache';
+import { useApiList, type ApiList } from './api-query';
 
 export function useApplications(): ApiList<CandidateApplication> {
   return useApiList('/applications');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/i18n/use-format';
 import { SEARCH_RADIUS_METERS } from '@/shared/rules/availability';
 import { addDays, getWeekStart } from '@/shared/rules/calendar';
-import type { User } from '@/shared/schemas/auth';
 import type {
   AvailabilityBlock,
   AvailabilityCalendar,
@@ -14,7 +13,7 @@ import type {
 import type { CandidateProfile } from '@/shared/schemas/profiles';
 import { useApiAction, type ApiAction } from './api-action';
 import { useApiQuery, type ApiQuery } from './api-query';
-import { useDistanceUnit } from './user';
+import { useCacheUser, useDistanceUnit } from './user';
 
 const CALENDAR_PATH = '/availability/calendar';
 
@@ -88,12 +87,13 @@ export function useDeleteAvailability(blockId: string): ApiAction<DeletionScope>
 export function useSetBroadcast(): ApiAction<boolean> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const cacheUser = useCacheUser();
   return useApiAction<boolean, CandidateProfile>({
     request: (api, broadcastOn) => api.put('/me/broadcast', { broadcastOn }),
     successMessage: ({ broadcastOn }) =>
       t(broadcastOn ? 'availability.broadcast.onToast' : 'availability.broadcast.offToast'),
     onSuccess(candidateProfile) {
-      queryClient.setQueryData<User>(['/me'], (user) => user && { ...user, candidateProfile });
+      cacheUser({ candidateProfile });
       updateCachedBlocks(queryClient, (blocks) =>
         blocks.map((block) => ({ ...block, broadcast: candidateProfile.broadcastOn })),
       );

@@ -2,7 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { UserBlock } from '@/shared/schemas/blocks';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { removeCachedItem } from './api-cache';
+import { useApiList, type ApiList } from './api-query';
 import { useUser } from './user';
 
 type BlockTarget = Pick<UserBlock, 'id' | 'name'>;
@@ -37,9 +38,6 @@ export function useUnblockUser({ id, name }: BlockTarget): ApiAction<void> {
   return useApiAction({
     request: (api) => api.delete(`/blocks/${id}`),
     successMessage: t('blocks.unblockedToast', { name }),
-    onSuccess: () =>
-      updateCachedLists<UserBlock>(queryClient, '/blocks', (blocks) =>
-        blocks.filter((block) => block.id !== id),
-      ),
+    onSuccess: () => removeCachedItem(queryClient, '/blocks', id),
   });
 }

@@ -12,22 +12,16 @@ import type { DisputeReplyInput, TimeEntry } from '@/shared/schemas/time-entries
 import { useApiAction, type ApiAction } from './api-action';
 import {
   prependCachedItem,
-  updateCachedLists,
-  useApiList,
-  useApiQuery,
+  updateCachedItem,
   useCachedListItem,
   useCachedListItems,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+} from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 import { useClockQueue, useLocalClockEvents } from './clock-queue';
 
 /** Shows a changed booking on every screen before the refetch returns. */
 function updateCachedBooking(queryClient: QueryClient, booking: Booking): void {
-  queryClient.setQueryData([`/bookings/${booking.id}`], booking);
-  updateCachedLists<Booking>(queryClient, '/bookings', (items) =>
-    items.map((item) => (item.id === booking.id ? booking : item)),
-  );
+  updateCachedItem(queryClient, '/bookings', booking);
   if (booking.endReason || booking.timeEntry?.clockOutAt) {
     prependCachedItem(queryClient, '/bookings', booking, { period: 'past' });
   }

@@ -1,13 +1,8 @@
 import type { Profession } from '@/shared/enums';
 import type { AvailabilityCounts, AvailableBlock } from '@/shared/schemas/availability';
 import type { CandidateDetail } from '@/shared/schemas/candidates';
-import {
-  useApiList,
-  useApiQuery,
-  useCachedListItem,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { useCachedListItem } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 export function useAvailableBlocks(profession: Profession, date: string): ApiList<AvailableBlock> {
   return useApiList('/availability/search', {

@@ -6,13 +6,8 @@ import type { DeletionRequest } from '@/shared/schemas/deletion';
 import type { CoordinatorTicket } from '@/shared/schemas/support';
 import type { UserDetail, UserSummary } from '@/shared/schemas/users';
 import { useApiAction, type ApiAction } from './api-action';
-import {
-  useApiList,
-  useApiQuery,
-  useCachedListItems,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { useCachedListItems } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 export function useUserSearch(query: string): ApiList<UserSummary> {
   return useApiList('/users', { params: { query } });

@@ -4,14 +4,8 @@ import type { CredentialStatus } from '@/shared/enums';
 import type { ReasonBody } from '@/shared/schemas/common';
 import type { CredentialReview, QueuedCredential } from '@/shared/schemas/credentials';
 import { useApiAction, type ApiAction } from './api-action';
-import {
-  updateCachedLists,
-  useApiList,
-  useApiQuery,
-  useCachedListItem,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { removeCachedItem, useCachedListItem } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 const SUCCESS_KEYS = {
   verify: 'credentials.review.verified',
@@ -49,9 +43,6 @@ export function useReviewCredential(
     request: (api, body) =>
       api.post(`/credentials/${id}/${decision}`, { ...body, expectedFileKey: fileKey }),
     successMessage: t(SUCCESS_KEYS[decision]),
-    onSuccess: () =>
-      updateCachedLists<QueuedCredential>(queryClient, getQueuePath('pending'), (items) =>
-        items.filter((item) => item.id !== id),
-      ),
+    onSuccess: () => removeCachedItem(queryClient, getQueuePath('pending'), id),
   });
 }

@@ -11,7 +11,8 @@ import type {
   CredentialReader,
 } from '@/shared/schemas/credentials';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { removeCachedItem, updateCachedLists } from './api-cache';
+import { useApiList, type ApiList } from './api-query';
 import { useToday } from './time';
 import { useCandidateProfile } from './user';
 
@@ -75,9 +76,6 @@ export function useRemoveCredential(id: string): ApiAction<void> {
   return useApiAction({
     request: (api) => api.delete(`/credentials/${id}`),
     successMessage: t('credentials.list.removed'),
-    onSuccess: () =>
-      updateCachedLists<Credential>(queryClient, CREDENTIALS_PATH, (items) =>
-        items.filter((item) => item.id !== id),
-      ),
+    onSuccess: () => removeCachedItem(queryClient, CREDENTIALS_PATH, id),
   });
 }

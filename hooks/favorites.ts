@@ -2,7 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { CandidateDetail } from '@/shared/schemas/candidates';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { removeCachedItem } from './api-cache';
+import { useApiList, type ApiList } from './api-query';
 
 type FavoriteState = Pick<CandidateDetail, 'id' | 'isFavorite'>;
 
@@ -24,9 +25,7 @@ export function useSetFavorite(candidateId: string): ApiAction<boolean, Favorite
         [`/candidates/${candidateId}`],
         (candidate) => candidate && { ...candidate, isFavorite },
       );
-      updateCachedLists<CandidateDetail>(queryClient, '/favorites', (candidates) =>
-        candidates.filter(({ id }) => isFavorite || id !== candidateId),
-      );
+      if (!isFavorite) removeCachedItem(queryClient, '/favorites', candidateId);
     },
   });
 }

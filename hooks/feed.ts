@@ -2,27 +2,15 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { AcceptResult, FeedFilters, FeedShift, FeedShiftDetail } from '@/shared/schemas/feed';
 import { useApiAction, type ApiAction } from './api-action';
-import {
-  updateCachedLists,
-  useApiList,
-  useApiQuery,
-  useCachedListItem,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { removeCachedItem, useCachedListItem } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 import { useFeedback } from './feedback';
 import { useIsOnline } from './network';
 
 export const FEED_PATH = '/shifts/feed';
 const SKIPPED_PATH = '/shifts/skipped';
 
-function removeCachedShift(queryClient: QueryClient, listPath: string, shiftId: string): void {
-  updateCachedLists<FeedShift>(queryClient, listPath, (shifts) =>
-    shifts.filter(({ id }) => id !== shiftId),
-  );
-}
-
-function cacheShiftDetail(queryClient: QueryClient, shift: FeedShiftDetail): void {
+function updateCachedShift(queryClient: QueryClient, shift: FeedShiftDetail): void {
   queryClient.setQueryData([`/shifts/${shift.id}`], shift);
 }
 
@@ -63,8 +51,8 @@ export function useAcceptShift(): ApiAction<FeedShift> {
       api.post(`/shifts/${id}/accept`, { expectedVersion: version }),
     successMessage: t('feed.bookedToast'),
     onSuccess(shift) {
-      removeCachedShift(queryClient, FEED_PATH, shift.id);
-      cacheShiftDetail(queryClient, shift);
+      removeCachedItem(queryClient, FEED_PATH, shift.id);
+      updateCachedShift(queryClient, shift);
     },
   });
 }
@@ -80,7 +68,7 @@ export function useAcceptPosting(
       }),
     onSuccess({ items }) {
       for (const { shiftId, error } of items) {
-        if (!error) removeCachedShift(queryClient, FEED_PATH, shiftId);
+        if (!error) removeCachedItem(queryClient, FEED_PATH, shiftId);
       }
     },
   });
@@ -94,8 +82,8 @@ export function useRestoreShift(): ApiAction<string> {
     request: (api, shiftId) => api.delete(`/shifts/${shiftId}/skip`),
     successMessage: t('feed.skipped.restored'),
     onSuccess(shift) {
-      removeCachedShift(queryClient, SKIPPED_PATH, shift.id);
-      cacheShiftDetail(queryClient, shift);
+      removeCachedItem(queryClient, SKIPPED_PATH, shift.id);
+      updateCachedShift(queryClient, shift);
     },
   });
 }
@@ -108,7 +96,7 @@ async function removeOptimistically<Result>(
 ): Promise<Result> {
   await queryClient.cancelQueries({ queryKey: [FEED_PATH] });
   const snapshots = queryClient.getQueriesData({ queryKey: [FEED_PATH] });
-  removeCachedShift(queryClient, FEED_PATH, shiftId);
+  removeCachedItem(queryClient, FEED_PATH, shiftId);
   try {
     return await sendRequest();
   } catch (error) {
@@ -130,7 +118,7 @@ export function useSkipShift(): ApiAction<string> {
       return isOnline ? removeOptimistically(queryClient, shiftId, sendRequest) : sendRequest();
     },
     onSuccess(shift) {
-      cacheShiftDetail(queryClient, shift);
+      updateCachedShift(queryClient, shift);
       showToast({
         message: t('feed.skipped.toast'),
         type: 'info',

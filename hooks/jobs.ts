@@ -12,13 +12,10 @@ import { useApiAction, type ApiAction } from './api-action';
 import {
   prependCachedItem,
   updateCachedLists,
-  useApiList,
-  useApiQuery,
   useCachedListItem,
   useCachedListItems,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+} from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 export type JobFilters = Omit<JobFeedQuery, 'cursor'>;
 

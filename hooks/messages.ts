@@ -8,13 +8,8 @@ import type {
   UnreadConversation,
 } from '@/shared/schemas/messages';
 import { useApiAction, type ApiAction } from './api-action';
-import {
-  prependCachedItem,
-  useApiList,
-  useApiQuery,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { prependCachedItem } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 const MESSAGE_REFETCH_INTERVAL_MS = 5000;
 

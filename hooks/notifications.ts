@@ -3,7 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { LINK_PATHS, LINK_PREFIX } from '@/shared/links';
 import type { InboxNotification } from '@/shared/schemas/notifications';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { updateCachedLists } from './api-cache';
+import { useApiList, type ApiList } from './api-query';
 
 const INBOX_PATH = '/notifications';
 

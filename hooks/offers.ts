@@ -7,7 +7,8 @@ import type { Interval } from '@/shared/rules/time';
 import type { CandidateSummary } from '@/shared/schemas/profiles';
 import type { CandidateReference, OfficeShiftDetail, Shift } from '@/shared/schemas/shifts';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists } from './api-query';
+import { removeCachedItem } from './api-cache';
+import { FEED_PATH } from './feed';
 import { useCacheShift } from './shifts';
 
 interface OfferTemplate {
@@ -42,10 +43,7 @@ export function useDeclineOffer(): ApiAction<string> {
   return useApiAction({
     request: (api, shiftId) => api.post(`/shifts/${shiftId}/decline`),
     successMessage: t('offers.declinedToast'),
-    onSuccess: (_shift, shiftId) =>
-      updateCachedLists<Shift>(queryClient, '/shifts/feed', (shifts) =>
-        shifts.filter(({ id }) => id !== shiftId),
-      ),
+    onSuccess: (_shift, shiftId) => removeCachedItem(queryClient, FEED_PATH, shiftId),
   });
 }
 

@@ -6,9 +6,10 @@ import { getDeletionDueTime } from '@/shared/rules/deletion';
 import type { User } from '@/shared/schemas/auth';
 import type { DeletionRequest } from '@/shared/schemas/deletion';
 import { useApiAction, type ApiAction } from './api-action';
-import { updateCachedLists, useApiList, type ApiList } from './api-query';
+import { removeCachedItem } from './api-cache';
+import { useApiList, type ApiList } from './api-query';
 import { useNow, useToday } from './time';
-import { useUser } from './user';
+import { useCacheUser, useUser } from './user';
 
 /** The due time of the user's deletion request, or of a request made now. */
 export function useDeletionDueTime(): string {
@@ -19,21 +20,19 @@ export function useDeletionDueTime(): string {
 
 export function useRequestDeletion(): ApiAction<void, User> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   return useApiAction({
     request: (api) => api.post<User>('/me/deletion-request'),
     successMessage: t('privacy.requested'),
-    onSuccess: (user) => queryClient.setQueryData(['/me'], user),
+    onSuccess: useCacheUser(),
   });
 }
 
 export function useWithdrawDeletion(): ApiAction<void, User> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   return useApiAction({
     request: (api) => api.delete<User>('/me/deletion-request'),
     successMessage: t('privacy.withdrawn'),
-    onSuccess: (user) => queryClient.setQueryData(['/me'], user),
+    onSuccess: useCacheUser(),
   });
 }
 
@@ -61,9 +60,6 @@ export function useCompleteDeletion(): ApiAction<string> {
   return useApiAction({
     request: (api, userId) => api.post(`/deletion-requests/${userId}/complete`),
     successMessage: t('privacy.queue.completed'),
-    onSuccess: (_result, userId) =>
-      updateCachedLists<DeletionRequest>(queryClient, '/deletion-requests', (requests) =>
-        requests.filter(({ id }) => id !== userId),
-      ),
+    onSuccess: (_result, userId) => removeCachedItem(queryClient, '/deletion-requests', userId),
   });
 }

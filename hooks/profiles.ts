@@ -1,6 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { User } from '@/shared/schemas/auth';
 import type {
   CandidateProfile,
   CandidateProfileValues,
@@ -8,11 +6,7 @@ import type {
   OfficeValues,
 } from '@/shared/schemas/profiles';
 import { useApiAction, type ApiAction } from './api-action';
-import { useUser } from './user';
-
-function updateCachedUser(queryClient: QueryClient, changes: Partial<User>): void {
-  queryClient.setQueryData<User>(['/me'], (user) => user && { ...user, ...changes });
-}
+import { useCacheUser, useUser } from './user';
 
 function pickRequiredCandidateValues(profile: CandidateProfile): CandidateProfileValues {
   const { firstName, lastName, profession, country, region, postalCode, radius } = profile;
@@ -30,7 +24,7 @@ export function useSaveCandidateProfile(): ApiAction<
   CandidateProfile
 > {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const cacheUser = useCacheUser();
   const currentProfile = useUser().candidateProfile;
   return useApiAction({
     request: (api, changes) =>
@@ -39,14 +33,14 @@ export function useSaveCandidateProfile(): ApiAction<
         ...changes,
       }),
     successMessage: t('profiles.profileSaved'),
-    onSuccess: (candidateProfile) => updateCachedUser(queryClient, { candidateProfile }),
+    onSuccess: (candidateProfile) => cacheUser({ candidateProfile }),
   });
 }
 
 /** Takes the changed fields. The other required fields come from the current office, if any. */
 export function useSaveOffice(): ApiAction<Partial<OfficeValues>, Office> {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const cacheUser = useCacheUser();
   const currentOffice = useUser().office;
   return useApiAction({
     request: (api, changes) =>
@@ -55,6 +49,6 @@ export function useSaveOffice(): ApiAction<Partial<OfficeValues>, Office> {
         ...changes,
       }),
     successMessage: t('profiles.officeSaved'),
-    onSuccess: (office) => updateCachedUser(queryClient, { office }),
+    onSuccess: (office) => cacheUser({ office }),
   });
 }

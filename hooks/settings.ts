@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getApiError } from '@/lib/api/api-error';
 import type { Language } from '@/shared/enums';
@@ -7,13 +7,12 @@ import { useApiAction, type ApiAction } from './api-action';
 import { useUnsentClockEventCount } from './clock-sync';
 import { useFeedback } from './feedback';
 import { useSession } from './session';
-import { useUser } from './user';
+import { useCacheUser, useUser } from './user';
 
 export function useUpdateLanguage(): ApiAction<Language, User> {
-  const queryClient = useQueryClient();
   return useApiAction({
     request: (api, language) => api.put<User>('/me/language', { language }),
-    onSuccess: (user) => queryClient.setQueryData(['/me'], user),
+    onSuccess: useCacheUser(),
   });
 }
 

@@ -11,14 +11,8 @@ import type {
   ShiftSummary,
 } from '@/shared/schemas/shifts';
 import { useApiAction, type ApiAction } from './api-action';
-import {
-  updateCachedLists,
-  useApiList,
-  useApiQuery,
-  useCachedListItem,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { updateCachedLists, useCachedListItem } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 const SUMMARY_PATH = '/shifts/summary';
 const ALERT_POLL_INTERVAL_MS = 1500;

@@ -13,15 +13,9 @@ import {
   type SupportTicket,
 } from '@/shared/schemas/support';
 import { useApiAction, type ApiAction } from './api-action';
+import { removeCachedItem, useCachedListItem } from './api-cache';
 import { useApiForm, useDiscardGuard, type ApiForm } from './api-form';
-import {
-  updateCachedLists,
-  useApiList,
-  useApiQuery,
-  useCachedListItem,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 const TICKETS_PATH = '/support-tickets';
 
@@ -78,10 +72,7 @@ function useCloseTicket<Input>(
   return useApiAction({
     request: (api, input: Input) => api.post(`${TICKETS_PATH}/${id}/${decision}`, input),
     successMessage: t(`support.${decision}.done`),
-    onSuccess: () =>
-      updateCachedLists<CoordinatorTicket>(queryClient, TICKETS_PATH, (tickets) =>
-        tickets.filter((ticket) => ticket.id !== id),
-      ),
+    onSuccess: () => removeCachedItem(queryClient, TICKETS_PATH, id),
   });
 }
 

@@ -13,39 +13,30 @@ import type {
   Timesheet,
 } from '@/shared/schemas/time-entries';
 import { useApiAction, type ApiAction } from './api-action';
-import {
-  updateCachedLists,
-  useApiList,
-  useApiQuery,
-  useCachedListItem,
-  type ApiList,
-  type ApiQuery,
-} from './api-query';
+import { updateCachedItem, updateCachedLists, useCachedListItem } from './api-cache';
+import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
-const PATH = '/time-entries';
+const TIME_ENTRIES_PATH = '/time-entries';
 
 /** An entry whose cached status has changed leaves the list at once, before the refetch. */
 export function useTimesheets(statuses: TimeEntryStatus[]): ApiList<Timesheet> {
-  const list = useApiList<Timesheet>(PATH, { params: { status: statuses.join(',') } });
+  const list = useApiList<Timesheet>(TIME_ENTRIES_PATH, { params: { status: statuses.join(',') } });
   return { ...list, data: list.data?.filter(({ status }) => statuses.includes(status)) };
 }
 
 export function usePeriodTimesheets(period: Period): ApiList<Timesheet> {
-  return useApiList(PATH, { params: period });
+  return useApiList(TIME_ENTRIES_PATH, { params: period });
 }
 
 export function useTimesheet<Item extends Timesheet = Timesheet>(id: string): ApiQuery<Item> {
-  return useApiQuery(`${PATH}/${id}`, { placeholder: useCachedListItem<Item>(PATH, id) });
+  return useApiQuery(`${TIME_ENTRIES_PATH}/${id}`, {
+    placeholder: useCachedListItem<Item>(TIME_ENTRIES_PATH, id),
+  });
 }
 
 function useCacheTimesheet(): (timesheet: Timesheet) => void {
   const queryClient = useQueryClient();
-  return (timesheet) => {
-    queryClient.setQueryData([`${PATH}/${timesheet.id}`], timesheet);
-    updateCachedLists<Timesheet>(queryClient, PATH, (items) =>
-      items.map((item) => (item.id === timesheet.id ? timesheet : item)),
-    );
-  };
+  return (timesheet) => updateCachedItem(queryClient, TIME_ENTRIES_PATH, timesheet);
 }
 
 /** The version is part of the input, so that Retry cannot approve times that arrived later. */
@@ -53,7 +44,7 @@ export function useApproveTimesheet(): ApiAction<TimeEntry, Timesheet> {
   const { t } = useTranslation();
   return useApiAction({
     request: (api, { id, version }: TimeEntry) =>
-      api.post<Timesheet>(`${PATH}/${id}/approve`, { expectedVersion: version }),
+      api.post<Timesheet>(`${TIME_ENTRIES_PATH}/${id}/approve`, { expectedVersion: version }),
     successMessage: t('timesheets.approve.success'),
     onSuccess: useCacheTimesheet(),
   });
@@ -64,7 +55,7 @@ export function useApproveTimesheets(): ApiAction<TimeEntry[], BulkApprovalResul
   const queryClient = useQueryClient();
   return useApiAction<TimeEntry[], BulkApprovalResult>({
     request: (api, entries) =>
-      api.post(`${PATH}/approve`, {
+      api.post(`${TIME_ENTRIES_PATH}/approve`, {
         entries: entries.map(({ id, version }) => ({ id, expectedVersion: version })),
       }),
     successMessage: ({ approvedIds, skippedIds }) =>
@@ -75,7 +66,7 @@ export function useApproveTimesheets(): ApiAction<TimeEntry[], BulkApprovalResul
             count: skippedIds.length,
           }),
     onSuccess: ({ approvedIds }) =>
-      updateCachedLists<Timesheet>(queryClient, PATH, (items) =>
+      updateCachedLists<Timesheet>(queryClient, TIME_ENTRIES_PATH, (items) =>
         items.filter(({ id }) => !approvedIds.includes(id)),
       ),
   });
@@ -85,7 +76,10 @@ export function useDisputeTimesheet({ id, version }: TimeEntry): ApiAction<Reaso
   const { t } = useTranslation();
   return useApiAction({
     request: (api, { reason }: ReasonBody) =>
-      api.post<Timesheet>(`${PATH}/${id}/dispute`, { reason, expectedVersion: version }),
+      api.post<Timesheet>(`${TIME_ENTRIES_PATH}/${id}/dispute`, {
+        reason,
+        expectedVersion: version,
+      }),
     successMessage: t('timesheets.dispute.success'),
     onSuccess: useCacheTimesheet(),
   });
@@ -98,7 +92,7 @@ export function useResolveDispute(
   const { t } = useTranslation();
   return useApiAction({
     request: (api, values: ResolutionValues) =>
-      api.post<Timesheet>(`${PATH}/${id}/resolve`, { ...values, expectedVersion }),
+      api.post<Timesheet>(`${TIME_ENTRIES_PATH}/${id}/resolve`, { ...values, expectedVersion }),
     successMessage: t('timesheets.resolve.success'),
     onSuccess: useCacheTimesheet(),
   });
@@ -109,7 +103,7 @@ export function useExportTimesheets(): ApiAction<ExportRange, void> {
   const { share } = useServices();
   return useApiAction({
     request: async (api, range: ExportRange) => {
-      const csv = await api.get<string>(`${PATH}/export`, { params: range });
+      const csv = await api.get<string>(`${TIME_ENTRIES_PATH}/export`, { params: range });
       await share.shareTextFile({
         name: getExportFileName(range),
         mimeType: 'text/csv',

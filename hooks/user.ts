@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { useRequiredContext } from '@/lib/use-required-context';
 import type { DistanceUnit } from '@/shared/enums';
@@ -30,4 +31,12 @@ export function useOffice(): Office {
 export function useDistanceUnit(): DistanceUnit {
   const { candidateProfile, office } = useUser();
   return DISTANCE_UNIT_BY_COUNTRY[(candidateProfile ?? office)?.country ?? 'CA'];
+}
+
+/** Returns a function that merges `changes` into the cached user. */
+export function useCacheUser(): (changes: Partial<User>) => void {
+  const queryClient = useQueryClient();
+  return (changes) => {
+    queryClient.setQueryData<User>(['/me'], (user) => user && { ...user, ...changes });
+  };
 }
