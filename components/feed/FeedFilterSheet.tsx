@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useApiForm } from '@/hooks/api-form';
 import { EMPTY_FEED_FILTERS, hasActiveFilters } from '@/hooks/feed-filters';
 import { useCandidateProfile } from '@/hooks/user';
+import { useFormat } from '@/lib/i18n/use-format';
 import { CURRENCY_BY_COUNTRY } from '@/shared/rules/country';
 import { feedFiltersSchema, type FeedFilters } from '@/shared/schemas/feed';
 import { WeekdaysField } from './WeekdaysField';
@@ -20,11 +21,12 @@ interface FeedFilterSheetProps {
 
 export function FeedFilterSheet({ filters, onChange, onClose }: FeedFilterSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { formatEditableAmount } = useFormat();
   const navigation = useNavigation();
   const { country } = useCandidateProfile();
   const form = useApiForm({
     schema: feedFiltersSchema,
-    defaultValues: filters,
+    defaultValues: { ...filters, minimumRate: formatEditableAmount(filters.minimumRate) },
     action: { run: (values) => applyFilters(feedFiltersSchema.parse(values)), isPending: false },
   });
 

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
 import { useSaveJob } from '@/hooks/jobs';
 import { useProfessionOptions } from '@/hooks/professions';
+import { useFormat, type AppFormatter } from '@/lib/i18n/use-format';
 import { JOB_SCHEDULES } from '@/shared/enums';
 import { postJobSchema, type Job, type JobFormValues } from '@/shared/schemas/jobs';
 
@@ -26,10 +27,10 @@ function createEmptyValues(): JobFormValues {
   };
 }
 
-function getJobValues(job: Job): JobFormValues {
+function getJobValues(job: Job, { formatEditableAmount }: AppFormatter): JobFormValues {
   const { id, title, profession, schedule, salaryPeriod, description } = job;
-  const salaryMin = job.salaryMin.replace('.00', '');
-  const salaryMax = job.salaryMax.replace('.00', '');
+  const salaryMin = formatEditableAmount(job.salaryMin.replace('.00', ''));
+  const salaryMax = formatEditableAmount(job.salaryMax.replace('.00', ''));
   return { id, title, profession, schedule, salaryPeriod, salaryMin, salaryMax, description };
 }
 
@@ -37,9 +38,10 @@ function getJobValues(job: Job): JobFormValues {
 export function JobFormScreen({ route }: StaticScreenProps<{ job?: Job }>): ReactNode {
   const { job } = route.params;
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const professionOptions = useProfessionOptions();
-  const [defaultValues] = useState(() => (job ? getJobValues(job) : createEmptyValues()));
+  const [defaultValues] = useState(() => (job ? getJobValues(job, format) : createEmptyValues()));
   const form = useApiForm({
     schema: postJobSchema,
     defaultValues,

@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
 import { useEditShift, useOfficeShift } from '@/hooks/shifts';
+import { useFormat } from '@/lib/i18n/use-format';
 import { getLocalDate } from '@/shared/rules/calendar';
 import { getShiftTermsValues } from '@/shared/rules/posting-prefill';
 import { shiftEditSchema } from '@/shared/schemas/postings';
@@ -17,11 +18,13 @@ import type { Shift } from '@/shared/schemas/shifts';
 
 function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
+  const { formatEditableAmount } = useFormat();
   const navigation = useNavigation();
   const form = useApiForm({
     schema: shiftEditSchema,
     defaultValues: {
       ...getShiftTermsValues(shift),
+      hourlyRate: formatEditableAmount(shift.hourlyRate),
       date: getLocalDate(shift.startsAt),
       expectedVersion: shift.version,
     },

@@ -11,6 +11,7 @@ import { QueryFallback } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
 import { usePostShifts, useShiftSummary } from '@/hooks/shifts';
+import { useFormat } from '@/lib/i18n/use-format';
 import { getInitialPostingValues, type PostingPrefill } from '@/shared/rules/posting-prefill';
 import { postingSchema } from '@/shared/schemas/postings';
 import type { CandidateReference, Shift } from '@/shared/schemas/shifts';
@@ -27,12 +28,15 @@ function PostShiftForm({
   lastPostedShift,
 }: PostShiftParams & { lastPostedShift: Shift | null }): ReactNode {
   const { t } = useTranslation();
+  const { formatEditableAmount } = useFormat();
   const navigation = useNavigation();
   const [postingId] = useState(randomUUID);
+  const initialValues = getInitialPostingValues(lastPostedShift, prefill);
   const form = useApiForm({
     schema: postingSchema,
     defaultValues: {
-      ...getInitialPostingValues(lastPostedShift, prefill),
+      ...initialValues,
+      hourlyRate: formatEditableAmount(initialValues.hourlyRate),
       postingId,
       offeredToId: offerTo?.id ?? null,
     },
