@@ -7,7 +7,6 @@ import type {
   AvailabilityBlock,
   AvailabilityCalendar,
   AvailabilityFormValues,
-  AvailableBlock,
   DeletionScope,
 } from '@/shared/schemas/availability';
 import type { CandidateProfile } from '@/shared/schemas/profiles';
@@ -37,13 +36,6 @@ export function useWeekTitle(date: string): string {
   const { formatDate } = useFormat();
   const weekStart = getWeekStart(date);
   return `${formatDate(weekStart, 'short')} – ${formatDate(addDays(weekStart, 6), 'short')}`;
-}
-
-/** Returns a function that formats a block's unbooked times. */
-export function useFormatFreeTimes(): (block: AvailableBlock) => string {
-  const { formatTimeRange } = useFormat();
-  return ({ freeIntervals }) =>
-    freeIntervals.map(({ startsAt, endsAt }) => formatTimeRange(startsAt, endsAt)).join(', ');
 }
 
 export function useAvailabilityCalendar(): ApiQuery<AvailabilityCalendar> {

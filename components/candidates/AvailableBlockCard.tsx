@@ -7,18 +7,21 @@ import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatFreeTimes } from '@/hooks/availability';
 import type { AvailableBlock } from '@/shared/schemas/availability';
 import { CandidateBadges } from './CandidateBadges';
+import { useFormatFreeTimes } from './use-format-free-times';
 
 interface AvailableBlockCardProps {
   block: AvailableBlock;
+  /** The date that the card is listed under. */
+  listDate?: string;
   onOffer: () => void;
   isOffering?: boolean;
 }
 
 export function AvailableBlockCard({
   block,
+  listDate,
   onOffer,
   isOffering,
 }: AvailableBlockCardProps): ReactNode {
@@ -51,7 +54,7 @@ export function AvailableBlockCard({
       <CardHeader
         leading={<Avatar name={candidate.name} />}
         title={candidate.name}
-        subtitle={`${formatFreeTimes(block)} · ${distance}`}
+        subtitle={`${formatFreeTimes(block, listDate)} · ${distance}`}
       />
       {note !== null && <Text>{t('availability.candidate.note', { note })}</Text>}
     </Card>

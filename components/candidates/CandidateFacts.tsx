@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { useFormatFreeTimes } from '@/hooks/availability';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { AvailableBlock } from '@/shared/schemas/availability';
+import { useFormatFreeTimes } from './use-format-free-times';
 
 interface CandidateFactsProps {
   isVerified: boolean;

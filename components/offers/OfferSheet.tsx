@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatFreeTimes } from '@/components/candidates/use-format-free-times';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFormatFreeTimes } from '@/hooks/availability';
 import { useOpenOfferForm } from '@/hooks/offers';
 import { useOfficeShifts } from '@/hooks/shifts';
 import { useFormat } from '@/lib/i18n/use-format';

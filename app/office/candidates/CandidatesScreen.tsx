@@ -52,7 +52,11 @@ export function CandidatesScreen(): ReactNode {
           />
         }
         renderItem={(block) => (
-          <AvailableBlockCard block={block} onOffer={() => setBlockToOffer(block)} />
+          <AvailableBlockCard
+            block={block}
+            listDate={date}
+            onOffer={() => setBlockToOffer(block)}
+          />
         )}
         emptyState={
           <EmptyState

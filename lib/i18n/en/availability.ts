@@ -54,6 +54,7 @@ export const availability = {
   },
   candidate: {
     title: 'Candidate',
+    timesFromPreviousDay: '{{startsAt, time}} the day before – {{endsAt, time}}',
     availableOn: 'Available {{date}}',
     verified: 'Verified',
     verifiedBody: 'Our coordinator checked their license and CPR card.',

@@ -56,6 +56,7 @@ export const availability: typeof en.availability = {
   },
   candidate: {
     title: 'Profil',
+    timesFromPreviousDay: '{{startsAt, time}} la veille – {{endsAt, time}}',
     availableOn: 'Disponible le {{date}}',
     verified: 'Vérifié',
     verifiedBody: 'La coordination a vérifié son permis et son certificat de RCR.',
