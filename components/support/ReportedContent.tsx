@@ -5,13 +5,7 @@ import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/use-format';
-import type { CoordinatorTicket, CoordinatorTicketDetail } from '@/shared/schemas/support';
-
-interface ReportedContentProps {
-  ticket: CoordinatorTicket | CoordinatorTicketDetail;
-  /** Shown until the ticket's detail has loaded. */
-  fallback: ReactNode;
-}
+import type { CoordinatorTicketDetail } from '@/shared/schemas/support';
 
 function ReportedMessages({ ticket }: { ticket: CoordinatorTicketDetail }): ReactNode {
   const { t } = useTranslation();
@@ -40,10 +34,8 @@ function ReportedMessages({ ticket }: { ticket: CoordinatorTicketDetail }): Reac
 }
 
 /** The text of a reported job or conversation. Renders nothing for any other ticket. */
-export function ReportedContent({ ticket, fallback }: ReportedContentProps): ReactNode {
+export function ReportedContent({ ticket }: { ticket: CoordinatorTicketDetail }): ReactNode {
   const { t } = useTranslation();
-  if (ticket.subjectType !== 'job' && ticket.subjectType !== 'conversation') return null;
-  if (!('reportedMessages' in ticket)) return fallback;
   if (ticket.subjectType === 'conversation') return <ReportedMessages ticket={ticket} />;
   if (!ticket.reportedJob) return null;
   return (

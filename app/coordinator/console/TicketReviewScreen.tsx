@@ -7,10 +7,48 @@ import { TicketActions } from '@/components/support/TicketActions';
 import { TicketCard } from '@/components/support/TicketCard';
 import { TicketOutcome } from '@/components/support/TicketOutcome';
 import { TicketShiftCard } from '@/components/support/TicketShiftCard';
-import { QueryFallback, QueryView } from '@/components/ui/QueryView';
+import { QueryFallback, StaleDataBanner } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import type { ApiQuery } from '@/hooks/api-query';
 import { useCoordinatorTicket } from '@/hooks/support';
+import type { CoordinatorTicket, CoordinatorTicketDetail } from '@/shared/schemas/support';
+
+interface TicketContentProps {
+  ticket: CoordinatorTicket | CoordinatorTicketDetail;
+  query: ApiQuery<unknown>;
+}
+
+/** Only the detail has a reported job or conversation, so the query's state replaces that part. */
+function TicketContent({ ticket, query }: TicketContentProps): ReactNode {
+  const { t } = useTranslation();
+  const hasDetail = 'reportedMessages' in ticket;
+  const isContentMissing =
+    !hasDetail && (ticket.subjectType === 'job' || ticket.subjectType === 'conversation');
+
+  return (
+    <>
+      {!isContentMissing && <StaleDataBanner query={query} />}
+      <TicketCard ticket={ticket} />
+      {ticket.status !== 'open' && <TicketOutcome ticket={ticket} />}
+      {isContentMissing && <QueryFallback query={query} skeleton="rows" />}
+      {hasDetail && <ReportedContent ticket={ticket} />}
+      <Section title={t('support.ticket.author')}>
+        <UserCard user={ticket.author} />
+      </Section>
+      {ticket.reportedUser && (
+        <Section title={t('support.ticket.reportedUser')}>
+          <UserCard user={ticket.reportedUser} />
+        </Section>
+      )}
+      {ticket.shift && (
+        <Section title={t('support.ticket.shift')}>
+          <TicketShiftCard shift={ticket.shift} />
+        </Section>
+      )}
+    </>
+  );
+}
 
 export function TicketReviewScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
@@ -26,31 +64,11 @@ export function TicketReviewScreen({ route }: StaticScreenProps<{ id: string }>)
         )
       }
     >
-      <QueryView query={query} skeleton="rows">
-        {(ticket) => (
-          <>
-            <TicketCard ticket={ticket} />
-            {ticket.status !== 'open' && <TicketOutcome ticket={ticket} />}
-            <ReportedContent
-              ticket={ticket}
-              fallback={<QueryFallback query={query} skeleton="rows" />}
-            />
-            <Section title={t('support.ticket.author')}>
-              <UserCard user={ticket.author} />
-            </Section>
-            {ticket.reportedUser && (
-              <Section title={t('support.ticket.reportedUser')}>
-                <UserCard user={ticket.reportedUser} />
-              </Section>
-            )}
-            {ticket.shift && (
-              <Section title={t('support.ticket.shift')}>
-                <TicketShiftCard shift={ticket.shift} />
-              </Section>
-            )}
-          </>
-        )}
-      </QueryView>
+      {query.data ? (
+        <TicketContent ticket={query.data} query={query} />
+      ) : (
+        <QueryFallback query={query} skeleton="rows" />
+      )}
     </Screen>
   );
 }
