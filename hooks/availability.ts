@@ -33,9 +33,9 @@ export function useSearchRadiusText(): string {
 
 /** "Jan 11 – Jan 17", for the week that contains `date`. */
 export function useWeekTitle(date: string): string {
-  const { formatDate } = useFormat();
+  const { formatDateRange } = useFormat();
   const weekStart = getWeekStart(date);
-  return `${formatDate(weekStart, 'short')} – ${formatDate(addDays(weekStart, 6), 'short')}`;
+  return formatDateRange(weekStart, addDays(weekStart, 6));
 }
 
 export function useAvailabilityCalendar(): ApiQuery<AvailabilityCalendar> {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { UnreadMessagesBadge } from '@/components/messages/UnreadMessagesBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -14,12 +13,11 @@ import { BookingActions } from './BookingActions';
 import { useBookingStatus } from './use-booking-status';
 
 export function BookingCard({ booking }: { booking: TrackedBooking }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDuration, formatMoney, formatTimeRange } = useFormat();
+  const { formatDuration, formatHourlyRate, formatMoney, formatTimeRange } = useFormat();
   const navigation = useNavigation();
   const status = useBookingStatus(booking);
   const { id, shift, summary, phase } = booking;
-  const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
+  const rate = formatHourlyRate(shift.hourlyRate);
   const times = summary
     ? formatTimeRange(summary.clockInAt, summary.clockOutAt)
     : formatTimeRange(shift.startsAt, shift.endsAt);

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/i18n/use-format';
 import type { AvailableBlock } from '@/shared/schemas/availability';
 import { CandidateBadges } from './CandidateBadges';
 import { useFormatFreeTimes } from './use-format-free-times';
@@ -26,13 +27,11 @@ export function AvailableBlockCard({
   isOffering,
 }: AvailableBlockCardProps): ReactNode {
   const { t } = useTranslation();
+  const { formatApproximateDistance } = useFormat();
   const formatFreeTimes = useFormatFreeTimes();
   const navigation = useNavigation();
   const { candidate, note } = block;
-  const distance = t('common.aboutDistance', {
-    distance: candidate.approximateDistance,
-    unit: candidate.distanceUnit,
-  });
+  const distance = formatApproximateDistance(candidate);
 
   return (
     <Card

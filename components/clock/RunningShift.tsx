@@ -33,10 +33,10 @@ function LocationBadge({ flags }: { flags: TimeEntryFlag[] }): ReactNode {
 /** The navy card with the timer and Clock out, and the ways to reach the office. */
 export function RunningShift({ booking, clockInAt }: RunningShiftProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatMoney } = useFormat();
+  const { formatDuration, formatHourlyRate } = useFormat();
   const navigation = useNavigation();
   const { id, shift } = booking;
-  const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
+  const rate = formatHourlyRate(shift.hourlyRate);
   const breakText =
     shift.breakMinutes > 0
       ? t('clock.unpaidBreak', { duration: formatDuration(shift.breakMinutes) })

@@ -1,17 +1,18 @@
-import type { Formatter } from '@/shared/format';
+import type { AppFormatter } from '@/lib/i18n/use-format';
 import type { Period, PeriodUnit } from '@/shared/rules/earnings-periods';
 
 /** `title` is "Jan 11 – Jan 17", "January 2027" or "2027". `barLabel` is "Jan 11", "Jan" or "2027". */
 export function formatPeriod(
-  { formatDate }: Formatter,
+  { formatDate, formatDateRange }: AppFormatter,
   unit: PeriodUnit,
   { startDate, endDate }: Period,
 ): { title: string; barLabel: string } {
   switch (unit) {
-    case 'week': {
-      const barLabel = formatDate(startDate, 'short');
-      return { title: `${barLabel} – ${formatDate(endDate, 'short')}`, barLabel };
-    }
+    case 'week':
+      return {
+        title: formatDateRange(startDate, endDate),
+        barLabel: formatDate(startDate, 'short'),
+      };
     case 'month':
       return {
         title: formatDate(startDate, 'monthYear'),

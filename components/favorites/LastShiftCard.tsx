@@ -15,9 +15,9 @@ interface LastShiftCardProps {
 
 export function LastShiftCard({ candidate, lastShift }: LastShiftCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatTimeRange } = useFormat();
+  const { formatDate, formatHourlyRate, formatTimeRange } = useFormat();
   const openOfferForm = useOpenOfferForm();
-  const rate = t('common.hourlyRate', { amount: formatMoney(lastShift.hourlyRate) });
+  const rate = formatHourlyRate(lastShift.hourlyRate);
   return (
     <Card gap="md">
       <CardHeader

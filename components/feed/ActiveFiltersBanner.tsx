@@ -4,7 +4,6 @@ import { Banner } from '@/components/ui/Banner';
 import { hasActiveFilters } from '@/hooks/feed-filters';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { FeedFilters } from '@/shared/schemas/feed';
-import { useFormatWeekday } from './use-format-weekday';
 
 export function ActiveFiltersBanner({
   filters,
@@ -14,8 +13,7 @@ export function ActiveFiltersBanner({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormat();
-  const formatWeekday = useFormatWeekday();
+  const { formatShortMoney, formatWeekday } = useFormat();
   if (!hasActiveFilters(filters)) return null;
 
   const { weekdays, minimumRate } = filters;

@@ -24,7 +24,7 @@ export function BookedConfirmation({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatShortTimeRange } = useFormat();
+  const { formatSchedule } = useFormat();
   const colors = useColors();
   const closeConfirmation = useEffectEvent(onClose);
 
@@ -50,7 +50,7 @@ export function BookedConfirmation({
             {shift.office.name}
           </Text>
           <Text isMuted align="center">
-            {`${formatDate(shift.startsAt, 'medium')} · ${formatShortTimeRange(shift.startsAt, shift.endsAt)}`}
+            {formatSchedule(shift.startsAt, shift.endsAt)}
           </Text>
         </Column>
       </Card>

@@ -11,7 +11,8 @@ import type { Shift } from '@/shared/schemas/shifts';
 
 export function ShiftPayCard({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDuration, formatMoney, formatShortTimeRange } = useFormat();
+  const { formatDate, formatDuration, formatHourlyRate, formatMoney, formatShortTimeRange } =
+    useFormat();
   const { startsAt, endsAt, breakMinutes } = shift;
   const startDate = formatDate(startsAt, 'medium');
   const endDate = formatDate(endsAt, 'medium');
@@ -25,9 +26,7 @@ export function ShiftPayCard({ shift }: { shift: Shift }): ReactNode {
           <Text variant="display">{formatMoney(shift.estimatedTotal)}</Text>
         </Column>
         <Column align="flex-end">
-          <Text variant="cardTitle">
-            {t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) })}
-          </Text>
+          <Text variant="cardTitle">{formatHourlyRate(shift.hourlyRate)}</Text>
           <Text variant="caption" isMuted>
             {shift.currency}
           </Text>

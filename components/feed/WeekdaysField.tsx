@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/form/Field';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
+import { useFormat } from '@/lib/i18n/use-format';
 import { ISO_WEEKDAYS, type FeedFilters } from '@/shared/schemas/feed';
-import { useFormatWeekday } from './use-format-weekday';
 
 /** Seven chips do not fit one row, and four fit a 320 pt screen. */
 const WEEKDAY_ROWS = [ISO_WEEKDAYS.slice(0, 4), ISO_WEEKDAYS.slice(4)];
 
 export function WeekdaysField({ control }: { control: Control<FeedFilters> }): ReactNode {
   const { t } = useTranslation();
-  const formatWeekday = useFormatWeekday();
+  const { formatWeekday } = useFormat();
   const { value: weekdays, onChange } = useController({ control, name: 'weekdays' }).field;
 
   function toggleWeekday(weekday: number): void {

@@ -22,9 +22,9 @@ function ShiftRow({
   onOffered,
 }: OfferProps & { shift: Shift; isCovered: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatShortTimeRange } = useFormat();
+  const { formatDate, formatHourlyRate, formatShortTimeRange } = useFormat();
   const offerShift = useOfferShift(shift.id, candidate);
-  const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
+  const rate = formatHourlyRate(shift.hourlyRate);
   const terms = `${formatShortTimeRange(shift.startsAt, shift.endsAt)} · ${rate}`;
   const title = formatDate(shift.startsAt, 'medium');
 

@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/i18n/use-format';
 import type { CandidateSummary } from '@/shared/schemas/profiles';
 
 /** A candidate's name, experience and introduction, as the body of a card that an office sees. */
@@ -16,11 +17,9 @@ export function CandidateOverview({
   trailing?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
+  const { formatApproximateDistance } = useFormat();
   const { name, profession, yearsOfExperience, software, introduction } = candidate;
-  const distance = t('common.aboutDistance', {
-    distance: candidate.approximateDistance,
-    unit: candidate.distanceUnit,
-  });
+  const distance = formatApproximateDistance(candidate);
   return (
     <>
       <CardHeader

@@ -72,13 +72,13 @@ function BookingRow({ booking }: { booking: OfficeBooking }): ReactNode {
 export function OfficeShiftCard({ shift }: { shift: OfficeShiftListItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTimeRange, formatMoney } = useFormat();
+  const { formatHourlyRate, formatTimeRange } = useFormat();
   const openOfferForm = useOpenOfferForm();
   const state = getOfficeShiftState(shift, useNow());
   const { booking } = shift;
   const workedBooking = state === 'completed' ? booking : null;
   const pastCandidate = workedBooking?.candidate;
-  const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
+  const rate = formatHourlyRate(shift.hourlyRate);
 
   return (
     <Card

@@ -10,8 +10,8 @@ import type { Shift } from '@/shared/schemas/shifts';
 
 export function TicketShiftCard({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatShortTimeRange } = useFormat();
-  const rate = t('common.hourlyRate', { amount: formatMoney(shift.hourlyRate) });
+  const { formatHourlyRate, formatSchedule } = useFormat();
+  const rate = formatHourlyRate(shift.hourlyRate);
   return (
     <Card>
       <CardHeader
@@ -20,10 +20,7 @@ export function TicketShiftCard({ shift }: { shift: Shift }): ReactNode {
       />
       <Row>
         <Icon name="clock" isMuted />
-        <Text variant="label">
-          {formatDate(shift.startsAt, 'medium')} ·{' '}
-          {formatShortTimeRange(shift.startsAt, shift.endsAt)}
-        </Text>
+        <Text variant="label">{formatSchedule(shift.startsAt, shift.endsAt)}</Text>
       </Row>
       {shift.notes !== '' && <Text>{shift.notes}</Text>}
     </Card>

@@ -20,10 +20,10 @@ import { useEntryFormat } from './use-entry-format';
 /** A candidate's own timesheet: times, pay, flags, and a dispute with its Reply. */
 export function CandidateTimeEntryCard({ entry }: { entry: TimeEntry }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatHourlyRate } = useFormat();
   const { formatBreak, formatPay } = useEntryFormat();
   const [isReplying, setIsReplying] = useState(false);
-  const rate = t('common.hourlyRate', { amount: formatMoney(entry.hourlyRate) });
+  const rate = formatHourlyRate(entry.hourlyRate);
   return (
     <>
       <Card gap="md" tone={TIME_ENTRY_STATUS_STYLES[entry.status].tone}>

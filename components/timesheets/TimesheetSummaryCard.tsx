@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/Stack';
@@ -18,10 +17,9 @@ interface TimesheetSummaryCardProps {
 
 /** The navy card at the top of a timesheet's screen. */
 export function TimesheetSummaryCard({ timesheet, caption }: TimesheetSummaryCardProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatHourlyRate } = useFormat();
   const { formatPay } = useEntryFormat();
-  const rate = t('common.hourlyRate', { amount: formatMoney(timesheet.hourlyRate) });
+  const rate = formatHourlyRate(timesheet.hourlyRate);
   return (
     <Card variant="brand" gap="md">
       <TimesheetHeader

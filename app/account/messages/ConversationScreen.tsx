@@ -18,7 +18,7 @@ import { spacing } from '@/lib/theme/tokens';
 export function ConversationScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const bookingId = route.params.id;
   const { t } = useTranslation();
-  const { formatDate, formatShortTimeRange } = useFormat();
+  const { formatSchedule } = useFormat();
   const { createReportItem } = useModerationItems();
   const conversation = useConversation(bookingId).data;
   const messages = useMessages(bookingId);
@@ -50,7 +50,7 @@ export function ConversationScreen({ route }: StaticScreenProps<{ id: string }>)
       <Column gap="sm" style={styles.header}>
         {conversation && (
           <Text variant="overline" align="center" isMuted>
-            {`${formatDate(conversation.startsAt, 'medium')} · ${formatShortTimeRange(conversation.startsAt, conversation.endsAt)}`}
+            {formatSchedule(conversation.startsAt, conversation.endsAt)}
           </Text>
         )}
         <StaleDataBanner query={messages} />
