@@ -14,7 +14,7 @@ import {
 } from '@/shared/schemas/support';
 import { useApiAction, type ApiAction } from './api-action';
 import { removeCachedItem, useCachedListItem } from './api-cache';
-import { useApiForm, useDiscardGuard, type ApiForm } from './api-form';
+import { useApiForm, type ApiForm } from './api-form';
 import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
 
 const TICKETS_PATH = '/support-tickets';
@@ -41,14 +41,12 @@ export function useTicketForm(
     successMessage: t('support.sent'),
     onSuccess: (ticket) => queryClient.setQueryData([`${TICKETS_PATH}/${id}`], ticket),
   });
-  const form = useApiForm({
+  return useApiForm({
     schema: createTicketSchema,
     defaultValues: { id, message: '', subject },
     action,
     onSuccess,
   });
-  useDiscardGuard(form);
-  return form;
 }
 
 export function useTicketQueue(): ApiList<CoordinatorTicket> {

@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
 import { useTicketForm } from '@/hooks/support';
 
 export function ContactCoordinatorScreen(): ReactNode {
@@ -15,17 +14,11 @@ export function ContactCoordinatorScreen(): ReactNode {
     navigation.dispatch(StackActions.replace('SupportTicket', { id })),
   );
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('support.contact.title')}
-      footer={
-        <Button
-          size="large"
-          icon="send"
-          label={t('support.contact.submit')}
-          isLoading={form.isPending}
-          onPress={form.submit}
-        />
-      }
+      submitIcon="send"
+      submitLabel={t('support.contact.submit')}
     >
       <Heading title={t('support.contact.heading')} body={t('support.contact.body')} />
       <TextField
@@ -45,6 +38,6 @@ export function ContactCoordinatorScreen(): ReactNode {
           onPress={() => navigation.navigate('SupportTickets')}
         />
       </ListGroup>
-    </Screen>
+    </FormScreen>
   );
 }

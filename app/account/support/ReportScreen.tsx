@@ -1,13 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { IconTile } from '@/components/ui/IconTile';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useTicketForm } from '@/hooks/support';
 import type { ReportSubjectType } from '@/shared/enums';
@@ -24,16 +23,10 @@ export function ReportScreen({ route }: ReportScreenProps): ReactNode {
   const navigation = useNavigation();
   const form = useTicketForm(() => navigation.goBack(), { type: subjectType, id: subjectId });
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('support.report.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('support.report.submit')}
-          isLoading={form.isPending}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('support.report.submit')}
     >
       <Card>
         <CardHeader
@@ -55,6 +48,6 @@ export function ReportScreen({ route }: ReportScreenProps): ReactNode {
         multiline
       />
       <Banner icon="phone" body={t('support.report.emergency')} />
-    </Screen>
+    </FormScreen>
   );
 }

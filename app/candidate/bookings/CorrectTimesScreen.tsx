@@ -2,15 +2,15 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCorrectionTitleKey } from '@/components/clock/CorrectionRow';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { WorkedTimesFields } from '@/components/timesheets/WorkedTimesFields';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { IconTile } from '@/components/ui/IconTile';
 import { QueryFallback } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
+import { useApiForm } from '@/hooks/api-form';
 import { useBooking, useCorrectTimes } from '@/hooks/bookings';
 import { useLocalClockEvents } from '@/hooks/clock-queue';
 import type { LocalClockEvent } from '@/lib/clock-queue/clock-queue';
@@ -47,19 +47,12 @@ function CorrectionForm({ booking }: { booking: Booking }): ReactNode {
     action: useCorrectTimes(booking),
     onSuccess: () => navigation.goBack(),
   });
-  useDiscardGuard(form);
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t(getCorrectionTitleKey(booking))}
-      footer={
-        <Button
-          size="large"
-          label={t('clock.correction.submit')}
-          isLoading={form.isPending}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('clock.correction.submit')}
     >
       <Card>
         <CardHeader
@@ -84,7 +77,7 @@ function CorrectionForm({ booking }: { booking: Booking }): ReactNode {
         }
         multiline
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

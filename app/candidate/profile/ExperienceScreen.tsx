@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { SoftwareField } from '@/components/profiles/SoftwareField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveCandidateProfile } from '@/hooks/profiles';
 import { useCandidateProfile } from '@/hooks/user';
@@ -21,7 +21,7 @@ export function ExperienceScreen(): ReactNode {
   });
 
   return (
-    <SettingsForm
+    <FormScreen
       form={form}
       title={t('profiles.experience.title')}
       body={t('profiles.experience.body')}
@@ -40,6 +40,6 @@ export function ExperienceScreen(): ReactNode {
         placeholder={t('profiles.experience.introductionPlaceholder')}
         multiline
       />
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { HomeLocationFields } from '@/components/profiles/HomeLocationFields';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveCandidateProfile } from '@/hooks/profiles';
 import { useCandidateProfile } from '@/hooks/user';
@@ -20,8 +20,8 @@ export function HomeLocationScreen(): ReactNode {
   });
 
   return (
-    <SettingsForm form={form} title={t('profiles.home.title')} body={t('profiles.home.body')}>
+    <FormScreen form={form} title={t('profiles.home.title')} body={t('profiles.home.body')}>
       <HomeLocationFields form={form} />
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { IdentityFields } from '@/components/profiles/IdentityFields';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { Banner } from '@/components/ui/Banner';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveCandidateProfile } from '@/hooks/profiles';
@@ -24,15 +24,11 @@ export function PersonalDetailsScreen(): ReactNode {
   const selectedProfession = useWatch({ control: form.control, name: 'profession' });
 
   return (
-    <SettingsForm
-      form={form}
-      title={t('profiles.identity.title')}
-      body={t('profiles.identity.body')}
-    >
+    <FormScreen form={form} title={t('profiles.identity.title')} body={t('profiles.identity.body')}>
       <IdentityFields control={form.control} />
       {selectedProfession !== profession && (
         <Banner icon="alert-triangle" body={t('profiles.identity.professionWarning')} />
       )}
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { RadiusField } from '@/components/profiles/RadiusField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveCandidateProfile } from '@/hooks/profiles';
 import { useCandidateProfile } from '@/hooks/user';
@@ -20,8 +20,8 @@ export function TravelRadiusScreen(): ReactNode {
   });
 
   return (
-    <SettingsForm form={form} title={t('profiles.radius.title')} body={t('profiles.radius.body')}>
+    <FormScreen form={form} title={t('profiles.radius.title')} body={t('profiles.radius.body')}>
       <RadiusField control={form.control} unit={profile.radiusUnit} home={profile} />
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -3,11 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '@/components/form/ChipField';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { SalaryFields } from '@/components/jobs/SalaryFields';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
+import { useApiForm } from '@/hooks/api-form';
 import { useSaveJob } from '@/hooks/jobs';
 import { useProfessionOptions } from '@/hooks/professions';
 import { useFormat, type AppFormatter } from '@/lib/i18n/use-format';
@@ -48,20 +47,13 @@ export function JobFormScreen({ route }: StaticScreenProps<{ job?: Job }>): Reac
     action: useSaveJob(!job),
     onSuccess: () => navigation.goBack(),
   });
-  useDiscardGuard(form);
   const { control } = form;
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={job ? t('jobs.office.edit') : t('jobs.office.post')}
-      footer={
-        <Button
-          size="large"
-          label={job ? t('common.save') : t('jobs.office.post')}
-          isLoading={form.isPending}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={job ? t('common.save') : t('jobs.office.post')}
     >
       <TextField
         control={control}
@@ -89,6 +81,6 @@ export function JobFormScreen({ route }: StaticScreenProps<{ job?: Job }>): Reac
         placeholder={t('jobs.fields.descriptionPlaceholder')}
         multiline
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { OfficeAddressFields } from '@/components/profiles/OfficeAddressFields';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveOffice } from '@/hooks/profiles';
 import { useOffice } from '@/hooks/user';
@@ -23,12 +23,12 @@ export function OfficeAddressScreen(): ReactNode {
   });
 
   return (
-    <SettingsForm
+    <FormScreen
       form={form}
       title={t('profiles.address.title')}
       body={t('profiles.address.changeNotice')}
     >
       <OfficeAddressFields form={form} />
-    </SettingsForm>
+    </FormScreen>
   );
 }

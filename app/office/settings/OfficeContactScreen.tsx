@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormScreen';
 import { OfficeContactFields } from '@/components/profiles/OfficeContactFields';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveOffice } from '@/hooks/profiles';
 import { useOffice } from '@/hooks/user';
@@ -21,8 +21,8 @@ export function OfficeContactScreen(): ReactNode {
   });
 
   return (
-    <SettingsForm form={form} title={t('profiles.contact.title')} body={t('profiles.contact.body')}>
+    <FormScreen form={form} title={t('profiles.contact.title')} body={t('profiles.contact.body')}>
       <OfficeContactFields control={form.control} />
-    </SettingsForm>
+    </FormScreen>
   );
 }

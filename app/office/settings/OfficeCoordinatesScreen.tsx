@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { FormScreen } from '@/components/form/FormScreen';
 import { CoordinatesPicker } from '@/components/profiles/CoordinatesPicker';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { useApiForm, useDiscardGuard } from '@/hooks/api-form';
+import { useApiForm } from '@/hooks/api-form';
 import { useSaveOffice } from '@/hooks/profiles';
 import { useOffice } from '@/hooks/user';
 import { coordinatesSchema } from '@/shared/schemas/common';
@@ -23,23 +21,16 @@ export function OfficeCoordinatesScreen(): ReactNode {
     action: useSaveOffice(),
     onSuccess: () => navigation.goBack(),
   });
-  useDiscardGuard(form);
   const { field, fieldState } = useController({ control: form.control, name: 'coordinates' });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('profiles.coordinates.title')}
-      footer={
-        <Button
-          size="large"
-          label={t('profiles.coordinates.confirm')}
-          isLoading={form.isPending}
-          isDisabled={!field.value}
-          onPress={form.submit}
-        />
-      }
+      body={t('profiles.coordinates.body')}
+      submitLabel={t('profiles.coordinates.confirm')}
+      isSubmitDisabled={!field.value}
     >
-      <Text isMuted>{t('profiles.coordinates.body')}</Text>
       {fieldState.error && (
         <Banner icon="alert-circle" tone="error" body={fieldState.error.message} />
       )}
@@ -49,6 +40,6 @@ export function OfficeCoordinatesScreen(): ReactNode {
         value={field.value}
         onChange={field.onChange}
       />
-    </Screen>
+    </FormScreen>
   );
 }

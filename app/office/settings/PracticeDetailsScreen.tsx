@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '@/components/form/ChipField';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { COMMON_SOFTWARE } from '@/components/profiles/SoftwareField';
-import { SettingsForm } from '@/components/settings/SettingsForm';
 import { ChipGroup } from '@/components/ui/Chip';
 import { useApiForm } from '@/hooks/api-form';
 import { useSaveOffice } from '@/hooks/profiles';
@@ -34,11 +34,7 @@ export function PracticeDetailsScreen(): ReactNode {
   const software = useWatch({ control, name: 'software' });
 
   return (
-    <SettingsForm
-      form={form}
-      title={t('profiles.practice.title')}
-      body={t('profiles.practice.body')}
-    >
+    <FormScreen form={form} title={t('profiles.practice.title')} body={t('profiles.practice.body')}>
       <TextField
         control={control}
         name="software"
@@ -99,6 +95,6 @@ export function PracticeDetailsScreen(): ReactNode {
           label: t(`profiles.facts.paymentTiming.${value}`),
         }))}
       />
-    </SettingsForm>
+    </FormScreen>
   );
 }
