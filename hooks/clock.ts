@@ -74,7 +74,10 @@ export function useDiscardClockEvent(event: LocalClockEvent): () => Promise<void
 }
 
 /** Returns the handler of Clock in or Clock out. It stores the draft before it awaits anything. */
-export function useRecordTap(booking: TrackedBooking, type: ClockEventType): () => Promise<void> {
+export function useRecordClockEvent(
+  booking: TrackedBooking,
+  type: ClockEventType,
+): () => Promise<void> {
   const { clock } = useServices();
   const queue = useClockQueue();
   const locateDraft = useLocateDraft();

@@ -55,14 +55,14 @@ function useCacheJob(): (job: OfficeJob) => void {
   };
 }
 
-export function useSaveJob(isNew: boolean): ApiAction<JobFormValues, OfficeJob> {
+export function useSaveJob(mode: 'create' | 'update'): ApiAction<JobFormValues, OfficeJob> {
   const { t } = useTranslation();
   return useApiAction({
     request: (api, values) =>
-      isNew
+      mode === 'create'
         ? api.post<OfficeJob>('/jobs', values)
         : api.put<OfficeJob>(`/jobs/${values.id}`, values),
-    successMessage: isNew ? t('jobs.office.posted') : t('jobs.office.saved'),
+    successMessage: mode === 'create' ? t('jobs.office.posted') : t('jobs.office.saved'),
     onSuccess: useCacheJob(),
   });
 }

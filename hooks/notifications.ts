@@ -1,10 +1,9 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { LINK_PATHS, LINK_PREFIX } from '@/shared/links';
 import type { InboxNotification } from '@/shared/schemas/notifications';
 import { useApiAction, type ApiAction } from './api-action';
 import { updateCachedLists } from './api-cache';
 import { useApiList, type ApiList } from './api-query';
+import { useOpenAppLink } from './links';
 
 const INBOX_PATH = '/notifications';
 
@@ -21,19 +20,6 @@ export function useMarkAllRead(): ApiAction<void> {
         items.map((item) => ({ ...item, isRead: true })),
       ),
   });
-}
-
-/** Returns a function that opens the screen of a cuspday:// link. */
-export function useOpenAppLink(): (link: string) => void {
-  const linkTo = useLinkTo();
-  return (link) => {
-    try {
-      linkTo(link.replace(LINK_PREFIX, '/'));
-    } catch {
-      // A newer server can link to a screen that this build does not have.
-      linkTo(`/${LINK_PATHS.Inbox}`);
-    }
-  };
 }
 
 /** Returns a function that opens a notification's subject and marks the notification as read. */

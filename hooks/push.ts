@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PushPermission } from '@/lib/device/push';
 import { useServices } from '@/lib/device/services';
+import { useOpenAppLink } from './links';
 import { useIsOnline } from './network';
-import { useOpenAppLink } from './notifications';
 import { useSession } from './session';
 
 interface PushPermissionState {

@@ -12,10 +12,11 @@ import { Heading } from '@/components/ui/Heading';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useAddToCalendar } from '@/hooks/calendar';
 import { useNow } from '@/hooks/time';
+import { isCancellable } from '@/lib/clock-queue/booking-actions';
 import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
 import { useFormat } from '@/lib/i18n/use-format';
 import { canCorrectTimes } from '@/shared/rules/corrections';
-import { CancellationControl, isCancellable } from './CancellationControl';
+import { CancellationControl } from './CancellationControl';
 import { EndReasonBanner } from './EndReasonBanner';
 
 export function BookingDetails({ booking }: { booking: TrackedBooking }): ReactNode {

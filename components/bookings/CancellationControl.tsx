@@ -9,16 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { useCancelBooking, useRequestCancellation } from '@/hooks/bookings';
 import { useNow } from '@/hooks/time';
 import type { ApiError } from '@/lib/api/api-error';
-import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
 import { useFormat } from '@/lib/i18n/use-format';
 import { getCancellationMode } from '@/shared/rules/cancellation';
 import type { Booking } from '@/shared/schemas/bookings';
 
 const SUGGESTION_KEYS = ['illness', 'family', 'transport'] as const;
-
-export function isCancellable({ phase, shift }: TrackedBooking, now: Date): boolean {
-  return phase === 'upcoming' && getCancellationMode(shift.startsAt, now) !== 'closed';
-}
 
 function RequestSheet({
   bookingId,
@@ -46,14 +41,14 @@ function CancelRow({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const cancelBooking = useCancelBooking(booking);
-  const [isRequesting, setIsRequesting] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { startsAt, cancelDeadlineAt, office } = booking.shift;
   const isDirect = getCancellationMode(startsAt, useNow()) === 'direct';
 
   /** The server's clock decides whether the deadline has passed. */
   function handleError({ code }: ApiError): boolean {
     const isDeadlinePassed = code === 'cancel_deadline_passed';
-    setIsRequesting(isDeadlinePassed);
+    setIsSheetOpen(isDeadlinePassed);
     return isDeadlinePassed;
   }
 
@@ -87,11 +82,9 @@ function CancelRow({ booking }: { booking: Booking }): ReactNode {
         variant="secondary"
         label={t('common.cancel')}
         isLoading={cancelBooking.isPending}
-        onPress={isDirect ? confirmCancellation : () => setIsRequesting(true)}
+        onPress={isDirect ? confirmCancellation : () => setIsSheetOpen(true)}
       />
-      {isRequesting && (
-        <RequestSheet bookingId={booking.id} onClose={() => setIsRequesting(false)} />
-      )}
+      {isSheetOpen && <RequestSheet bookingId={booking.id} onClose={() => setIsSheetOpen(false)} />}
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { hasClockAction } from '@/components/clock/ClockAction';
 import { ContactRows } from '@/components/messages/ContactRows';
 import { OfficeLocationCard } from '@/components/profiles/OfficeLocationCard';
 import { useFormatRelativeDay, useNow } from '@/hooks/time';
+import { hasClockAction } from '@/lib/clock-queue/booking-actions';
 import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
 import { useFormat } from '@/lib/i18n/use-format';
 import { BookingActions } from './BookingActions';

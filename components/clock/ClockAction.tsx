@@ -5,15 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/time';
 import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
-import { applyOffsetOf, getLocalDate } from '@/shared/rules/calendar';
 import { getClockInWindowState } from '@/shared/rules/clock';
 import { ClockButton } from './ClockButton';
-
-/** True from the day on which clock-in opens, at the office, until the booking is past. */
-export function hasClockAction({ phase, shift }: TrackedBooking, now: Date): boolean {
-  const officeDate = getLocalDate(applyOffsetOf(shift.clockInOpensAt, now));
-  return phase !== 'past' && officeDate >= getLocalDate(shift.clockInOpensAt);
-}
 
 /** The main action of a booking for which hasClockAction is true. */
 export function ClockAction({ booking }: { booking: TrackedBooking }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useRecordTap } from '@/hooks/clock';
+import { useRecordClockEvent } from '@/hooks/clock';
 import { useLocalClockEvents } from '@/hooks/clock-queue';
 import type { TrackedBooking } from '@/lib/clock-queue/track-booking';
 import type { ClockEventType } from '@/shared/enums';
@@ -15,7 +15,7 @@ interface ClockButtonProps {
 
 export function ClockButton({ booking, type, variant, isDisabled }: ClockButtonProps): ReactNode {
   const { t } = useTranslation();
-  const recordTap = useRecordTap(booking, type);
+  const recordClockEvent = useRecordClockEvent(booking, type);
   const isLocating = useLocalClockEvents().some(
     ({ bookingId, status, needsConfirmation, position }) =>
       bookingId === booking.id && status === 'draft' && !needsConfirmation && !position,
@@ -28,7 +28,7 @@ export function ClockButton({ booking, type, variant, isDisabled }: ClockButtonP
       label={isLocating ? t('clock.locating') : t(`clock.${type}.action`)}
       isLoading={isLocating}
       isDisabled={isDisabled}
-      onPress={recordTap}
+      onPress={recordClockEvent}
     />
   );
 }

@@ -17,11 +17,11 @@ export function ReviewHistoryRow({ review }: { review: CredentialReview }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [latest] = review.history;
 
   function openReview({ id, status }: Credential): void {
-    setIsOpen(false);
+    setIsSheetOpen(false);
     navigation.dispatch(StackActions.push('CredentialReview', { id, status }));
   }
 
@@ -37,13 +37,13 @@ export function ReviewHistoryRow({ review }: { review: CredentialReview }): Reac
             date: formatDate(getStatusDate(latest), 'short'),
           })
         }
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && (
+      {isSheetOpen && (
         <Sheet
           title={t('credentials.review.history')}
           body={t('credentials.review.historyBody', { name: review.candidateName })}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         >
           {review.history.map((credential) => (
             <CredentialCard

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { WaitingBadge } from '@/components/coordinator/WaitingBadge';
 import { DisputeSummary } from '@/components/timesheets/DisputeSummary';
 import { TimesheetHeader } from '@/components/timesheets/TimesheetHeader';
-import { useEntryFormat } from '@/components/timesheets/use-entry-format';
+import { useTimeEntryFormat } from '@/components/timesheets/use-time-entry-format';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,7 @@ import type { Timesheet } from '@/shared/schemas/time-entries';
 /** A dispute in the coordinator's queue. */
 export function DisputeCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const navigation = useNavigation();
-  const { formatPay } = useEntryFormat();
+  const { formatPay } = useTimeEntryFormat();
   const { id, disputedAt } = timesheet;
   return (
     <Card gap="md" onPress={() => navigation.navigate('Dispute', { id })}>

@@ -4,7 +4,7 @@ import {
   TIME_ENTRY_STATUS_STYLES,
   TimeEntryStatusBadge,
 } from '@/components/timesheets/TimeEntryStatusBadge';
-import { useEntryFormat } from '@/components/timesheets/use-entry-format';
+import { useTimeEntryFormat } from '@/components/timesheets/use-time-entry-format';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { useFormat } from '@/lib/i18n/use-format';
@@ -13,7 +13,7 @@ import type { Timesheet } from '@/shared/schemas/time-entries';
 export function EarningsEntryCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const navigation = useNavigation();
   const { formatDate } = useFormat();
-  const { formatClockRange, formatPay, formatWorkedTime } = useEntryFormat();
+  const { formatClockRange, formatPay, formatWorkedTime } = useTimeEntryFormat();
   const { bookingId, officeName, shift, status, pay, currency } = timesheet;
   const summary =
     pay === null

@@ -13,10 +13,10 @@ export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
   const currentLanguage = useLanguage();
   const updateLanguage = useUpdateLanguage();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectLanguage(language: Language): void {
-    setIsOpen(false);
+    setIsSheetOpen(false);
     updateLanguage.run(language);
   }
 
@@ -27,13 +27,13 @@ export function LanguageRow(): ReactNode {
         title={t('settings.language')}
         value={LANGUAGE_NAMES[currentLanguage]}
         trailing={null}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && (
+      {isSheetOpen && (
         <Sheet
           title={t('settings.language')}
           body={t('settings.languageBody')}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         >
           <ListGroup>
             {LANGUAGES.map((language) => (

@@ -15,14 +15,14 @@ import { TimeEntryFlags } from './TimeEntryFlags';
 import { TimeEntryStats } from './TimeEntryStats';
 import { TIME_ENTRY_STATUS_STYLES, TimeEntryStatusBadge } from './TimeEntryStatusBadge';
 import { TimesCaption } from './TimesCaption';
-import { useEntryFormat } from './use-entry-format';
+import { useTimeEntryFormat } from './use-time-entry-format';
 
 /** A candidate's own timesheet: times, pay, flags, and a dispute with its Reply. */
 export function CandidateTimeEntryCard({ entry }: { entry: TimeEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatHourlyRate } = useFormat();
-  const { formatBreak, formatPay } = useEntryFormat();
-  const [isReplying, setIsReplying] = useState(false);
+  const { formatBreak, formatPay } = useTimeEntryFormat();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rate = formatHourlyRate(entry.hourlyRate);
   return (
     <>
@@ -52,12 +52,12 @@ export function CandidateTimeEntryCard({ entry }: { entry: TimeEntry }): ReactNo
             variant={entry.disputeReply ? 'secondary' : 'primary'}
             icon="message-square"
             label={t(entry.disputeReply ? 'timesheets.reply.edit' : 'timesheets.reply.action')}
-            onPress={() => setIsReplying(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
         )}
         <AutoApprovalNote entry={entry} />
       </Card>
-      {isReplying && <DisputeReplySheet entry={entry} onClose={() => setIsReplying(false)} />}
+      {isSheetOpen && <DisputeReplySheet entry={entry} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

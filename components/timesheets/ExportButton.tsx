@@ -9,12 +9,16 @@ interface ExportButtonProps {
 }
 
 export function ExportButton({ label, defaultRange }: ExportButtonProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <IconButton icon="download" label={label} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ExportSheet title={label} defaultRange={defaultRange} onClose={() => setIsOpen(false)} />
+      <IconButton icon="download" label={label} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <ExportSheet
+          title={label}
+          defaultRange={defaultRange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -17,7 +17,7 @@ export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
   const approveTimesheet = useApproveTimesheet();
   const disputeTimesheet = useDisputeTimesheet(entry);
-  const [isDisputing, setIsDisputing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Row wrap>
@@ -25,7 +25,7 @@ export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
           size={size}
           variant="secondary"
           label={t('timesheets.dispute.action')}
-          onPress={() => setIsDisputing(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
         <Button
           fill
@@ -36,7 +36,7 @@ export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
         />
       </Row>
       <AutoApprovalNote entry={entry} />
-      {isDisputing && (
+      {isSheetOpen && (
         <ReasonSheet
           action={disputeTimesheet}
           icon="alert-triangle"
@@ -49,7 +49,7 @@ export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
             t('timesheets.dispute.suggestions.break'),
           ]}
           submitLabel={t('timesheets.dispute.submit')}
-          onClose={() => setIsDisputing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/Stack';
 import { Stat } from '@/components/ui/Stat';
 import { useFormat } from '@/lib/i18n/use-format';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
-import { useEntryFormat } from './use-entry-format';
+import { useTimeEntryFormat } from './use-time-entry-format';
 
 interface TimeEntryStatsProps {
   entry: Pick<TimeEntry, 'clockInAt' | 'clockOutAt' | 'workedMinutes'>;
@@ -13,7 +13,7 @@ interface TimeEntryStatsProps {
 export function TimeEntryStats({ entry }: TimeEntryStatsProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const { formatClockOut, formatWorkedTime } = useEntryFormat();
+  const { formatClockOut, formatWorkedTime } = useTimeEntryFormat();
   return (
     <Row wrap align="flex-start">
       <Stat label={t('timesheets.times.in')} value={formatTime(entry.clockInAt)} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
-import { useEntryFormat } from './use-entry-format';
+import { useTimeEntryFormat } from './use-time-entry-format';
 
 export interface LabelledTimes extends Pick<
   TimeEntry,
@@ -12,7 +12,7 @@ export interface LabelledTimes extends Pick<
 
 /** "Scheduled 9:00 AM – 5:00 PM · 30 min break" */
 export function TimesCaption({ label, ...times }: LabelledTimes): ReactNode {
-  const { formatBreak, formatClockRange } = useEntryFormat();
+  const { formatBreak, formatClockRange } = useTimeEntryFormat();
   return (
     <Text variant="caption" isMuted>
       {`${label} ${formatClockRange(times)} · ${formatBreak(times.breakMinutes)}`}

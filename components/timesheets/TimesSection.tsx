@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/Text';
 import type { Timesheet } from '@/shared/schemas/time-entries';
 import { TimeEntryFlags } from './TimeEntryFlags';
 import type { LabelledTimes } from './TimesCaption';
-import { useEntryFormat } from './use-entry-format';
+import { useTimeEntryFormat } from './use-time-entry-format';
 
 function TimesRow({ label, ...times }: LabelledTimes): ReactNode {
-  const { formatBreak, formatClockRange } = useEntryFormat();
+  const { formatBreak, formatClockRange } = useTimeEntryFormat();
   return (
     <Row>
       <Text isMuted>{label}</Text>

@@ -13,13 +13,13 @@ import { TimeEntryStats } from './TimeEntryStats';
 import { TIME_ENTRY_STATUS_STYLES, TimeEntryStatusBadge } from './TimeEntryStatusBadge';
 import { TimesCaption } from './TimesCaption';
 import { TimesheetHeader } from './TimesheetHeader';
-import { useEntryFormat } from './use-entry-format';
+import { useTimeEntryFormat } from './use-time-entry-format';
 
 /** A timesheet in the office's lists. */
 export function TimesheetCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBreak, formatPay } = useEntryFormat();
+  const { formatBreak, formatPay } = useTimeEntryFormat();
   const { id, status, shift, original, breakMinutes } = timesheet;
   const isSubmitted = status === 'submitted';
   const statusBadge = <TimeEntryStatusBadge status={status} />;

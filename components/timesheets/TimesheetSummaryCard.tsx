@@ -8,7 +8,7 @@ import type { Timesheet } from '@/shared/schemas/time-entries';
 import { TimeEntryStats } from './TimeEntryStats';
 import { TimeEntryStatusBadge } from './TimeEntryStatusBadge';
 import { TimesheetHeader } from './TimesheetHeader';
-import { useEntryFormat } from './use-entry-format';
+import { useTimeEntryFormat } from './use-time-entry-format';
 
 interface TimesheetSummaryCardProps {
   timesheet: Timesheet;
@@ -18,7 +18,7 @@ interface TimesheetSummaryCardProps {
 /** The navy card at the top of a timesheet's screen. */
 export function TimesheetSummaryCard({ timesheet, caption }: TimesheetSummaryCardProps): ReactNode {
   const { formatHourlyRate } = useFormat();
-  const { formatPay } = useEntryFormat();
+  const { formatPay } = useTimeEntryFormat();
   const rate = formatHourlyRate(timesheet.hourlyRate);
   return (
     <Card variant="brand" gap="md">

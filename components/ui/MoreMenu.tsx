@@ -17,19 +17,23 @@ export interface MenuItem {
 /** The "…" button of a header, and its sheet of secondary actions. */
 export function MoreMenu({ items }: { items: MenuItem[] }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('common.more')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={t('common.more')} onClose={() => setIsOpen(false)}>
+      <IconButton
+        icon="more-horizontal"
+        label={t('common.more')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={t('common.more')} onClose={() => setIsSheetOpen(false)}>
           <ListGroup>
             {items.map((item) => (
               <ListRow
                 key={item.title}
                 {...item}
                 onPress={() => {
-                  setIsOpen(false);
+                  setIsSheetOpen(false);
                   item.onPress();
                 }}
               />

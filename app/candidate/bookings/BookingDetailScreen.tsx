@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingDetails } from '@/components/bookings/BookingDetails';
 import { BookingMenu } from '@/components/bookings/BookingMenu';
-import { ClockAction, hasClockAction } from '@/components/clock/ClockAction';
+import { ClockAction } from '@/components/clock/ClockAction';
 import { ClockDraftSheet } from '@/components/clock/ClockDraftSheet';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useBooking } from '@/hooks/bookings';
 import { useNow } from '@/hooks/time';
+import { hasClockAction } from '@/lib/clock-queue/booking-actions';
 
 export function BookingDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();

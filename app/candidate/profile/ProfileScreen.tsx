@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CredentialsRow } from '@/components/credentials/CredentialsRow';
+import { PushSettingsBanner } from '@/components/notifications/PushSettingsBanner';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { AlertsRow } from '@/components/settings/AlertsRow';
-import { NotificationPermissionBanner } from '@/components/settings/NotificationPermissionBanner';
 import { SettingsTab } from '@/components/settings/SettingsTab';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -67,7 +67,7 @@ export function ProfileScreen(): ReactNode {
           />
           <AlertsRow />
         </ListGroup>
-        <NotificationPermissionBanner />
+        <PushSettingsBanner />
       </Section>
     </SettingsTab>
   );

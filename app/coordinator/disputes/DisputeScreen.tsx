@@ -17,7 +17,7 @@ export function DisputeScreen({ route }: StaticScreenProps<{ id: string }>): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useTimesheet<CoordinatorTimesheet>(route.params.id);
-  const [isResolving, setIsResolving] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Screen
       title={t('timesheets.resolve.screenTitle')}
@@ -27,7 +27,7 @@ export function DisputeScreen({ route }: StaticScreenProps<{ id: string }>): Rea
           <Button
             size="large"
             label={t('timesheets.resolve.action')}
-            onPress={() => setIsResolving(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
         )
       }
@@ -40,10 +40,10 @@ export function DisputeScreen({ route }: StaticScreenProps<{ id: string }>): Rea
             <TimesSection timesheet={timesheet} />
             <ClockPositionsSection timesheet={timesheet} />
             <PartiesSection timesheet={timesheet} />
-            {isResolving && (
+            {isSheetOpen && (
               <ResolveSheet
                 timesheet={timesheet}
-                onClose={() => setIsResolving(false)}
+                onClose={() => setIsSheetOpen(false)}
                 onResolved={() => navigation.goBack()}
               />
             )}

@@ -44,7 +44,7 @@ export function JobFormScreen({ route }: StaticScreenProps<{ job?: Job }>): Reac
   const form = useApiForm({
     schema: postJobSchema,
     defaultValues,
-    action: useSaveJob(!job),
+    action: useSaveJob(job ? 'update' : 'create'),
     onSuccess: () => navigation.goBack(),
   });
   const { control } = form;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PushSettingsBanner } from '@/components/notifications/PushSettingsBanner';
 import { AccountCard } from '@/components/settings/AccountCard';
-import { NotificationPermissionBanner } from '@/components/settings/NotificationPermissionBanner';
 import { SettingsTab } from '@/components/settings/SettingsTab';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -67,7 +67,7 @@ export function OfficeSettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Favorites')}
           />
         </ListGroup>
-        <NotificationPermissionBanner />
+        <PushSettingsBanner />
       </Section>
     </SettingsTab>
   );

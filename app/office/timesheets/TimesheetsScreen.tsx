@@ -16,16 +16,16 @@ import { useOffice } from '@/hooks/user';
 import type { TimeEntryStatus } from '@/shared/enums';
 import { getPeriod } from '@/shared/rules/earnings-periods';
 
-const TAB_NAMES = ['submitted', 'disputed', 'approved'] as const;
-type TabName = (typeof TAB_NAMES)[number];
+const SEGMENT_NAMES = ['submitted', 'disputed', 'approved'] as const;
+type Segment = (typeof SEGMENT_NAMES)[number];
 
-const STATUSES_BY_TAB: Record<TabName, TimeEntryStatus[]> = {
+const STATUSES_BY_SEGMENT: Record<Segment, TimeEntryStatus[]> = {
   submitted: ['submitted'],
   disputed: ['disputed'],
   approved: ['approved', 'resolved'],
 };
 
-const EMPTY_ICONS_BY_TAB: Record<TabName, IllustrationProps['icons']> = {
+const EMPTY_ICONS_BY_SEGMENT: Record<Segment, IllustrationProps['icons']> = {
   submitted: ['check-square', 'clock', 'coffee'],
   disputed: ['thumbs-up', 'message-square', 'check'],
   approved: ['archive', 'check-circle', 'download'],
@@ -37,11 +37,11 @@ export function TimesheetsScreen(): ReactNode {
   const office = useOffice();
   const currentMonth = getPeriod('month', useToday(), 0);
   const { submittedTimeEntries: submittedCount } = useBadgeCounts();
-  const [tabName, setTabName] = useState<TabName>('submitted');
-  const list = useTimesheets(STATUSES_BY_TAB[tabName]);
+  const [segment, setSegment] = useState<Segment>('submitted');
+  const list = useTimesheets(STATUSES_BY_SEGMENT[segment]);
 
-  function getTabLabel(name: TabName): string {
-    const label = t(`timesheets.tabs.${name}`);
+  function getSegmentLabel(name: Segment): string {
+    const label = t(`timesheets.segments.${name}`);
     return name === 'submitted' && submittedCount ? `${label} · ${submittedCount}` : label;
   }
 
@@ -57,19 +57,19 @@ export function TimesheetsScreen(): ReactNode {
         header={
           <>
             <SegmentedControl
-              options={TAB_NAMES.map((value) => ({ value, label: getTabLabel(value) }))}
-              value={tabName}
-              onChange={setTabName}
+              options={SEGMENT_NAMES.map((value) => ({ value, label: getSegmentLabel(value) }))}
+              value={segment}
+              onChange={setSegment}
             />
-            {tabName === 'submitted' && <ApproveAllButton entries={list.data ?? []} />}
+            {segment === 'submitted' && <ApproveAllButton entries={list.data ?? []} />}
           </>
         }
         renderItem={(timesheet) => <TimesheetCard timesheet={timesheet} />}
         emptyState={
           <EmptyState
-            icons={EMPTY_ICONS_BY_TAB[tabName]}
-            title={t(`timesheets.empty.${tabName}.title`)}
-            body={t(`timesheets.empty.${tabName}.body`)}
+            icons={EMPTY_ICONS_BY_SEGMENT[segment]}
+            title={t(`timesheets.empty.${segment}.title`)}
+            body={t(`timesheets.empty.${segment}.body`)}
             action={{
               label: t('timesheets.empty.action'),
               onPress: () => navigation.navigate('OfficeTabs', { screen: 'Dashboard' }),

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/time';
 import { useFormat } from '@/lib/i18n/use-format';
 import { getLocalDate } from '@/shared/rules/calendar';
 import type { OfficeShift } from '@/shared/schemas/shifts';
-import { DaySchedule } from './DaySchedule';
+import { DayShiftList } from './DayShiftList';
 
 interface DaySheetProps {
   date: string;
@@ -42,7 +42,7 @@ function DaySheet({ date, shifts, onClose }: DaySheetProps): ReactNode {
         />
       }
     >
-      {shifts && shifts.length > 0 && <DaySchedule shifts={shifts} />}
+      {shifts && shifts.length > 0 && <DayShiftList shifts={shifts} />}
     </Sheet>
   );
 }
@@ -78,7 +78,7 @@ export function WeekOverview({ weekShifts }: { weekShifts: OfficeShift[] | undef
       />
       {bookedToday.length > 0 && (
         <Section title={t('shifts.dashboard.workingToday')}>
-          <DaySchedule shifts={bookedToday} />
+          <DayShiftList shifts={bookedToday} />
         </Section>
       )}
       {openDate && (

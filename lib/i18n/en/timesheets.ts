@@ -5,7 +5,7 @@ export const timesheets = {
   title: 'Timesheets',
   timesheet: 'Timesheet',
   statuses: TIME_ENTRY_STATUS_NAMES.en,
-  tabs: { submitted: 'To review', disputed: 'Disputed', approved: 'Approved' },
+  segments: { submitted: 'To review', disputed: 'Disputed', approved: 'Approved' },
   quote: '“{{text}}”',
   times: {
     title: 'Times',

@@ -5,7 +5,7 @@ export const timesheets: typeof en.timesheets = {
   title: 'Feuilles de temps',
   timesheet: 'Feuille de temps',
   statuses: TIME_ENTRY_STATUS_NAMES.fr,
-  tabs: { submitted: 'À vérifier', disputed: 'Contestées', approved: 'Approuvées' },
+  segments: { submitted: 'À vérifier', disputed: 'Contestées', approved: 'Approuvées' },
   quote: '«\u00a0{{text}}\u00a0»',
   times: {
     title: 'Heures',

@@ -4,7 +4,7 @@ import type { TimeEntry } from '@/shared/schemas/time-entries';
 
 const MISSING_VALUE = '–';
 
-interface EntryFormatter {
+interface TimeEntryFormatter {
   formatClockOut: (entry: Pick<TimeEntry, 'clockOutAt'>) => string;
   formatWorkedTime: (entry: Pick<TimeEntry, 'workedMinutes'>) => string;
   formatPay: (entry: TimeEntry) => string;
@@ -13,7 +13,7 @@ interface EntryFormatter {
 }
 
 /** Formats the values of a time entry, several of which are null until the clock-out. */
-export function useEntryFormat(): EntryFormatter {
+export function useTimeEntryFormat(): TimeEntryFormatter {
   const { t } = useTranslation();
   const { formatDuration, formatMoney, formatTime, formatTimeRange } = useFormat();
   return {

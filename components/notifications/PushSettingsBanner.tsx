@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PushPermissionBanner } from '@/components/notifications/PushPermissionBanner';
+import { PushPermissionBanner } from './PushPermissionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { usePushPermission } from '@/hooks/push';
 
-/** Null while the phone allows notifications. */
-export function NotificationPermissionBanner(): ReactNode {
+/** PushPermissionBanner, or a link to the system settings after a denial. */
+export function PushSettingsBanner(): ReactNode {
   const { t } = useTranslation();
   const { status, enableNotifications } = usePushPermission();
   if (status !== 'denied') return <PushPermissionBanner />;

@@ -8,7 +8,7 @@ import { getOfficeShiftState } from '@/shared/rules/attendance';
 import type { OfficeShift } from '@/shared/schemas/shifts';
 import { SHIFT_STATE_STYLES } from '../ShiftStateBadge';
 
-function ScheduleRow({ shift }: { shift: OfficeShift }): ReactNode {
+function ShiftRow({ shift }: { shift: OfficeShift }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatShortTimeRange } = useFormat();
@@ -33,11 +33,11 @@ function ScheduleRow({ shift }: { shift: OfficeShift }): ReactNode {
 }
 
 /** One day's shifts as compact rows, with who has clocked in. */
-export function DaySchedule({ shifts }: { shifts: OfficeShift[] }): ReactNode {
+export function DayShiftList({ shifts }: { shifts: OfficeShift[] }): ReactNode {
   return (
     <ListGroup>
       {shifts.map((shift) => (
-        <ScheduleRow key={shift.id} shift={shift} />
+        <ShiftRow key={shift.id} shift={shift} />
       ))}
     </ListGroup>
   );
