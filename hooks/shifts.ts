@@ -65,7 +65,7 @@ export function usePostShifts(): ApiAction<PostingValues, { items: OfficeShift[]
     request: (api, values) => api.post('/shifts', values),
     successMessage: ({ items }) =>
       items[0]?.offeredTo
-        ? t('shifts.toasts.offered', { name: items[0].offeredTo.name })
+        ? t('offers.sentToast', { name: items[0].offeredTo.name })
         : t('shifts.toasts.posted', { count: items.length }),
     onSuccess: ({ items }) => {
       for (const shift of items) {

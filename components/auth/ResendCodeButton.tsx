@@ -17,7 +17,7 @@ export function ResendCodeButton({
   const requestCode = useRequestCode(t('auth.codeResent'));
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState(now);
-  const seconds = RESEND_DELAY_SECONDS - (now.getTime() - sentAt.getTime()) / 1000;
+  const remainingSeconds = RESEND_DELAY_SECONDS - (now.getTime() - sentAt.getTime()) / 1000;
 
   function handleResent(): void {
     setSentAt(now);
@@ -27,8 +27,10 @@ export function ResendCodeButton({
   return (
     <Button
       variant="text"
-      label={seconds > 0 ? t('auth.resendIn', { seconds }) : t('auth.resend')}
-      isDisabled={seconds > 0}
+      label={
+        remainingSeconds > 0 ? t('auth.resendIn', { seconds: remainingSeconds }) : t('auth.resend')
+      }
+      isDisabled={remainingSeconds > 0}
       isLoading={requestCode.isPending}
       onPress={() => requestCode.run({ email }, { onSuccess: handleResent })}
     />

@@ -51,7 +51,7 @@ export function BookingDetails({ booking }: { booking: TrackedBooking }): ReactN
           {phase === 'upcoming' && (
             <ListRow
               icon="calendar"
-              title={t('bookings.detail.addToCalendar')}
+              title={t('feed.calendar.add')}
               onPress={() => addToCalendar(shift)}
             />
           )}

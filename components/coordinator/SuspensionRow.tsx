@@ -5,6 +5,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useChangeSuspension } from '@/hooks/coordinator';
 import type { UserSummary } from '@/shared/schemas/users';
 
+const SUGGESTION_KEYS = ['noShows', 'falseInformation', 'abuse'] as const;
+
 const CHANGE_STYLES = {
   suspend: { icon: 'slash', tone: 'error' },
   restore: { icon: 'rotate-ccw', tone: 'success' },
@@ -16,7 +18,7 @@ export function SuspensionRow({ user }: { user: UserSummary }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const change = user.suspendedAt ? 'restore' : 'suspend';
   const action = useChangeSuspension(user.id, change);
-  const suggestions = Object.values(t('coordinator.suspend.suggestions', { returnObjects: true }));
+  const suggestions = SUGGESTION_KEYS.map((key) => t(`coordinator.suspend.suggestions.${key}`));
   return (
     <>
       <ListRow

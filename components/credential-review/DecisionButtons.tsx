@@ -13,7 +13,7 @@ interface DecisionButtonsProps {
   onDecided: () => void;
 }
 
-const SUGGESTED_REASONS = ['unreadable', 'mismatch', 'name'] as const;
+const SUGGESTION_KEYS = ['unreadable', 'mismatch', 'name'] as const;
 
 /** Reject and Verify, for a pending credential. */
 export function DecisionButtons({
@@ -50,7 +50,7 @@ export function DecisionButtons({
           title={t('credentials.review.rejectTitle')}
           body={t('credentials.review.rejectBody', { name: credential.candidateName })}
           fieldLabel={t(`credentials.review.reasonLabel.${credential.candidateLanguage}`)}
-          suggestions={SUGGESTED_REASONS.map((reason) => ({
+          suggestions={SUGGESTION_KEYS.map((reason) => ({
             label: t(`credentials.review.reasons.${reason}`),
             value: t(`credentials.review.reasons.${reason}`, { lng: credential.candidateLanguage }),
           }))}

@@ -15,18 +15,18 @@ export function PartiesSection({ timesheet }: { timesheet: CoordinatorTimesheet 
   }
 
   return (
-    <Section title={t('timesheets.people.title')}>
+    <Section title={t('timesheets.parties')}>
       <ListGroup>
         <ListRow
           icon="user"
           title={timesheet.candidateName ?? t('common.deletedCandidate')}
-          subtitle={t('timesheets.people.candidate')}
+          subtitle={t('coordinator.roles.candidate')}
           onPress={createPressHandler(timesheet.candidateId)}
         />
         <ListRow
           icon="home"
           title={timesheet.officeName}
-          subtitle={t('timesheets.people.office')}
+          subtitle={t('coordinator.roles.office')}
           onPress={createPressHandler(timesheet.officeUserId)}
         />
       </ListGroup>

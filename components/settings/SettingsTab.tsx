@@ -48,7 +48,7 @@ export function SettingsTab({ overline, title, children }: SettingsTabProps): Re
         <ListGroup>
           <ListRow
             icon="slash"
-            title={t(role === 'office' ? 'settings.blockedCandidates' : 'settings.blockedOffices')}
+            title={t(role === 'office' ? 'blocks.office.title' : 'blocks.candidate.title')}
             onPress={() => navigation.navigate('BlockList')}
           />
           <ListRow

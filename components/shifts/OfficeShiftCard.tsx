@@ -45,7 +45,7 @@ function OpenShiftRow({ shift }: { shift: OfficeShiftListItem }): ReactNode {
         </Text>
       </Column>
       <Text variant="label" color="info">
-        {t('shifts.card.offer')}
+        {t('offers.offer')}
       </Text>
     </Row>
   );
@@ -89,7 +89,7 @@ export function OfficeShiftCard({ shift }: { shift: OfficeShiftListItem }): Reac
           <Button
             variant="tonal"
             icon="repeat"
-            label={t('shifts.bookAgain')}
+            label={t('favorites.bookAgain')}
             onPress={() => openOfferForm(pastCandidate, { lastShift: shift })}
           />
         )

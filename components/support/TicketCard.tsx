@@ -35,7 +35,7 @@ export function TicketCard({ ticket, onPress }: TicketCardProps): ReactNode {
         subtitle={`${formatRelativeDay(ticket.createdAt)} · ${formatTime(ticket.createdAt)}`}
         trailing={<Badge {...statusStyle} label={t(`support.statuses.${ticket.status}`)} />}
       />
-      <Text numberOfLines={onPress && 2}>{ticket.message}</Text>
+      <Text numberOfLines={onPress ? 2 : undefined}>{ticket.message}</Text>
     </Card>
   );
 }

@@ -31,41 +31,50 @@ function Statement({ icon, tone, label, text }: StatementProps): ReactNode {
 
 /** Why the entry was disputed, the candidate's reply, and the coordinator's decision. */
 export function DisputeStatements({ entry }: { entry: TimeEntry }): ReactNode {
-  const { t } = useTranslation(undefined, { keyPrefix: 'timesheets.statements' });
+  const { t } = useTranslation();
   const { role } = useUser();
   const { status, disputeCause, disputeReason, disputeReply, resolutionNote } = entry;
   return (
     <Column gap="md">
       {disputeCause !== null && disputeCause !== 'office' && (
-        <Statement icon="flag" tone="error" label={t('cause')} text={t(`causes.${disputeCause}`)} />
+        <Statement
+          icon="flag"
+          tone="error"
+          label={t('timesheets.statements.cause')}
+          text={t(`timesheets.statements.causes.${disputeCause}`)}
+        />
       )}
       {(disputeCause === 'office' || disputeReason !== null) && (
         <Statement
           icon="home"
           tone="error"
-          label={t('office')}
-          text={disputeReason ?? t('removed')}
+          label={t('timesheets.statements.office')}
+          text={disputeReason ?? t('timesheets.statements.removed')}
         />
       )}
       {(status === 'disputed' || disputeReply !== null) && (
         <Statement
           icon="user"
           tone={disputeReply ? 'info' : 'neutral'}
-          label={t(role === 'candidate' ? 'ownReply' : 'candidate')}
-          text={disputeReply ?? t('noReply')}
+          label={t(
+            role === 'candidate'
+              ? 'timesheets.statements.ownReply'
+              : 'timesheets.statements.candidate',
+          )}
+          text={disputeReply ?? t('timesheets.statements.noReply')}
         />
       )}
       {(status === 'resolved' || resolutionNote !== null) && (
         <Statement
           icon="check-square"
           tone="success"
-          label={t('coordinator')}
-          text={resolutionNote ?? t('resolvedWithoutNote')}
+          label={t('timesheets.statements.coordinator')}
+          text={resolutionNote ?? t('timesheets.statements.resolvedWithoutNote')}
         />
       )}
       {status === 'disputed' && role !== 'coordinator' && (
         <Text variant="caption" isMuted>
-          {t('pending')}
+          {t('timesheets.statements.pending')}
         </Text>
       )}
     </Column>

@@ -12,6 +12,8 @@ interface ReviewActionsProps {
   size?: 'medium' | 'large';
 }
 
+const SUGGESTION_KEYS = ['late', 'early', 'break'] as const;
+
 /** Dispute and Approve for a submitted entry, with its auto-approval time. */
 export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
@@ -43,11 +45,7 @@ export function ReviewActions({ entry, size }: ReviewActionsProps): ReactNode {
           tone="warning"
           title={t('timesheets.dispute.title')}
           body={t('timesheets.dispute.body')}
-          suggestions={[
-            t('timesheets.dispute.suggestions.late'),
-            t('timesheets.dispute.suggestions.early'),
-            t('timesheets.dispute.suggestions.break'),
-          ]}
+          suggestions={SUGGESTION_KEYS.map((key) => t(`timesheets.dispute.suggestions.${key}`))}
           submitLabel={t('timesheets.dispute.submit')}
           onClose={() => setIsSheetOpen(false)}
         />

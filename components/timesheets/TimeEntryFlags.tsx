@@ -88,7 +88,9 @@ function FlagBanner({ flag, entry }: FlagsProps & { flag: TimeEntryFlag }): Reac
     return (
       <Banner
         icon={FLAG_ICONS.edited}
-        title={t(entry.original ? 'timesheets.flags.corrected' : 'timesheets.flags.enteredByHand')}
+        title={t(
+          entry.original ? 'timesheets.flags.corrected' : 'timesheets.flags.enteredManually',
+        )}
         body={quoteReasons(t, entry.editReason)}
       />
     );

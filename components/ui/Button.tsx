@@ -19,7 +19,6 @@ interface ButtonProps {
   fill?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
 }
 
 interface ButtonColors {
@@ -55,7 +54,6 @@ export function Button({
   fill,
   isLoading,
   isDisabled,
-  accessibilityLabel,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const palette = useContext(OnBrandContext) ? BRAND_COLORS : SURFACE_COLORS;
@@ -64,7 +62,7 @@ export function Button({
     <Touchable
       onPress={onPress}
       isDisabled={isDisabled || isLoading}
-      aria-label={accessibilityLabel ?? label}
+      aria-label={label}
       aria-busy={isLoading}
       style={[
         styles.button,

@@ -58,7 +58,7 @@ export function QueryFallback({ query, skeleton = 'detail' }: QueryProps<unknown
 }
 
 /** Says that the data on screen is from the cache, while offline or after a failed refetch. */
-export function StaleDataBanner({ query }: QueryProps<unknown>): ReactNode {
+export function StaleDataBanner({ query }: { query: ApiQuery<unknown> }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const isOnline = useIsOnline();

@@ -41,7 +41,7 @@ export function ConversationScreen({ route }: StaticScreenProps<{ id: string }>)
       }
       footer={
         conversation?.isOpen === false ? (
-          <Banner icon="lock" tone="neutral" body={t('messages.closed')} />
+          <Banner icon="lock" tone="neutral" body={t('errors.conversation_closed')} />
         ) : (
           <MessageComposer key={bookingId} bookingId={bookingId} />
         )

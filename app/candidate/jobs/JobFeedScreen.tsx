@@ -29,7 +29,7 @@ export function JobFeedScreen(): ReactNode {
   return (
     <Screen
       title={t('jobs.title')}
-      overline={t('jobs.feed.overline', {
+      overline={t('feed.overline', {
         profession: t(`common.shortProfessions.${profession}`),
         radius,
         unit: profile.radiusUnit,

@@ -62,7 +62,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             icon="bar-chart-2"
             tone="info"
-            title={t('settings.earnings')}
+            title={t('earnings.title')}
             onPress={() => navigation.navigate('Earnings')}
           />
           <AlertsRow />

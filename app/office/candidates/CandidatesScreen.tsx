@@ -30,7 +30,7 @@ export function CandidatesScreen(): ReactNode {
   return (
     <Screen
       overline={t('availability.search.overline', { distance })}
-      title={t('availability.search.title')}
+      title={t('common.tabs.Candidates')}
       actions={
         <IconButton
           icon="heart"

@@ -62,7 +62,7 @@ export function OfficeSettingsScreen(): ReactNode {
           <ListRow
             icon="heart"
             tone="info"
-            title={t('settings.favorites')}
+            title={t('favorites.title')}
             subtitle={t('settings.favoritesHint')}
             onPress={() => navigation.navigate('Favorites')}
           />

@@ -53,8 +53,8 @@ export function DashboardScreen({
       {!office.coordinatesConfirmed && (
         <Banner
           icon="map-pin"
-          title={t('shifts.dashboard.confirmPin')}
-          body={t('shifts.dashboard.confirmPinBody')}
+          title={t('shifts.dashboard.confirmCoordinates')}
+          body={t('shifts.dashboard.confirmCoordinatesBody')}
           onPress={() => navigation.navigate('OfficeCoordinates')}
         />
       )}

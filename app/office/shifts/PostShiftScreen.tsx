@@ -60,7 +60,7 @@ function PostShiftForm({
   return (
     <FormProvider {...form}>
       <Screen
-        title={offerTo ? t('shifts.form.offerTitle') : t('shifts.post')}
+        title={offerTo ? t('offers.offerShift') : t('shifts.post')}
         footer={
           <ShiftFormFooter
             dates={dates}

@@ -42,8 +42,8 @@ export function TimesheetScreen({ route }: StaticScreenProps<{ id: string }>): R
                 <ListRow
                   icon="map-pin"
                   tone="warning"
-                  title={t('timesheets.confirmPin.title')}
-                  subtitle={t('timesheets.confirmPin.subtitle')}
+                  title={t('timesheets.confirmCoordinates.title')}
+                  subtitle={t('timesheets.confirmCoordinates.subtitle')}
                   onPress={() => navigation.navigate('OfficeCoordinates')}
                 />
               )}

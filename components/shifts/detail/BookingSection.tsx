@@ -53,7 +53,9 @@ export function BookingSection({ booking, details }: BookingSectionProps): React
     <>
       {timeEntry && <TimesheetRow entry={timeEntry} />}
       {candidate && (
-        <Section title={isUpcoming ? t('shifts.detail.whoIsComing') : t('shifts.detail.candidate')}>
+        <Section
+          title={isUpcoming ? t('shifts.detail.bookedCandidate') : t('shifts.detail.candidate')}
+        >
           <Card>
             <Row align="flex-start">
               <Column fill gap="sm">

@@ -102,7 +102,7 @@ export function ShiftActions({ shift }: ShiftProps): ReactNode {
       <Button
         size="large"
         icon="repeat"
-        label={t('shifts.bookAgain')}
+        label={t('favorites.bookAgain')}
         onPress={() => openOfferForm(candidate, { lastShift: shift })}
       />
     );

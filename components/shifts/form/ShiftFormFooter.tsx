@@ -51,7 +51,7 @@ export function ShiftFormFooter({
     <Row wrap gap="lg">
       <Column>
         <Text variant="caption" isMuted>
-          {t('shifts.form.estimatedTotal')}
+          {t('feed.detail.estimatedTotal')}
         </Text>
         <Text variant="title" isTabular>
           {formatMoney(estimatedTotal)}

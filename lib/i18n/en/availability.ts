@@ -44,7 +44,6 @@ export const availability = {
     confirm: 'Delete',
   },
   search: {
-    title: 'Candidates',
     overline: 'Within {{distance}}',
     candidateCount_one: '{{count}} available',
     candidateCount_other: '{{count}} available',

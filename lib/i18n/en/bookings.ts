@@ -44,7 +44,6 @@ export const bookings = {
   },
   detail: {
     title: 'Your shift',
-    addToCalendar: 'Add to calendar',
     contactCoordinator: 'Contact the coordinator',
   },
   cancel: {

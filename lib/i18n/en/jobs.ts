@@ -29,7 +29,6 @@ export const jobs = {
     distance: 'Distance',
   },
   feed: {
-    overline: '{{profession}} · within {{radius}}\u00a0{{unit}}',
     all: 'All jobs',
     filters: 'Job filters',
     showJobs: 'Show jobs',

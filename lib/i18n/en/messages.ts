@@ -15,7 +15,6 @@ export const messages = {
   you: 'You',
   emptyTitle: 'No messages yet',
   emptyBody: 'Messages about this shift stay open until 7\u00a0days after it ends.',
-  closed: 'This conversation is closed.',
   quickReplies: {
     candidate: ['Running 10 minutes late', 'On my way', 'Where should I park?', 'Thank you!'],
     office: ['Please arrive 15 minutes early', 'Are you on your way?', 'No problem', 'Thank you!'],

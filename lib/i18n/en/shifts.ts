@@ -5,7 +5,6 @@ export const shifts = {
   edit: 'Edit shift',
   repost: 'Repost',
   postSimilar: 'Post a similar shift',
-  bookAgain: 'Book again',
   cancelledShifts: 'Cancelled shifts',
   clockedInAt: 'Clocked in at {{time}}',
   clockedOutAt: 'Clocked out at {{time}}',
@@ -26,8 +25,8 @@ export const shifts = {
   dashboard: {
     title: 'Dashboard',
     segments: { open: 'Open', filled: 'Filled', completed: 'Completed' },
-    confirmPin: 'Confirm your map pin.',
-    confirmPinBody: 'It shows whether staff clock in at your office.',
+    confirmCoordinates: 'Confirm your map pin.',
+    confirmCoordinatesBody: 'It shows whether staff clock in at your office.',
     workingToday: 'Working today',
     hasOpenShifts: 'has open shifts',
     allFilled: 'all shifts filled',
@@ -78,7 +77,6 @@ export const shifts = {
     available_other: '{{count}} available',
     manyAvailable: '{{count}}+ available',
     waitingFor: 'Waiting for {{name}}',
-    offer: 'Offer',
   },
   alerts: {
     pending: 'Alerting candidates…',
@@ -106,17 +104,15 @@ export const shifts = {
     rateGuidance: 'Nearby shifts filled at {{rates}} an hour.',
     notes: 'Notes',
     notesPlaceholder: 'Patients, parking, what to bring',
-    estimatedTotal: 'Estimated total',
     submit_one: 'Post shift',
     submit_other: 'Post {{count}} shifts',
-    offerTitle: 'Offer a shift',
     offerBody:
       'Only {{name}} sees it at first. If they decline, or after 4 hours at most, it opens to others.',
     sendOffer: 'Send offer',
   },
   detail: {
     title: 'Shift',
-    whoIsComing: 'Who is coming',
+    bookedCandidate: 'Who is coming',
     candidate: 'Candidate',
     credentials: 'Verified credentials',
     timesheet: 'View timesheet',
@@ -172,7 +168,6 @@ export const shifts = {
   toasts: {
     posted_one: 'Shift posted',
     posted_other: '{{count}} shifts posted',
-    offered: 'Offer sent to {{name}}',
     edited: 'Shift updated',
     cancelled: 'Shift cancelled',
     noShowReported: 'No-show reported',

@@ -37,7 +37,7 @@ export const timesheets = {
     },
     offSite: 'Clocked in or out away from the office’s pin.',
     corrected: 'Times edited.',
-    enteredByHand: 'Hours entered by hand.',
+    enteredManually: 'Hours entered by hand.',
     no_location: { title: 'No location.', body: 'The phone didn’t share its position.' },
     auto: {
       title: 'Closed automatically.',
@@ -113,7 +113,7 @@ export const timesheets = {
     submit: 'Export CSV',
   },
   viewShift: 'View shift',
-  confirmPin: {
+  confirmCoordinates: {
     title: 'Confirm your office’s pin',
     subtitle: 'Future timesheets will then show real distances.',
   },
@@ -152,7 +152,7 @@ export const timesheets = {
     clockOut: 'Clock-out',
     distance: '{{distance}} away',
   },
-  people: { title: 'People', candidate: 'Candidate', office: 'Office' },
+  parties: 'People',
   resolve: {
     screenTitle: 'Dispute',
     action: 'Resolve',

@@ -45,7 +45,6 @@ export const availability: typeof en.availability = {
     confirm: 'Supprimer',
   },
   search: {
-    title: 'Candidats',
     overline: 'Dans un rayon de {{distance}}',
     candidateCount_one: '{{count}} disponible',
     candidateCount_other: '{{count}} disponibles',

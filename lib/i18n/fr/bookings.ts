@@ -44,7 +44,6 @@ export const bookings: typeof en.bookings = {
   },
   detail: {
     title: 'Votre quart',
-    addToCalendar: 'Ajouter au calendrier',
     contactCoordinator: 'Contacter la coordination',
   },
   cancel: {

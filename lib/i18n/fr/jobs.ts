@@ -29,7 +29,6 @@ export const jobs: typeof en.jobs = {
     distance: 'Distance',
   },
   feed: {
-    overline: '{{profession}} · {{radius}}\u00a0{{unit}}',
     all: 'Tous',
     filters: 'Filtres des emplois',
     showJobs: 'Voir les emplois',

@@ -15,7 +15,6 @@ export const messages: typeof en.messages = {
   you: 'Vous',
   emptyTitle: 'Aucun message',
   emptyBody: 'Vous pouvez échanger au sujet de ce quart jusqu’à 7\u00a0jours après sa fin.',
-  closed: 'Cette conversation est fermée.',
   quickReplies: {
     candidate: [
       'J’aurai 10 minutes de retard',

@@ -5,7 +5,6 @@ export const shifts: typeof en.shifts = {
   edit: 'Modifier le quart',
   repost: 'Republier',
   postSimilar: 'Publier un quart semblable',
-  bookAgain: 'Réserver de nouveau',
   cancelledShifts: 'Quarts annulés',
   clockedInAt: 'Arrivée pointée à {{time}}',
   clockedOutAt: 'Départ pointé à {{time}}',
@@ -26,8 +25,8 @@ export const shifts: typeof en.shifts = {
   dashboard: {
     title: 'Tableau de bord',
     segments: { open: 'À pourvoir', filled: 'Pourvus', completed: 'Terminés' },
-    confirmPin: 'Confirmez votre repère sur la carte.',
-    confirmPinBody: 'Il sert à vérifier les pointages.',
+    confirmCoordinates: 'Confirmez votre repère sur la carte.',
+    confirmCoordinatesBody: 'Il sert à vérifier les pointages.',
     workingToday: 'Au travail aujourd’hui',
     hasOpenShifts: 'quarts à pourvoir',
     allFilled: 'tous les quarts sont pourvus',
@@ -78,7 +77,6 @@ export const shifts: typeof en.shifts = {
     available_other: '{{count}} disponibles',
     manyAvailable: '{{count}}+ disponibles',
     waitingFor: 'En attente de {{name}}',
-    offer: 'Offrir',
   },
   alerts: {
     pending: 'Envoi des alertes…',
@@ -106,17 +104,15 @@ export const shifts: typeof en.shifts = {
     rateGuidance: 'Quarts pourvus près d’ici\u00a0: {{rates}} l’heure.',
     notes: 'Notes',
     notesPlaceholder: 'Patients, stationnement, quoi apporter',
-    estimatedTotal: 'Total estimé',
     submit_one: 'Publier le quart',
     submit_other: 'Publier {{count}} quarts',
-    offerTitle: 'Offrir un quart',
     offerBody:
       'Le quart est d’abord réservé à {{name}}, puis proposé aux autres après un refus ou au plus 4 heures.',
     sendOffer: 'Envoyer l’offre',
   },
   detail: {
     title: 'Quart',
-    whoIsComing: 'Qui viendra',
+    bookedCandidate: 'Qui viendra',
     candidate: 'Candidat(e)',
     credentials: 'Documents vérifiés',
     timesheet: 'Feuille de temps',
@@ -172,7 +168,6 @@ export const shifts: typeof en.shifts = {
   toasts: {
     posted_one: 'Quart publié',
     posted_other: '{{count}} quarts publiés',
-    offered: 'Offre envoyée à {{name}}',
     edited: 'Quart modifié',
     cancelled: 'Quart annulé',
     noShowReported: 'Absence signalée',

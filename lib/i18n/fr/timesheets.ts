@@ -39,7 +39,7 @@ export const timesheets: typeof en.timesheets = {
     },
     offSite: 'Pointage loin du repère de la clinique.',
     corrected: 'Heures modifiées.',
-    enteredByHand: 'Heures saisies à la main.',
+    enteredManually: 'Heures saisies à la main.',
     no_location: { title: 'Aucune position.', body: 'Le téléphone ne l’a pas transmise.' },
     auto: {
       title: 'Fermée automatiquement.',
@@ -123,7 +123,7 @@ export const timesheets: typeof en.timesheets = {
     submit: 'Exporter en CSV',
   },
   viewShift: 'Voir le quart',
-  confirmPin: {
+  confirmCoordinates: {
     title: 'Confirmer le repère de la clinique',
     subtitle: 'Les prochaines feuilles de temps indiqueront la distance réelle.',
   },
@@ -162,7 +162,7 @@ export const timesheets: typeof en.timesheets = {
     clockOut: 'Départ',
     distance: 'À {{distance}}',
   },
-  people: { title: 'Parties', candidate: 'Candidat(e)', office: 'Clinique' },
+  parties: 'Parties',
   resolve: {
     screenTitle: 'Litige',
     action: 'Résoudre',
