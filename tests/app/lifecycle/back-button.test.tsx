@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../support/actions';
+import { fillField, pressButton } from '../support/actions';
 import { pressBackButton } from '../support/device-events';
 import { candidateUser } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
@@ -13,7 +13,7 @@ function renderProfile() {
 async function editFirstName() {
   renderProfile();
   await pressButton(/Maya Tremblay/);
-  fireEvent.changeText(await screen.findByLabelText('First name'), 'Mia');
+  await fillField('First name', 'Mia');
 }
 
 it('closes a sheet and stays on its screen', async () => {
@@ -70,8 +70,8 @@ it('asks before the iOS back swipe leaves a changed form', async () => {
 
 it('returns to the previous onboarding step with its input', async () => {
   renderApp({ user: { ...candidateUser, candidateProfile: null } });
-  fireEvent.changeText(await screen.findByLabelText('First name'), 'Maya');
-  fireEvent.changeText(screen.getByLabelText('Last name'), 'Tremblay');
+  await fillField('First name', 'Maya');
+  await fillField('Last name', 'Tremblay');
   await pressButton(/hygienist/i);
   await pressButton('Continue');
   await screen.findByText('Step 2 of 3');

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createSignInRoutes, pressButton, signIn, signOut } from '../support/actions';
+import { screen } from '@testing-library/react-native';
+import { createSignInRoutes, fillField, pressButton, signIn, signOut } from '../support/actions';
 import { openLink } from '../support/device-events';
 import { candidateUser, officeUser } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
@@ -58,7 +58,7 @@ it('does not open the launch link again for the next session', async () => {
 
 it('does not move a draft to the conversation that a link opens', async () => {
   renderApp({ user: candidateUser, link: 'cuspday://messages/first-booking' });
-  fireEvent.changeText(await screen.findByLabelText('Message'), 'Running late');
+  await fillField('Message', 'Running late');
 
   await openLink('cuspday://messages/second-booking');
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressText } from '../support/actions';
 import { NOW, candidateUser, coordinatorUser, createPage, shift } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { createErrorResponse, renderApp } from '../support/render-app';
 
 const userSummary = {
   id: candidateUser.id,
@@ -32,10 +33,6 @@ const ticket = {
   closedAt: null,
 };
 
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
 describe('a candidate', () => {
   function renderProfile(routes) {
     return renderApp({ user: candidateUser, link: 'cuspday://profile', routes });
@@ -44,7 +41,7 @@ describe('a candidate', () => {
   it('sees a message to the coordinator after sending it', async () => {
     renderProfile({ 'POST /support-tickets': ({ body }) => ({ ...ticket, ...body }) });
     await pressText('Contact the coordinator');
-    fireEvent.changeText(await screen.findByLabelText('Message'), ticket.message);
+    await fillField('Message', ticket.message);
 
     await pressText('Send');
 
@@ -71,7 +68,7 @@ describe('a candidate', () => {
     });
     fireEvent.press(await screen.findByLabelText('More options'));
     await pressText(/Report.*shift/);
-    fireEvent.changeText(await screen.findByLabelText('What happened?'), 'Unpaid work');
+    await fillField('What happened?', 'Unpaid work');
 
     await pressText('Send report');
 
@@ -135,6 +132,19 @@ describe('a coordinator', () => {
     await pressText('Maya Tremblay');
 
     expect(await screen.findByText(userSummary.email)).toBeOnTheScreen();
+  });
+
+  it('sees one error when a reported job fails to load', async () => {
+    const report = { ...ticket, type: 'report', subjectType: 'job', author: userSummary };
+    renderTab('requests', {
+      'GET /support-tickets': createPage([report]),
+      [`GET /support-tickets/${ticket.id}`]: createErrorResponse(403, 'forbidden'),
+    });
+
+    await pressText('Maya Tremblay');
+
+    expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+    expect(screen.queryByText('Couldn’t refresh.')).toBeNull();
   });
 
   it('gets no Complete button for a deletion with an open dispute', async () => {

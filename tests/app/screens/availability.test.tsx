@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
+import { pressText } from '../support/actions';
 import {
   NOW,
   candidateSummary,
@@ -25,12 +26,12 @@ const candidate = {
   reliability: { isNew: true, workedShiftCount: 1, lateCancellationCount: 0, noShowCount: 0 },
 };
 
-function renderCandidates() {
+function renderCandidates(freeIntervals = [interval]) {
   renderApp({
     user: officeUser,
     link: createLink('Candidates'),
     routes: {
-      'GET /availability/search': createPage([{ ...block, candidate, freeIntervals: [interval] }]),
+      'GET /availability/search': createPage([{ ...block, candidate, freeIntervals }]),
       'GET /favorites': createPage([{ ...candidate, lastShift: shift }]),
       'GET /shifts': createPage([shift]),
     },
@@ -44,15 +45,23 @@ it('opens the form of a block from the timeline', async () => {
     routes: { 'GET /availability/calendar': { blocks: [block], bookings: [] } },
   });
 
-  fireEvent.press(await screen.findByText(block.note));
+  await pressText(block.note);
 
   expect(await screen.findByDisplayValue(block.note)).toBeOnTheScreen();
+});
+
+it('says that an overnight block began the day before the selected date', async () => {
+  renderCandidates([
+    { startsAt: '2027-01-11T22:00:00-05:00', endsAt: '2027-01-12T06:00:00-05:00' },
+  ]);
+
+  expect(await screen.findByText(/10:00\sPM the day before – 6:00\sAM/)).toBeOnTheScreen();
 });
 
 it('lists the open shifts in the offer sheet', async () => {
   renderCandidates();
 
-  fireEvent.press(await screen.findByText('Offer'));
+  await pressText('Offer');
 
   expect(await screen.findByText('Fri, Jan 15')).toBeOnTheScreen();
 });
@@ -60,7 +69,7 @@ it('lists the open shifts in the offer sheet', async () => {
 it('shows a candidate from the search results before the detail request returns', async () => {
   renderCandidates();
 
-  fireEvent.press(await screen.findByText(candidate.name));
+  await pressText(candidate.name);
 
   expect(await screen.findByText('Offer a shift')).toBeOnTheScreen();
 });
@@ -80,7 +89,7 @@ it('lists the blocked offices', async () => {
     routes: { 'GET /blocks': createPage([{ id: office.id, name: office.name, createdAt: NOW }]) },
   });
 
-  fireEvent.press(await screen.findByText('Blocked offices'));
+  await pressText('Blocked offices');
 
   expect(await screen.findByText(office.name)).toBeOnTheScreen();
 });

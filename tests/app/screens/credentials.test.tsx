@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../support/actions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressText } from '../support/actions';
 import { candidateUser, coordinatorUser, createPage, NOW } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
@@ -50,7 +50,7 @@ async function submitReplacement(routes = {}) {
 async function openReview() {
   const queue = createPage([{ ...queuedLicense, status: 'pending' }]);
   renderApp({ user: coordinatorUser, routes: { 'GET /credentials?status=pending': queue } });
-  fireEvent.press(await screen.findByText('Maya Tremblay'));
+  await pressText('Maya Tremblay');
 }
 
 it('warns about a card that expires within 30 days', async () => {
@@ -88,7 +88,7 @@ it('lists the offices that opened the files', async () => {
   const reader = { id: 'office-id', name: 'Lakeshore Smiles', city: 'Toronto', lastReadAt: NOW };
   renderCredentials([license], { routes: { 'GET /me/credential-readers': createPage([reader]) } });
 
-  fireEvent.press(await screen.findByText('Who opened my files'));
+  await pressText('Who opened my files');
 
   expect(await screen.findByText('Lakeshore Smiles')).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ it('disables Verify until the document has loaded', async () => {
 it('shows a verified card from its list before its detail loads', async () => {
   const routes = { 'GET /credentials?status=verified': createPage([queuedLicense]) };
   renderApp({ user: coordinatorUser, routes });
-  fireEvent.press(await screen.findByText('Verified'));
+  await pressText('Verified');
 
   await pressButton(/Maya Tremblay/);
 

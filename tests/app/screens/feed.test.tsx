@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../support/actions';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton, pressText } from '../support/actions';
 import { candidateUser, createPage, NOW, shift } from '../support/fixtures';
 import { createMockPush } from '../support/mock-push';
 import { createErrorResponse, renderApp } from '../support/render-app';
@@ -55,7 +55,7 @@ it('opens the skipped shifts from the filter sheet', async () => {
   renderFeed({ routes: { 'GET /shifts/skipped': createPage([feedShift]) } });
   await pressButton('Filters');
 
-  fireEvent.press(await screen.findByText('Skipped shifts'));
+  await pressText('Skipped shifts');
 
   expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ it('opens the subject of an inbox row', async () => {
     routes: { 'GET /notifications': createPage([notification]) },
   });
 
-  fireEvent.press(await screen.findByText('New shift'));
+  await pressText('New shift');
 
   expect(await screen.findByRole('button', { name: 'Accept shift' })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressText } from '../support/actions';
 import {
   NOW,
   candidateSummary,
@@ -36,7 +37,7 @@ it('shows a listed job before its own request returns', async () => {
     routes: { 'GET /jobs/feed': createPage([job]) },
   });
 
-  fireEvent.press(await screen.findByText('Lead hygienist'));
+  await pressText('Lead hygienist');
 
   expect(await screen.findByText('Four days a week.')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ it('lists applications with their status', async () => {
     routes: { 'GET /applications': createPage([{ ...application, job: { ...job, application } }]) },
   });
 
-  fireEvent.press(await screen.findByText('My applications'));
+  await pressText('My applications');
 
   expect(await screen.findByText('Shortlisted')).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ it('opens the applicants of a job', async () => {
     },
   });
 
-  fireEvent.press(await screen.findByText('1 applicant'));
+  await pressText('1 applicant');
 
   expect(await screen.findByText('Maya Tremblay')).toBeOnTheScreen();
 });
@@ -77,8 +78,8 @@ it('opens the applicants of a job', async () => {
 it('refuses a maximum salary below the minimum', async () => {
   renderApp({ user: officeUser, link: 'cuspday://office/jobs' });
   fireEvent.press(await screen.findByRole('button', { name: 'Post job' }));
-  fireEvent.changeText(await screen.findByLabelText('Minimum'), '60');
-  fireEvent.changeText(screen.getByLabelText('Maximum'), '52,50');
+  await fillField('Minimum', '60');
+  await fillField('Maximum', '52,50');
 
   fireEvent.press(screen.getByRole('button', { name: 'Post job' }));
 

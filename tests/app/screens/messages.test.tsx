@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField } from '../support/actions';
 import { candidateUser, createPage } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
@@ -12,7 +13,7 @@ async function sendFailingMessage() {
       'POST /conversations/booking-id/messages': postMessage,
     },
   });
-  fireEvent.changeText(await screen.findByLabelText('Message'), 'Hello');
+  await fillField('Message', 'Hello');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   await screen.findByRole('button', { name: 'Retry' });
   return postMessage;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { fillField, pressText } from '../support/actions';
 import { NOW, candidateUser, office, officeUser } from '../support/fixtures';
 import { createMockPush } from '../support/mock-push';
 import { createMemoryStorage, renderApp } from '../support/render-app';
@@ -11,15 +12,6 @@ const location = {
   lng: -97.74,
   timezone: 'America/Chicago',
 };
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => void fireEvent.press(element));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function completeIdentityStep() {
   await fillField('First name', 'Maya');

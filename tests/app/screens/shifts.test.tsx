@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
-import { pressButton } from '../support/actions';
+import { fillField, pressButton, pressText } from '../support/actions';
 import { candidateSummary, createPage, office, officeUser, shift } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 
@@ -91,9 +91,17 @@ it('clears the prefilled rate when another profession is selected', async () => 
   expect(screen.getByLabelText('Hourly rate')).toHaveDisplayValue('');
 });
 
+it('prefills the rate with a decimal comma in French', async () => {
+  renderOfficeApp({ user: { ...officeUser, language: 'fr' } });
+
+  await pressButton('Publier un quart');
+
+  expect(await screen.findByLabelText('Taux horaire')).toHaveDisplayValue('60,00');
+});
+
 it('keeps a typed rate when another profession is selected', async () => {
   await openPostShift();
-  fireEvent.changeText(screen.getByLabelText('Hourly rate'), '30');
+  await fillField('Hourly rate', '30');
 
   await pressButton('Assistant');
 
@@ -105,7 +113,7 @@ it('sends an edit with the version that the form was opened on', async () => {
   renderOfficeApp({ link: shiftLink, routes: { [`PUT /shifts/${shift.id}`]: editRoute } });
   await pressButton('Edit shift');
 
-  fireEvent.changeText(await screen.findByLabelText('Hourly rate'), '65');
+  await fillField('Hourly rate', '65');
   await pressButton('Save');
 
   await screen.findByText('38 candidates alerted.');
@@ -120,7 +128,7 @@ it('opens an e-mail to the booked candidate', async () => {
     routes: { [`GET /shifts/${shift.id}`]: filledShift },
   });
 
-  fireEvent.press(await screen.findByText('maya@example.com'));
+  await pressText('maya@example.com');
 
   expect(services.openUrl).toHaveBeenCalledWith('mailto:maya@example.com');
 });
@@ -145,9 +153,9 @@ it('shows the pay of the timesheet on a completed shift', async () => {
 
 it('shows an empty state for an office without cancelled shifts', async () => {
   renderOfficeApp({ routes: { 'GET /shifts': createPage() } });
-  fireEvent.press(await screen.findByText('Completed'));
+  await pressText('Completed');
 
-  fireEvent.press(await screen.findByText('Cancelled shifts'));
+  await pressText('Cancelled shifts');
 
   expect(await screen.findByText('No cancelled shifts')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { pressButton } from '../support/actions';
+import { fillField, pressButton } from '../support/actions';
 import { candidateUser } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
@@ -8,7 +8,7 @@ const email = 'maya@example.com';
 
 async function submitEmail(address) {
   await pressButton(/I’m a candidate/);
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), address);
+  await fillField('E-mail', address);
   await pressButton('Send code');
 }
 
@@ -30,7 +30,7 @@ it('signs in with a pasted code that contains a space', async () => {
   });
   await submitEmail(email);
 
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '042 917');
+  await fillField('6-digit code', '042 917');
 
   await waitFor(() => expect(services.tokenStore.writeToken).toHaveBeenCalledWith('token-042917'));
 });
@@ -43,10 +43,10 @@ it('replaces an incorrect code with one that is pasted after it', async () => {
     },
   });
   await submitEmail(email);
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '111111');
+  await fillField('6-digit code', '111111');
   await screen.findByText(/That code isn’t right/);
 
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), '111111042917');
+  await fillField('6-digit code', '111111042917');
 
   expect(await screen.findByDisplayValue('042917')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createLink } from '@/shared/links';
 import { listChartPeriods } from '@/shared/rules/earnings-periods';
 import type { CoordinatorTimesheet, Timesheet } from '@/shared/schemas/time-entries';
-import { pressButton } from '../support/actions';
+import { pressButton, pressText } from '../support/actions';
 import {
   NOW,
   candidateUser,
@@ -130,7 +130,7 @@ it('proposes the scheduled end for a dispute without a clock-out', async () => {
     link: createLink('DisputeQueue'),
     routes: { 'GET /time-entries': createPage([disputeWithoutClockOut]) },
   });
-  fireEvent.press(await screen.findByText('Maya Tremblay'));
+  await pressText('Maya Tremblay');
 
   await pressButton('Resolve');
 
@@ -151,7 +151,7 @@ it('shows the earnings of the current week', async () => {
     },
   });
 
-  fireEvent.press(await screen.findByText('Hours and earnings'));
+  await pressText('Hours and earnings');
 
   expect(await screen.findByText('$1,230.00')).toBeOnTheScreen();
 });

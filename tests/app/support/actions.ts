@@ -5,6 +5,15 @@ export async function pressButton(name: string | RegExp) {
   await act(async () => void fireEvent.press(button));
 }
 
+export async function pressText(text: string | RegExp) {
+  const element = await screen.findByText(text);
+  await act(async () => void fireEvent.press(element));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
 /** The routes that let `signIn` succeed as `user`. */
 export function createSignInRoutes(user) {
   return {
@@ -16,9 +25,9 @@ export function createSignInRoutes(user) {
 /** Starts on the Welcome screen. */
 export async function signIn() {
   await pressButton(/I’m a candidate/);
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'user@example.com');
+  await fillField('E-mail', 'user@example.com');
   await pressButton('Send code');
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '042917');
+  await fillField('6-digit code', '042917');
 }
 
 /** Starts on a candidate's tabs. */
