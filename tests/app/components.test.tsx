@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { pressButton } from './support/actions';
+import { fillField, pressButton } from 'support/actions';
+import { feedShift } from 'support/fixtures';
 import { changeAppState } from './support/device-events';
 import { candidateUser, createPage, shift } from './support/fixtures';
 import { createErrorResponse, renderApp } from './support/render-app';
 
 describe('PagedList', () => {
-  const feedShift = { ...shift, hasConflict: false, workedCount: 0, otherDateCount: 0 };
-
   async function emptyFeedDuringTouch() {
     const getFeed = jest.fn(() => createPage([feedShift]));
     renderApp({ user: candidateUser, routes: { 'GET /shifts/feed': getFeed } });
@@ -73,7 +72,7 @@ describe('Field', () => {
   it('announces its error to screen readers', async () => {
     renderApp();
     await pressButton(/I’m a candidate/);
-    fireEvent.changeText(await screen.findByLabelText('E-mail'), 'maya@');
+    await fillField('E-mail', 'maya@');
 
     await pressButton('Send code');
 
@@ -112,7 +111,7 @@ it('shows a toast above the footer', async () => {
   const footerHeight = 120;
   renderApp({ routes: { 'POST /auth/code': createErrorResponse(503, 'unavailable') } });
   await pressButton(/I’m a candidate/);
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'maya@example.com');
+  await fillField('E-mail', 'maya@example.com');
   fireEvent(screen.getByText('Send code'), 'layout', {
     nativeEvent: { layout: { height: footerHeight } },
   });

@@ -30,11 +30,17 @@ test('acceptance: an application appears in Applicants with status applied', asy
   await expect(officeApp.getButton(/Maya Tremblay.*Applied/)).toBeVisible();
 });
 
-test('shortlists and hires an applicant, then closes the job', async ({ server, openApp }) => {
-  const { candidateApp, officeApp } = await applyInApp(server, openApp);
+test('shortlists an applicant', async ({ server, openApp }) => {
+  const { officeApp } = await applyInApp(server, openApp);
 
   await officeApp.tapButton('Shortlist');
-  await officeApp.getText('Shortlisted').waitFor();
+
+  await expect(officeApp.getButton(/Maya Tremblay.*Shortlisted/)).toBeVisible();
+});
+
+test('shows a hired applicant that the office closed the job', async ({ server, openApp }) => {
+  const { candidateApp, officeApp } = await applyInApp(server, openApp);
+
   await officeApp.tapButton('Hire');
   await officeApp.tapButton('Hire');
   await officeApp.tapButton('Close job');

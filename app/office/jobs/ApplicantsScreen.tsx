@@ -20,7 +20,7 @@ export function ApplicantsScreen({ route }: StaticScreenProps<{ id: string }>): 
   const isOpen = job?.status === 'open';
 
   function handleHired(): void {
-    if (isOpen) void confirmCloseJob();
+    if (isOpen) confirmCloseJob();
   }
 
   return (

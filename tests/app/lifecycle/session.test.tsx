@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createSignInRoutes, pressButton, signIn, signOut } from '../support/actions';
 import { changeAppState } from '../support/device-events';
-import { candidateUser, createPage, shift } from '../support/fixtures';
+import { candidateUser, createPage, feedShift, shift } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
-const feedShift = { ...shift, hasConflict: false, workedCount: 0, otherDateCount: 0 };
 const EXPIRY_MESSAGE = 'Your session has ended. Sign in again.';
 
 async function readStoredCache({ storage }) {

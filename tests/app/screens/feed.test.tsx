@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressText } from '../support/actions';
-import { candidateUser, createPage, NOW, shift } from '../support/fixtures';
+import { NOW, candidateUser, createPage, feedShift, shift } from '../support/fixtures';
 import { createMockPush } from '../support/mock-push';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
-const feedShift = { ...shift, hasConflict: false, workedCount: 0, otherDateCount: 0 };
 const shiftDetail = { ...feedShift, bookingId: null, isSkipped: false, otherDates: [] };
 const bookedShift = { ...shiftDetail, status: 'filled', bookingId: 'booking-1' };
 const shiftLink = `cuspday://shifts/${shift.id}`;

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressText } from '../support/actions';
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressText } from '../support/actions';
 import {
   NOW,
   candidateSummary,
@@ -77,11 +77,11 @@ it('opens the applicants of a job', async () => {
 
 it('refuses a maximum salary below the minimum', async () => {
   renderApp({ user: officeUser, link: 'cuspday://office/jobs' });
-  fireEvent.press(await screen.findByRole('button', { name: 'Post job' }));
+  await pressButton('Post job');
   await fillField('Minimum', '60');
   await fillField('Maximum', '52,50');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Post job' }));
+  await pressButton('Post job');
 
   expect(await screen.findByText('The maximum must be at least the minimum')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField } from '../support/actions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../support/actions';
 import { candidateUser, createPage } from '../support/fixtures';
 import { createErrorResponse, renderApp } from '../support/render-app';
 
@@ -14,7 +14,7 @@ async function sendFailingMessage() {
     },
   });
   await fillField('Message', 'Hello');
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
   await screen.findByRole('button', { name: 'Retry' });
   return postMessage;
 }
@@ -28,7 +28,7 @@ it('keeps the text of a message that failed', async () => {
 it('retries a message with the same id', async () => {
   const postMessage = await sendFailingMessage();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await waitFor(() => expect(postMessage).toHaveBeenCalledTimes(2));
   expect(postMessage.mock.calls[1]).toEqual(postMessage.mock.calls[0]);

@@ -103,6 +103,8 @@ export const shift: CandidateShift = {
   distanceMeters: 3100,
 };
 
+export const feedShift = { ...shift, hasConflict: false, workedCount: 0, otherDateCount: 0 };
+
 export function createPage(items = []) {
   return { items, nextCursor: null };
 }
