@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { fillField, pressButton } from 'support/actions';
-import { feedShift } from 'support/fixtures';
+import { fillField, pressButton } from './support/actions';
 import { changeAppState } from './support/device-events';
-import { candidateUser, createPage, shift } from './support/fixtures';
+import { candidateUser, createPage, feedShift, shift } from './support/fixtures';
 import { createErrorResponse, renderApp } from './support/render-app';
 
 describe('PagedList', () => {
