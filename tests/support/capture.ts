@@ -38,6 +38,7 @@ export async function captureContent(app: AppDriver, name: string) {
   await page.emulateMedia({ colorScheme: 'dark' });
   await captureState(app, `${name}.dark`);
   await page.emulateMedia({ colorScheme: 'light' });
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
 
   await app.updateDevice({ language: 'fr' });
   await saveScreenshot(app, `${name}.french`);
