@@ -2,7 +2,8 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 // Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors.
-const CONNECTION_ERROR_CODE_PATTERN = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|08|53|57P)/;
+const CONNECTION_ERROR_CODE_PATTERN =
+  /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|53|57P)/;
 const DEADLOCK_DETECTED = '40P01';
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -26,6 +27,8 @@ export function isForeignKeyViolation(error: unknown): boolean {
 export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   if (error instanceof DrizzleQueryError) return isConnectionError(error.cause);
+  // FATAL ends or refuses the session, for example during maintenance.
+  if (error instanceof pg.DatabaseError && error.severity === 'FATAL') return true;
   // The errors that pg itself creates for a lost connection or a timeout have no code.
   return 'code' in error
     ? CONNECTION_ERROR_CODE_PATTERN.test(String(error.code))
