@@ -5,7 +5,7 @@ import { users } from '@/drizzle/schema/users';
 import { buildNotBlockedCondition } from '@/server/blocks/check-block';
 import type { Context } from '@/server/core/context';
 import { PAGE_QUERY_LIMIT, createKeyset, createPage } from '@/server/core/pagination';
-import { listVerifiedCredentials } from '@/server/credentials/list-verified-credentials';
+import { loadVerifiedCredentials } from '@/server/credentials/load-verified-credentials';
 import { serializeCandidateSummary } from '@/server/profiles/serialize-candidate';
 import type { Page } from '@/shared/schemas/common';
 import type { Applicant } from '@/shared/schemas/jobs';
@@ -34,7 +34,7 @@ export async function listApplicants(
     )
     .orderBy(...keyset.order)
     .limit(PAGE_QUERY_LIMIT);
-  const credentials = await listVerifiedCredentials(
+  const credentials = await loadVerifiedCredentials(
     context.db,
     rows.map(({ candidate }) => candidate.userId),
   );

@@ -9,7 +9,7 @@ import { lockCandidate } from '@/server/profiles/lock-profile';
 import { lockShift } from '@/server/shifts/lock-shift';
 import { serializeCandidateShift } from '@/server/shifts/serialize-shift';
 import type { CandidateShift } from '@/shared/schemas/shifts';
-import { assertShiftOpen } from './check-shift-open';
+import { assertShiftOpen } from './check-offer';
 import { endOffers } from './end-offers';
 import { createDeclineNotification } from './notifications';
 

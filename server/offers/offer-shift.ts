@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { shifts } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
-import { getSingleRow } from '@/server/core/database';
 import { ConflictError } from '@/server/core/errors';
+import { notifyUser } from '@/server/notifications/notify-user';
 import { assertProfileActive, lockCandidate, lockOffice } from '@/server/profiles/lock-profile';
 import { lockOfficeShift } from '@/server/shifts/lock-shift';
-import { assertShiftOpen } from './check-shift-open';
-import { assertOfferAllowed, notifyOffer } from './create-offer';
+import { assertOfferAllowed, assertShiftOpen } from './check-offer';
+import { createOfferNotification } from './notifications';
 
 /** Offers a posted shift to one candidate. The shift stays in the other candidates' feeds. */
 export function offerShift(
@@ -29,12 +29,10 @@ export function offerShift(
       throw new ConflictError('offer_pending', `shift (${shiftId}) already has a pending offer`);
     }
 
-    const offeredShift = await tx
+    await tx
       .update(shifts)
       .set({ offeredToId: candidateId, declinedById: null })
-      .where(eq(shifts.id, shiftId))
-      .returning()
-      .then(getSingleRow);
-    await notifyOffer(tx, { shift: offeredShift, office }, now);
+      .where(eq(shifts.id, shiftId));
+    await notifyUser(tx, candidateId, createOfferNotification({ shift, office }), now);
   });
 }

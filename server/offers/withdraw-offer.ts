@@ -3,7 +3,7 @@ import { shifts } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { lockOfficeShift } from '@/server/shifts/lock-shift';
-import { assertShiftOpen } from './check-shift-open';
+import { assertShiftOpen } from './check-offer';
 import { endOffers } from './end-offers';
 import { createWithdrawalNotification } from './notifications';
 

@@ -23,7 +23,7 @@ function countUnworkedBookings(endReason: BookingEndReason): SQL<number> {
   )`.mapWith(Number);
 }
 
-/** The result has a value for every id in `candidateIds`. */
+/** The result omits a candidate without bookings. Read it with getCandidateReliability. */
 export async function loadCandidateReliabilities(
   db: Queryable,
   candidateIds: string[],
@@ -40,7 +40,7 @@ export async function loadCandidateReliabilities(
     .where(inArray(bookings.candidateId, candidateIds))
     .groupBy(bookings.candidateId);
 
-  const reliabilities = new Map(candidateIds.map((id) => [id, EMPTY_RELIABILITY]));
+  const reliabilities = new Map<string, CandidateReliability>();
   for (const { candidateId, ...counts } of rows) {
     const shiftCount = counts.workedShiftCount + counts.lateCancellationCount + counts.noShowCount;
     reliabilities.set(candidateId, { isNew: hasTooFewShifts(shiftCount), ...counts });
@@ -48,7 +48,6 @@ export async function loadCandidateReliabilities(
   return reliabilities;
 }
 
-/** Reads one candidate from the result of loadCandidateReliabilities. */
 export function getCandidateReliability(
   reliabilities: Map<string, CandidateReliability>,
   candidateId: string,

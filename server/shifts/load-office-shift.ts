@@ -5,7 +5,7 @@ import { users } from '@/drizzle/schema/users';
 import type { Context } from '@/server/core/context';
 import { getSingleRow, type Queryable } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
-import { listVerifiedCredentials } from '@/server/credentials/list-verified-credentials';
+import { loadVerifiedCredentials } from '@/server/credentials/load-verified-credentials';
 import {
   getCandidateReliability,
   loadCandidateReliabilities,
@@ -25,7 +25,7 @@ async function loadBookedCandidateDetails(
     .from(candidateProfiles)
     .innerJoin(users, eq(users.id, candidateProfiles.userId))
     .where(eq(candidateProfiles.userId, candidateId));
-  const credentials = await listVerifiedCredentials(db, [candidateId]);
+  const credentials = await loadVerifiedCredentials(db, [candidateId]);
   const reliabilities = await loadCandidateReliabilities(db, [candidateId]);
   const hasContactAccess = clock.now() <= addMilliseconds(endsAt, FILE_ACCESS_PERIOD_MS);
   return {

@@ -6,13 +6,12 @@ import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { NotFoundError } from '@/server/core/errors';
 import { enqueueTask } from '@/server/core/task-queue';
-import {
-  assertOfferAllowed,
-  getPrivateOfferDeadline,
-  notifyOffer,
-} from '@/server/offers/create-offer';
+import { notifyUser } from '@/server/notifications/notify-user';
+import { assertOfferAllowed } from '@/server/offers/check-offer';
+import { createOfferNotification } from '@/server/offers/notifications';
 import { assertProfileActive, lockOffice } from '@/server/profiles/lock-profile';
 import { CURRENCY_BY_COUNTRY } from '@/shared/rules/country';
+import { getPrivateOfferDeadline } from '@/shared/rules/deadlines';
 import type { PostingInput } from '@/shared/schemas/postings';
 import type { OfficeShift } from '@/shared/schemas/shifts';
 import { assertStartInRange, resolveShiftTerms } from './resolve-shift-terms';
@@ -65,8 +64,11 @@ async function createPosting(
 
   // An offer of several dates is one notification, as a posting is one alert.
   const [firstShift] = rows;
-  if (firstShift?.offeredToId) await notifyOffer(tx, { shift: firstShift, office }, now);
-  else await enqueueTask(tx, 'createMatchAlerts');
+  if (offeredToId && firstShift) {
+    await notifyUser(tx, offeredToId, createOfferNotification({ shift: firstShift, office }), now);
+  } else {
+    await enqueueTask(tx, 'createMatchAlerts');
+  }
   return rows;
 }
 

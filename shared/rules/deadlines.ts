@@ -8,6 +8,7 @@ export const NO_SHOW_DELAY_MS = 15 * MINUTE_MS;
 export const AUTO_CLOSE_DELAY_MS = 4 * HOUR_MS;
 export const AUTO_APPROVAL_DELAY_MS = 72 * HOUR_MS;
 const CORRECTION_PERIOD_MS = 7 * DAY_MS;
+const MAX_PRIVATE_DURATION_MS = 4 * HOUR_MS;
 
 export function getCancelDeadline(startsAt: Instant): Date {
   return addMilliseconds(startsAt, -CANCELLATION_NOTICE_MS);
@@ -27,4 +28,10 @@ export function getAutoApprovalTime(submittedAt: Instant): Date {
 
 export function getCorrectionDeadline(endsAt: Instant): Date {
   return addMilliseconds(endsAt, CORRECTION_PERIOD_MS);
+}
+
+/** 4 h from `now`, or half the time to `startsAt` if that is less. */
+export function getPrivateOfferDeadline(now: Date, startsAt: Date): Date {
+  const halfLeadTimeMs = (startsAt.getTime() - now.getTime()) / 2;
+  return addMilliseconds(now, Math.min(MAX_PRIVATE_DURATION_MS, halfLeadTimeMs));
 }

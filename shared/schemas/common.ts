@@ -58,10 +58,10 @@ export const dateSchema = z.iso
   .date({ abort: true })
   .regex(SUPPORTED_YEAR_PATTERN, { abort: true });
 export const timeSchema = z.iso.time({ precision: -1, abort: true });
-export const timestampSchema = z.iso
+export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(SUPPORTED_YEAR_PATTERN, { abort: true });
-export const instantSchema = timestampSchema.transform((timestamp) => new Date(timestamp));
+  .regex(SUPPORTED_YEAR_PATTERN, { abort: true })
+  .transform((timestamp) => new Date(timestamp));
 export const versionSchema = z.int32().min(0);
 export const reasonSchema = createRequiredTextSchema(500);
 

@@ -31,6 +31,17 @@ export function createTestHarness(environment: TestEnvironment, context: Context
     return addSession(await insertCandidate(context, values));
   }
 
+  async function createVerifiedCandidate(values?: CandidateValues) {
+    const candidate = await createCandidate(values);
+    const license = await insertCredential(context, candidate, { type: 'license' });
+    const cpr = await insertCredential(context, candidate, { type: 'cpr' });
+    return { ...candidate, license, cpr };
+  }
+
+  async function createOffice(values?: OfficeValues) {
+    return addSession(await insertOffice(context, values));
+  }
+
   /** A user without a profile. */
   async function createUser(role: Role, values?: UserValues) {
     return addSession({ user: await insertUser(context, role, values) });
@@ -50,14 +61,15 @@ export function createTestHarness(environment: TestEnvironment, context: Context
 
     createUser,
     createCandidate,
-    async createVerifiedCandidate(values?: CandidateValues) {
-      const candidate = await createCandidate(values);
-      const license = await insertCredential(context, candidate, { type: 'license' });
-      const cpr = await insertCredential(context, candidate, { type: 'cpr' });
-      return { ...candidate, license, cpr };
-    },
-    createOffice: async (values?: OfficeValues) => addSession(await insertOffice(context, values)),
+    createVerifiedCandidate,
+    createOffice,
     createCoordinator: (values?: UserValues) => createUser('coordinator', values),
+    /** One account of each role. The candidate is verified. */
+    createAccounts: async () => ({
+      candidate: await createVerifiedCandidate(),
+      office: await createOffice(),
+      coordinator: await createUser('coordinator'),
+    }),
     createCredential: insertCredential.bind(null, context),
     createShift: insertShift.bind(null, context),
     createBookedShift: insertBookedShift.bind(null, context),

@@ -30,16 +30,8 @@ async function sendWhileLocked(acquireLocks, requests) {
   return Promise.all(statuses);
 }
 
-async function createAccounts() {
-  return {
-    office: await server.createOffice(),
-    candidate: await server.createVerifiedCandidate(),
-    coordinator: await server.createCoordinator(),
-  };
-}
-
 it('locks shifts in the same order for a revocation and an office’s suspension', async () => {
-  const { office, candidate, coordinator } = await createAccounts();
+  const { office, candidate, coordinator } = await server.createAccounts();
   await server.createBookedShift(office, candidate, { id: HIGH_ID, date: '2027-01-15' });
   await server.createBookedShift(office, candidate, { id: LOW_ID, date: '2027-01-16' });
 
@@ -56,7 +48,7 @@ it('locks shifts in the same order for a revocation and an office’s suspension
 });
 
 it('retries the transaction that a deadlock of two suspensions aborts', async () => {
-  const { office, candidate, coordinator } = await createAccounts();
+  const { office, candidate, coordinator } = await server.createAccounts();
   await server.createBookedShift(office, candidate, { id: HIGH_ID });
   await server.createShift(office, { id: LOW_ID, offeredToId: candidate.userId });
 
@@ -72,7 +64,7 @@ it('retries the transaction that a deadlock of two suspensions aborts', async ()
 });
 
 it('returns 404 for a message whose recipient is deleted concurrently', async () => {
-  const { office, candidate } = await createAccounts();
+  const { office, candidate } = await server.createAccounts();
   const { booking } = await server.createWorkedShift(office, candidate, { date: '2027-01-10' });
   const message = { id: randomUUID(), text: 'Thank you for yesterday' };
 

@@ -9,9 +9,7 @@ const server = setUpTestServer();
 let candidate, office, coordinator;
 
 beforeEach(async () => {
-  candidate = await server.createVerifiedCandidate();
-  office = await server.createOffice();
-  coordinator = await server.createCoordinator();
+  ({ candidate, office, coordinator } = await server.createAccounts());
 });
 
 function revokeCredential({ id }) {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { rename } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_FILE_BYTES } from '@/shared/rules/documents';
 import { listItems, uploadCredential } from '@/tests/support/requests';
 import { createPdf, createPhoto } from '@/tests/support/sample-files';
 import { setUpTestServer } from '@/tests/support/test-server';
+import { runWithoutUploadDirectory } from '@/tests/support/upload-directory';
 
 const server = setUpTestServer();
 let candidate;
@@ -178,12 +178,8 @@ describe('an existing id', () => {
 });
 
 describe('limits and faults', () => {
-  async function uploadWithoutDirectory(id) {
-    const directory = server.context.settings.UPLOAD_DIRECTORY;
-    await rename(directory, `${directory}-unmounted`);
-    const response = await uploadCredential(candidate, { id });
-    await rename(`${directory}-unmounted`, directory);
-    return response;
+  function uploadWithoutDirectory(id) {
+    return runWithoutUploadDirectory(server, () => uploadCredential(candidate, { id }));
   }
 
   it('returns 503 and saves nothing while the upload directory is unwritable', async () => {

@@ -1,9 +1,9 @@
-import { rename } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { getDatabaseUrl } from '@/dev/server/databases';
 import { connectClient } from '@/server/core/database';
 import { acceptShift } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
+import { runWithoutUploadDirectory } from '@/tests/support/upload-directory';
 import { createDeployment, waitUntil } from './support/deployment';
 import { postFutureShift, requestCode, uploadUnexpiredCredential } from './support/requests';
 
@@ -106,12 +106,10 @@ it('returns 503 while the upload directory is unwritable, and recovers with it',
   const client = (await (await createDeployment(server)).startInstance()).createClient(
     await server.createCandidate(),
   );
-  const directory = server.context.settings.UPLOAD_DIRECTORY;
 
-  // Renamed, because permission bits do not stop a test that runs as root.
-  await rename(directory, `${directory}-unmounted`);
-  const failedResponse = await uploadUnexpiredCredential(client);
-  await rename(`${directory}-unmounted`, directory);
+  const failedResponse = await runWithoutUploadDirectory(server, () =>
+    uploadUnexpiredCredential(client),
+  );
   const retryResponse = await uploadUnexpiredCredential(client);
 
   expect([failedResponse.status, retryResponse.status]).toEqual([503, 200]);

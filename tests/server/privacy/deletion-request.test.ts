@@ -10,10 +10,6 @@ import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
 
-async function createAccounts() {
-  return { candidate: await server.createVerifiedCandidate(), office: await server.createOffice() };
-}
-
 function requestDeletion({ api }) {
   return api.post('/me/deletion-request').expect(200);
 }
@@ -36,7 +32,7 @@ describe('POST /me/deletion-request', () => {
   });
 
   it('stops match alerts', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     await requestDeletion(candidate);
 
     await server.createShift(office, { alertedAt: null });
@@ -48,7 +44,7 @@ describe('POST /me/deletion-request', () => {
   });
 
   it('removes the candidate from the availability search', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     await insertAvailabilityBlock(server.context, candidate);
 
     await requestDeletion(candidate);
@@ -60,7 +56,7 @@ describe('POST /me/deletion-request', () => {
     ['candidate', 'office', 'open'],
     ['office', 'candidate', 'cancelled'],
   ])('ends the %s’s upcoming booking and tells the %s', async (role, otherRole, status) => {
-    const accounts = await createAccounts();
+    const accounts = await server.createAccounts();
     await server.createBookedShift(accounts.office, accounts.candidate);
 
     await requestDeletion(accounts[role]);
@@ -70,7 +66,7 @@ describe('POST /me/deletion-request', () => {
   });
 
   it('leaves a shift that has started', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     await server.createBookedShift(office, candidate, { date: '2027-01-11', startTime: '07:55' });
 
     await requestDeletion(candidate);
@@ -79,7 +75,7 @@ describe('POST /me/deletion-request', () => {
   });
 
   it('publishes a private offer to the candidate', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     await server.createShift(office, {
       offeredToId: candidate.userId,
       privateUntil: new Date('2027-01-12'),
@@ -113,7 +109,7 @@ describe('POST /me/deletion-request', () => {
   it.each(['candidate', 'office'])(
     'leaves no booking from an Accept concurrent with the %s’s request',
     async (role) => {
-      const accounts = await createAccounts();
+      const accounts = await server.createAccounts();
       const dates = ['2027-01-15', '2027-01-16', '2027-01-17', '2027-01-18'];
       const openShifts = await Promise.all(
         dates.map((date) => server.createShift(accounts.office, { date })),
@@ -134,7 +130,7 @@ describe('POST /me/deletion-request', () => {
 
 describe('DELETE /me/deletion-request', () => {
   it('returns the candidate to the availability search', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     await insertAvailabilityBlock(server.context, candidate);
     await requestDeletion(candidate);
 

@@ -8,6 +8,7 @@ import {
 import { insertCredentialWithFile } from '@/dev/factories/credentials';
 import { insertJob } from '@/dev/factories/jobs';
 import { timeEntries } from '@/drizzle/schema/time-entries';
+import { CANDIDATE_VALUES, LICENSE_NUMBER } from '@/tests/support/personal-values';
 import type { TestHarness } from '@/tests/support/test-harness';
 
 // Every text that a user or a coordinator writes for these accounts contains PRIVATE_TEXT.
@@ -20,7 +21,7 @@ export const PERSONAL_VALUES = {
     'Quillfeather',
     'zq@example.com',
     '4165550177',
-    'LIC-998877',
+    LICENSE_NUMBER,
     'M4K 1N2',
     '43.67671',
     '79.35351',
@@ -51,13 +52,7 @@ async function post(account, path, body = {}) {
 async function createAccounts(server: TestHarness) {
   return {
     candidate: await server.createCandidate({
-      firstName: 'Zephyrine',
-      lastName: 'Quillfeather',
-      email: 'zq@example.com',
-      phone: '+14165550177',
-      postalCode: 'M4K 1N2',
-      lat: 43.67671,
-      lng: -79.35351,
+      ...CANDIDATE_VALUES,
       introduction: PRIVATE_TEXT,
     }),
     office: await server.createOffice({
@@ -127,7 +122,7 @@ export async function populateAccounts(server: TestHarness) {
   const accounts = await createAccounts(server);
   const { candidate, office, coordinator } = accounts;
 
-  const license = await insertCredentialWithFile(context, candidate, { number: 'LIC-998877' });
+  const license = await insertCredentialWithFile(context, candidate, { number: LICENSE_NUMBER });
   await server.createCredential(candidate, { type: 'cpr' });
   const pendingCredential = await server.createCredential(candidate, { status: 'pending' });
   await post(coordinator, `/credentials/${pendingCredential.id}/reject`, { reason: PRIVATE_TEXT });

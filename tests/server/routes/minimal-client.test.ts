@@ -16,7 +16,7 @@ async function postJson({ api }, path: string, body?: object) {
   return (await api.post(path).send(body).expect(200)).body;
 }
 
-async function listItems({ api }, path: string) {
+async function listSinglePage({ api }, path: string) {
   const { body } = await api.get(path).expect(200);
   expect(body.nextCursor).toBeNull();
   return body.items;
@@ -86,7 +86,7 @@ beforeEach(async () => {
 it('lists a posted shift in the feed with its total and deadlines', async () => {
   await postShift();
 
-  expect(await listItems(candidate, '/shifts/feed')).toMatchObject([
+  expect(await listSinglePage(candidate, '/shifts/feed')).toMatchObject([
     {
       startsAt: '2027-01-15T08:00:00-06:00',
       cancelDeadlineAt: '2027-01-14T08:00:00-06:00',
@@ -108,9 +108,9 @@ it('lists the same records with and without their status', async () => {
     [office, '/shifts', 'completed'],
     [office, '/time-entries', 'submitted'],
   ]) {
-    const items = await listItems(account, `${path}?status=${status}`);
+    const items = await listSinglePage(account, `${path}?status=${status}`);
     expect(items[0].status).toBe(status);
-    expect(await listItems(account, path)).toEqual(items);
+    expect(await listSinglePage(account, path)).toEqual(items);
   }
 });
 
@@ -138,7 +138,7 @@ it('offers a shift to a candidate from the availability search', async () => {
   await postJson(candidate, '/availability', block);
   const shift = await postShift();
   const query = `profession=hygienist&startDate=${date}&endDate=${date}`;
-  const [{ candidateId }] = await listItems(office, `/availability/search?${query}`);
+  const [{ candidateId }] = await listSinglePage(office, `/availability/search?${query}`);
 
   const offer = await postJson(office, `/shifts/${shift.id}/offer`, { candidateId });
 
@@ -151,7 +151,7 @@ it('keeps the office’s pay record after the candidate’s deletion', async () 
   await postJson(candidate, '/me/deletion-request');
   await postJson(coordinator, `/deletion-requests/${candidate.user.id}/complete`);
 
-  expect(await listItems(office, '/time-entries')).toMatchObject([
+  expect(await listSinglePage(office, '/time-entries')).toMatchObject([
     { candidateId: null, pay: '240.38' },
   ]);
 });

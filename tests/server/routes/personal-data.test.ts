@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { CANDIDATE_VALUES, CLOCK_POSITION, LICENSE_NUMBER } from './support/create-fixture';
+import { CANDIDATE_VALUES, LICENSE_NUMBER } from '@/tests/support/personal-values';
+import { CLOCK_POSITION } from './support/create-fixture';
 import { sendRequest } from './support/send-request';
 import { setUpFixture } from './support/set-up-fixture';
 import { ROUTE_CASES } from './table';

@@ -21,7 +21,7 @@ const LIST_PATHS = {
   coordinator: ['/credentials', '/time-entries?status=disputed', '/deletion-requests'],
 };
 
-async function listItems({ email }: TestLogin, path: string) {
+async function listItemsAsLogin({ email }: TestLogin, path: string) {
   const [user] = await server.db.select().from(users).where(eq(users.email, email));
   const token = await createSession(server.context, server.db, user);
   return (await server.api.get(path).auth(token, { type: 'bearer' }).expect(200)).body.items;
@@ -37,7 +37,7 @@ it.each([
 
   await seedDatabase(server.context);
 
-  const [shift] = await listItems(TEST_LOGINS.torontoCandidate, '/shifts?status=filled');
+  const [shift] = await listItemsAsLogin(TEST_LOGINS.torontoCandidate, '/shifts?status=filled');
   expect(shift.startsAt).toBe(expectedStartsAt);
 });
 
@@ -46,7 +46,10 @@ it('leaves no list of the test logins empty', async () => {
 
   for (const [loginName, paths] of Object.entries(LIST_PATHS)) {
     for (const path of paths) {
-      expect(await listItems(TEST_LOGINS[loginName], path), `${loginName} ${path}`).not.toEqual([]);
+      expect(
+        await listItemsAsLogin(TEST_LOGINS[loginName], path),
+        `${loginName} ${path}`,
+      ).not.toEqual([]);
     }
   }
 });

@@ -26,14 +26,6 @@ function postMessage(sender, booking, text) {
     .expect(200);
 }
 
-async function createAccounts() {
-  return {
-    candidate: await server.createCandidate(),
-    office: await server.createOffice(),
-    coordinator: await server.createCoordinator(),
-  };
-}
-
 describe('POST /support-tickets', () => {
   it('creates one ticket for a repeated id', async () => {
     const candidate = await server.createCandidate();
@@ -45,7 +37,7 @@ describe('POST /support-tickets', () => {
   });
 
   it('returns 404 for the id of another user’s ticket', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     const { id } = await insertSupportTicket(server.context, candidate);
 
     await postTicket(office, { id }).expect(404);
@@ -71,7 +63,7 @@ describe('reports', () => {
   it.each(['shift', 'job', 'office', 'conversation'])(
     'names the office of a reported %s',
     async (type) => {
-      const { candidate, office, coordinator } = await createAccounts();
+      const { candidate, office, coordinator } = await server.createAccounts();
       const { shift, booking } = await server.createBookedShift(office, candidate);
       const job = await insertJob(server.context, office);
       const { id } = { shift, job, office, conversation: booking }[type];
@@ -86,7 +78,7 @@ describe('reports', () => {
   );
 
   it('accepts a report of a blocked candidate', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     await insertUserBlock(server.context, office, candidate, 'office');
 
     await postTicket(office, { subject: { type: 'candidate', id: candidate.userId } }).expect(200);
@@ -101,7 +93,7 @@ describe('reports', () => {
   });
 
   it('returns 404 for a private offer to another candidate', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     const { id } = await server.createShift(office, {
       offeredToId: candidate.userId,
       privateUntil: new Date('2027-01-12'),
@@ -115,7 +107,7 @@ describe('reports', () => {
   it.each(['createCandidate', 'createOffice'])(
     'returns 404 for a conversation of others (%s)',
     async (createReporter) => {
-      const { candidate, office } = await createAccounts();
+      const { candidate, office } = await server.createAccounts();
       const { booking } = await server.createBookedShift(office, candidate);
 
       await postTicket(await server[createReporter](), {
@@ -125,7 +117,7 @@ describe('reports', () => {
   );
 
   it('shows the coordinator a conversation up to the answer, oldest message first', async () => {
-    const { candidate, office, coordinator } = await createAccounts();
+    const { candidate, office, coordinator } = await server.createAccounts();
     const { booking } = await server.createBookedShift(office, candidate);
     await postMessage(office, booking, 'First');
     await postMessage(candidate, booking, 'Second');
@@ -141,7 +133,7 @@ describe('reports', () => {
   });
 
   it('hides a report from the reported user', async () => {
-    const { candidate, office } = await createAccounts();
+    const { candidate, office } = await server.createAccounts();
     const { body: ticket } = await postTicket(candidate, {
       subject: { type: 'office', id: office.id },
     });
@@ -153,7 +145,7 @@ describe('reports', () => {
 
 describe('POST /support-tickets/:id/answer', () => {
   it('shows the answer in the author’s list', async () => {
-    const { candidate, coordinator } = await createAccounts();
+    const { candidate, coordinator } = await server.createAccounts();
     const ticket = await insertSupportTicket(server.context, candidate);
 
     await postAnswer(coordinator, ticket, 'No need.').expect(200);
@@ -163,7 +155,7 @@ describe('POST /support-tickets/:id/answer', () => {
   });
 
   it('notifies once for a repeated answer', async () => {
-    const { candidate, coordinator } = await createAccounts();
+    const { candidate, coordinator } = await server.createAccounts();
     const ticket = await insertSupportTicket(server.context, candidate);
 
     await Promise.all([1, 2].map(() => postAnswer(coordinator, ticket).expect(200)));
@@ -174,7 +166,7 @@ describe('POST /support-tickets/:id/answer', () => {
   });
 
   it('records one audit event for a repeated answer', async () => {
-    const { candidate, coordinator } = await createAccounts();
+    const { candidate, coordinator } = await server.createAccounts();
     const ticket = await insertSupportTicket(server.context, candidate);
 
     await Promise.all([1, 2].map(() => postAnswer(coordinator, ticket).expect(200)));
@@ -183,7 +175,7 @@ describe('POST /support-tickets/:id/answer', () => {
   });
 
   it('returns 409 for a different answer to a closed ticket', async () => {
-    const { candidate, coordinator } = await createAccounts();
+    const { candidate, coordinator } = await server.createAccounts();
     const ticket = await insertSupportTicket(server.context, candidate);
     await postAnswer(coordinator, ticket, 'Yes');
 

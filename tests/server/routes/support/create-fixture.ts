@@ -3,19 +3,10 @@ import { insertAvailabilityBlock } from '@/dev/factories/availability';
 import { insertApplication, insertJob } from '@/dev/factories/jobs';
 import { insertSupportTicket } from '@/dev/factories/support';
 import { insertNotifications } from '@/tests/support/notifications';
+import { CANDIDATE_VALUES, LICENSE_NUMBER } from '@/tests/support/personal-values';
 import type { TestHarness } from '@/tests/support/test-harness';
 import { DISPUTED_ENTRY } from '@/tests/support/timesheets';
 
-export const CANDIDATE_VALUES = {
-  firstName: 'Zephyrine',
-  lastName: 'Quillfeather',
-  email: 'zq@example.com',
-  phone: '+14165550177',
-  postalCode: 'M4K 1N2',
-  lat: 43.67671,
-  lng: -79.35351,
-};
-export const LICENSE_NUMBER = 'LIC-998877';
 export const CLOCK_POSITION = { inLat: 43.71717, inLng: -79.41414, inDistanceMeters: 8571.25 };
 
 async function createShifts(server: TestHarness, office, candidate) {

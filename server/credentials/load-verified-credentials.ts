@@ -5,7 +5,7 @@ import type { VerifiedCredential } from '@/shared/schemas/credentials';
 import { serializeVerifiedCredential } from './serialize-credential';
 
 /** The map has an entry for each of `candidateIds`, with licenses first. */
-export async function listVerifiedCredentials(
+export async function loadVerifiedCredentials(
   db: Queryable,
   candidateIds: string[],
 ): Promise<Map<string, VerifiedCredential[]>> {
