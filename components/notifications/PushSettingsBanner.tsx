@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PushPermissionBanner } from './PushPermissionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { usePushPermission } from '@/hooks/push';
+import { PushPermissionBanner } from './PushPermissionBanner';
 
 /** PushPermissionBanner, or a link to the system settings after a denial. */
 export function PushSettingsBanner(): ReactNode {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Language } from '@/shared/enums';
 import { FORMATTERS, type Formatter } from '@/shared/format';
-import { getSupportedLanguage } from '.';
 import { addDays } from '@/shared/rules/calendar';
 import type { CandidateSummary } from '@/shared/schemas/profiles';
+import { getSupportedLanguage } from '.';
 
 /** The formats that the app adds to those it shares with the server. */
 export interface AppFormatter extends Formatter {
