@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
 import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
 import type { Account } from '@/server/accounts/account';
 import type { Context } from '@/server/core/context';
 import { isHeldShift } from '@/server/shifts/shift-conditions';
 import type { Coordinates } from '@/shared/rules/distance';
+import { and, eq } from 'drizzle-orm';
 import { TORONTO } from '../factories/accounts';
 
 /** Where "at the office" is: a candidate's next booked office, or an office's own coordinates. */
