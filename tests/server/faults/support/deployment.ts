@@ -32,7 +32,8 @@ async function startInstance(env) {
   }
   onTestFinished(() => sendSignal('SIGKILL'));
 
-  const port = await new Promise((resolve) => {
+  const port = await new Promise((resolve, reject) => {
+    void exitCode.then((code) => reject(new Error(`the server exited at start-up (code ${code})`)));
     createInterface(child.stdout).on('line', (line) => {
       const entry = JSON.parse(line);
       logMessages.push(entry.msg);
