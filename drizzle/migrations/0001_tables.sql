@@ -436,6 +436,7 @@ CREATE INDEX "time_entries_submitted_index" ON "time_entries" USING btree ("subm
 CREATE INDEX "time_entries_open_index" ON "time_entries" USING btree ("shift_starts_at") WHERE clock_out_at IS NULL;--> statement-breakpoint
 CREATE INDEX "time_entries_disputed_index" ON "time_entries" USING btree ("disputed_at","id") WHERE status = 'disputed';--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_push_token_index" ON "sessions" USING hash ("push_token");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_creation_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_email_search_index" ON "users" USING gin ("email" gin_trgm_ops);--> statement-breakpoint

@@ -42,6 +42,7 @@ export const sessions = pgTable(
   },
   (table) => [
     index('sessions_user_index').on(table.userId),
+    index('sessions_push_token_index').using('hash', table.pushToken),
     index('sessions_expiry_index').on(table.expiresAt),
   ],
 );

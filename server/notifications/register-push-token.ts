@@ -10,7 +10,11 @@ export async function registerPushToken(
   { sessionId, user }: Caller,
   token: string,
 ): Promise<void> {
-  await db.update(sessions).set({ pushToken: token }).where(eq(sessions.id, sessionId));
+  await db.transaction(async (tx) => {
+    // A sign-out made offline may never arrive, and the phone's next user must not get its pushes.
+    await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, token));
+    await tx.update(sessions).set({ pushToken: token }).where(eq(sessions.id, sessionId));
+  });
   if (!pushGateway) return;
   try {
     await applyGatewayTimeout(pushGateway.register(token, user.id));

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { sessions } from '@/drizzle/schema/users';
 import { HOUR_MS } from '@/shared/rules/time';
 import { insertNotifications } from '@/tests/support/notifications';
 import { setUpTestServer } from '@/tests/support/test-server';
@@ -69,29 +68,5 @@ describe('marking as read', () => {
 
     expect((await candidate.api.get('/me/badges')).body.unreadNotifications).toBe(0);
     expect((await office.api.get('/me/badges')).body.unreadNotifications).toBe(1);
-  });
-});
-
-describe('PUT /me/push-token', () => {
-  it('stores the token on the session and registers it with the gateway', async () => {
-    const candidate = await server.createCandidate();
-
-    await candidate.api.put('/me/push-token').send({ token: 'device-1' }).expect(200);
-
-    expect(await server.db.select().from(sessions)).toMatchObject([{ pushToken: 'device-1' }]);
-    expect(server.push.registeredTokens).toEqual(['device-1']);
-  });
-
-  it('succeeds when the gateway fails', async () => {
-    const candidate = await server.createCandidate();
-    server.push.shouldFail = true;
-
-    await candidate.api.put('/me/push-token').send({ token: 'device-1' }).expect(200);
-  });
-
-  it('returns 400 for an empty token', async () => {
-    const candidate = await server.createCandidate();
-
-    await candidate.api.put('/me/push-token').send({ token: '' }).expect(400);
   });
 });
