@@ -23,7 +23,11 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.tmp', 'android', 'ios', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      // Absolute, because dev/ has its own package.json and no node_modules.
+      'import/external-module-folders': [`${import.meta.dirname}/node_modules`],
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [

@@ -1,6 +1,6 @@
 // npm run dev: the dev server, Metro for a phone, and the browser preview.
-import concurrently from 'concurrently';
 import { exitWithError } from '@/server/core/exit-with-error';
+import concurrently from 'concurrently';
 import { DEV_PORTS } from './ports';
 import { ensureDevDatabase } from './server/dev-database';
 import { getPhoneApiUrl } from './server/dev-environment';

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { App } from '@/app/App';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { useSystemColors } from '@/lib/theme/use-colors';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gallery } from './gallery/Gallery';
 import { DevPanel } from './panel/DevPanel';
 import { previewServices } from './services/preview-services';

@@ -1,12 +1,12 @@
-import { eq } from 'drizzle-orm';
-import { Router, json } from 'express';
-import { z } from 'zod';
 import { users } from '@/drizzle/schema/users';
 import { requireUser } from '@/server/auth/require-user';
 import { createSession } from '@/server/auth/sessions';
 import type { Context } from '@/server/core/context';
 import { runAllTasks } from '@/server/tasks';
 import { ROLES } from '@/shared/enums';
+import { eq } from 'drizzle-orm';
+import { Router, json } from 'express';
+import { z } from 'zod';
 import { insertUser } from '../factories/accounts';
 import type { SentPush } from '../fakePush';
 import type { DevEnvironment } from './dev-environment';

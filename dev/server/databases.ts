@@ -1,6 +1,6 @@
-import pg from 'pg';
 import { connectClient } from '@/server/core/database';
 import { exitWithError } from '@/server/core/exit-with-error';
+import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/cuspday_dev';
 

@@ -1,4 +1,3 @@
-import { useState, type ReactNode } from 'react';
 import { InterfaceProviders } from '@/app/App';
 import { Field } from '@/components/form/Field';
 import { TextInput } from '@/components/form/TextInput';
@@ -23,6 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { WeekStrip } from '@/components/ui/WeekStrip';
 import { spacing, toneColors, typography, type TextVariant, type Tone } from '@/lib/theme/tokens';
 import { useSystemColors } from '@/lib/theme/use-colors';
+import { useState, type ReactNode } from 'react';
 
 const BUTTON_VARIANTS = ['primary', 'secondary', 'tonal', 'text', 'destructive'] as const;
 const OPTIONS = ['Week', 'Month', 'Year'].map((label) => ({ label, value: label }));

@@ -1,6 +1,6 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/shared/rules/time';
 import type { ReactNode } from 'react';
 import type { DevServerState } from '@/dev/server/control-routes';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/shared/rules/time';
 import { previewServices } from '../services/preview-services';
 import { runScheduledTasks, updateControls } from './dev-server-client';
 import { PanelSection } from './PanelSection';

@@ -1,8 +1,8 @@
+import type { Coordinates } from '@/shared/rules/distance';
 import { create } from 'axios';
 import { useEffect, useState } from 'react';
 import type { DevControls, DevServerState } from '@/dev/server/control-routes';
 import type { TestLogin } from '@/dev/test-logins';
-import type { Coordinates } from '@/shared/rules/distance';
 import { getDeviceState, updateDeviceState } from '../device-state';
 
 const POLL_INTERVAL_MS = 1000;
