@@ -411,7 +411,6 @@ CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_i
 CREATE INDEX "notifications_unattempted_index" ON "notifications" USING btree ((type = 'match_alert'),"created_at") WHERE attempted_at IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_match_alert_index" ON "notifications" USING btree ("created_at") WHERE type = 'match_alert';--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_user_id") WHERE subject_user_id IS NOT NULL;--> statement-breakpoint
-CREATE INDEX "candidate_profiles_travel_area_index" ON "candidate_profiles" USING gist ("travel_area","profession") WHERE alerts_on AND is_active;--> statement-breakpoint
 CREATE INDEX "shifts_feed_index" ON "shifts" USING btree ("profession","starts_at","id","lat","lng") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_office_index" ON "shifts" USING btree ("office_id","status","starts_at","id");--> statement-breakpoint
 CREATE INDEX "shifts_office_start_index" ON "shifts" USING btree ("office_id","starts_at","id");--> statement-breakpoint

@@ -16,3 +16,9 @@ CREATE INDEX "candidate_profiles_name_search_index" ON "candidate_profiles"
 --> statement-breakpoint
 CREATE INDEX "offices_name_search_index" ON "offices"
   USING gin (normalize_search_name("name") gin_trgm_ops);
+--> statement-breakpoint
+-- The included columns let the alert match read no table rows.
+CREATE INDEX "candidate_profiles_travel_area_index" ON "candidate_profiles"
+  USING gist ("travel_area", "profession")
+  INCLUDE ("user_id", "lat", "lng", "radius", "radius_unit", "timezone")
+  WHERE "alerts_on" AND "is_active";

@@ -3,7 +3,6 @@ import {
   boolean,
   customType,
   doublePrecision,
-  index,
   integer,
   pgEnum,
   pgTable,
@@ -30,46 +29,39 @@ const LNG_DELTA = `degrees(asin(sin(${RADIUS_ANGLE}) / cos(radians(lat))))`;
 /** A candidate's travel radius in meters, for queries on candidate_profiles. */
 export const candidateRadiusMeters = sql.raw(RADIUS_METERS);
 
-export const candidateProfiles = pgTable(
-  'candidate_profiles',
-  {
-    /** Other tables store this value as `candidateId`. */
-    userId: uuid()
-      .primaryKey()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    firstName: text().notNull(),
-    lastName: text().notNull(),
-    profession: professionEnum().notNull(),
-    country: countryEnum().notNull(),
-    region: text().notNull(),
-    city: text().notNull(),
-    postalCode: text().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
-    timezone: text().notNull(),
-    radius: integer().notNull(),
-    radiusUnit: distanceUnitEnum().notNull(),
-    /** The bounding box of the travel radius, with x as longitude and y as latitude. */
-    travelArea: box().generatedAlwaysAs(
-      sql.raw(
-        `box(point(lng - ${LNG_DELTA}, lat - ${LAT_DELTA}), point(lng + ${LNG_DELTA}, lat + ${LAT_DELTA}))`,
-      ),
+// The GiST index on travelArea is declared in a migration: Drizzle has no syntax for INCLUDE.
+export const candidateProfiles = pgTable('candidate_profiles', {
+  /** Other tables store this value as `candidateId`. */
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  firstName: text().notNull(),
+  lastName: text().notNull(),
+  profession: professionEnum().notNull(),
+  country: countryEnum().notNull(),
+  region: text().notNull(),
+  city: text().notNull(),
+  postalCode: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  timezone: text().notNull(),
+  radius: integer().notNull(),
+  radiusUnit: distanceUnitEnum().notNull(),
+  /** The bounding box of the travel radius, with x as longitude and y as latitude. */
+  travelArea: box().generatedAlwaysAs(
+    sql.raw(
+      `box(point(lng - ${LNG_DELTA}, lat - ${LAT_DELTA}), point(lng + ${LNG_DELTA}, lat + ${LAT_DELTA}))`,
     ),
-    alertsOn: boolean().notNull().default(true),
-    broadcastOn: boolean().notNull().default(false),
-    /** False while the user is suspended or awaiting deletion. */
-    isActive: boolean().notNull().default(true),
-    phone: text(),
-    yearsOfExperience: integer(),
-    software: text().array().notNull().default([]),
-    introduction: text().notNull().default(''),
-  },
-  (table) => [
-    index('candidate_profiles_travel_area_index')
-      .using('gist', table.travelArea, table.profession)
-      .where(sql`alerts_on AND is_active`),
-  ],
-);
+  ),
+  alertsOn: boolean().notNull().default(true),
+  broadcastOn: boolean().notNull().default(false),
+  /** False while the user is suspended or awaiting deletion. */
+  isActive: boolean().notNull().default(true),
+  phone: text(),
+  yearsOfExperience: integer(),
+  software: text().array().notNull().default([]),
+  introduction: text().notNull().default(''),
+});
 
 export const offices = pgTable('offices', {
   id: uuid().primaryKey().defaultRandom(),
