@@ -1,20 +1,19 @@
 import { build } from 'esbuild';
 
-const ENTRY_POINTS = {
+/** Source paths by bundle name. */
+export const SERVER_ENTRY_POINTS = {
   main: 'server/main.ts',
   cli: 'server/cli.ts',
   worker: 'server/core/worker/main.ts',
 };
 
-type EntryName = keyof typeof ENTRY_POINTS;
-
 /** `outputDirectory` must be two levels below the project root, like the source directories. */
 export async function bundleServer(
   outputDirectory: string,
-  entryNames: EntryName[] = ['main', 'cli', 'worker'],
+  entryPoints: Record<string, string> = SERVER_ENTRY_POINTS,
 ): Promise<void> {
   await build({
-    entryPoints: entryNames.map((name) => ({ in: ENTRY_POINTS[name], out: name })),
+    entryPoints,
     outdir: outputDirectory,
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { bundleServer } from '@/scripts/bundle-server';
+import { SERVER_ENTRY_POINTS, bundleServer } from '@/scripts/bundle-server';
 import type { Dependencies } from '@/server/core/context';
 import { createDiskFileStore } from '@/server/core/file-store';
 import { createLogger } from '@/server/core/logger';
@@ -42,7 +42,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
     UPLOAD_DIRECTORY: DEV_UPLOAD_DIRECTORY,
   });
   const clock = { offsetMs: 0, now: (): Date => new Date(Date.now() + clock.offsetMs) };
-  await bundleServer(WORKER_DIRECTORY, ['worker']);
+  await bundleServer(WORKER_DIRECTORY, { worker: SERVER_ENTRY_POINTS.worker });
 
   return {
     mailSink,

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createNamedDatabase, dropDatabase, getDatabaseUrl } from '@/dev/server/databases';
-import { bundleServer } from '@/scripts/bundle-server';
+import { SERVER_ENTRY_POINTS, bundleServer } from '@/scripts/bundle-server';
 import { exitWithError } from '@/server/core/exit-with-error';
 import { migrateDatabase } from '@/server/core/migrate-database';
 
@@ -12,7 +12,11 @@ export default async function setUpTestRun() {
   const runDirectory = path.resolve('.tmp', runName);
   await createNamedDatabase(runName).catch(exitWithError);
   await migrateDatabase(getDatabaseUrl(runName));
-  await bundleServer(runDirectory);
+  await bundleServer(runDirectory, {
+    ...SERVER_ENTRY_POINTS,
+    'gateway-main': 'tests/support/built-server/gateway-main.ts',
+    'stopped-clock-main': 'tests/support/built-server/stopped-clock-main.ts',
+  });
   process.env.TEST_TEMPLATE_DATABASE = runName;
   process.env.TEST_RUN_DIRECTORY = runDirectory;
 

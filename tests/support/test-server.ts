@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { afterEach, beforeAll } from 'vitest';
 import { createApp } from '@/server/app';
-import { closeContext, createContext } from '@/server/core/context';
-import { TEST_START_TIME, createTestEnvironment } from './test-environment';
+import { closeContext, createContext, type Context } from '@/server/core/context';
+import { TEST_START_TIME, createTestEnvironment, type TestEnvironment } from './test-environment';
 import { createTestHarness, type TestHarness } from './test-harness';
 
 async function deleteAllRows({ db }: TestHarness) {
@@ -31,23 +31,31 @@ export async function resetServer(server: TestHarness) {
   server.context.pushGateway = server.push;
 }
 
+async function serveInProcess(environment: TestEnvironment, context: Context) {
+  const listener = createApp(context).listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  return {
+    harness: createTestHarness(environment, context, url),
+    stop: (): unknown => listener.close(),
+  };
+}
+
 /**
  * Serves the API for one test file, and resets it after each test.
  * No task runs in the background: a test calls `server.runTasks()`.
  */
-export function setUpTestServer() {
+export function setUpTestServer(serveApi = serveInProcess) {
   const server = {} as TestHarness;
 
   beforeAll(async () => {
     const environment = await createTestEnvironment();
     const context = createContext(environment.dependencies);
-    const listener = createApp(context).listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
-    Object.assign(server, createTestHarness(environment, context, url));
+    const { harness, stop } = await serveApi(environment, context);
+    Object.assign(server, harness);
 
     return async () => {
-      listener.close();
+      await stop();
       await closeContext(context);
       await environment.destroy();
     };

@@ -34,7 +34,7 @@ it('logs at start-up that it has no push gateway', async () => {
 
   const instance = await deployment.startInstance();
 
-  expect(instance.logMessages.join()).toContain('no push gateway');
+  expect(instance.logLines.join()).toContain('no push gateway');
 });
 
 it('creates a coordinator with a normalized address', async () => {

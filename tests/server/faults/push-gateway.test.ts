@@ -1,40 +1,35 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { startServer } from '@/server/start-server';
-import { listItems, postShift } from '@/tests/support/requests';
-import { createTestEnvironment } from '@/tests/support/test-environment';
-import { createTestHarness } from '@/tests/support/test-harness';
-import { waitUntil } from './support/deployment';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { listItems } from '@/tests/support/requests';
+import { setUpTestServer } from '@/tests/support/test-server';
+import { createDeployment, waitUntil } from './support/deployment';
+import { startPushService } from './support/push-service';
+import { postFutureShift } from './support/requests';
 
-/** The built server has no gateway, so this runs startServer, with its task runners, in process. */
-async function startServerWithGateway() {
-  const environment = await createTestEnvironment();
-  const { context, port, stop } = await startServer(environment.dependencies);
-  onTestFinished(async () => {
-    await stop();
-    await environment.destroy();
-  });
-  return createTestHarness(environment, context, `http://127.0.0.1:${port}`);
-}
+const server = setUpTestServer();
 
 describe.each([
-  ['fails', () => Promise.reject(new Error('ECONNRESET'))],
-  ['never responds', () => new Promise<void>(() => {})],
-])('when the gateway %s', (_description, sendPush) => {
+  ['returns 500', 'error'],
+  ['drops the connection', 'disconnect'],
+  ['never responds', 'stall'],
+] as const)('when the gateway %s', (_description, mode) => {
   /** Posts a shift, and waits until its alert has reached the faulty gateway. */
   async function postDuringFault() {
-    const server = await startServerWithGateway();
-    const office = await server.createOffice();
-    const candidate = await server.createCandidate();
-    const send = vi.spyOn(server.push, 'send').mockImplementation(sendPush);
-    await postShift(office).expect(200);
-    await waitUntil(() => send.mock.calls.length > 0);
-    return { server, office, candidate, send };
+    const pushService = await startPushService();
+    onTestFinished(pushService.stop);
+    pushService.mode = mode;
+    const deployment = await createDeployment(server);
+    const instance = await deployment.startInstanceWithGateway(pushService.url);
+    const office = instance.createClient(await server.createOffice());
+    const candidate = instance.createClient(await server.createCandidate());
+    await postFutureShift(office).expect(200);
+    await waitUntil(() => pushService.requestCount > 0);
+    return { pushService, instance, office, candidate };
   }
 
   it('keeps adding alerts to the inbox', async () => {
     const { office, candidate } = await postDuringFault();
 
-    await postShift(office).expect(200);
+    await postFutureShift(office).expect(200);
 
     await expect
       .poll(() => listItems(candidate, '/notifications'), { timeout: 30_000 })
@@ -42,13 +37,15 @@ describe.each([
   });
 
   it('sends only later alerts after the gateway recovers', async () => {
-    const { server, office, send } = await postDuringFault();
-    await waitUntil(() => server.logLines.join('').includes('notification not delivered'));
+    const { pushService, instance, office } = await postDuringFault();
+    await instance.waitForLog('notification not delivered');
 
-    send.mockRestore();
-    const { body } = await postShift(office).expect(200);
-    await waitUntil(() => server.push.sent.length > 0);
+    pushService.mode = 'accept';
+    const { body } = await postFutureShift(office).expect(200);
+    await waitUntil(() => pushService.acceptedPushes.length > 0);
 
-    expect(server.push.sent).toMatchObject([{ link: `cuspday://shifts/${body.items[0].id}` }]);
+    expect(pushService.acceptedPushes).toMatchObject([
+      { link: `cuspday://shifts/${body.items[0].id}` },
+    ]);
   });
 });

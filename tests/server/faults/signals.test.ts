@@ -50,7 +50,7 @@ it('completes a running request before it exits on SIGTERM', async () => {
   const { instance, lock, response } = await startBlockedAccept();
 
   const exitCode = instance.sendSignal('SIGTERM');
-  await waitUntil(() => instance.logMessages.includes('shutting down'));
+  await instance.waitForLog('shutting down');
   await lock.release();
 
   expect([(await response).status, await exitCode]).toEqual([200, 0]);
@@ -60,7 +60,7 @@ it('completes a running request when SIGTERM arrives twice', async () => {
   const { instance, lock, response } = await startBlockedAccept();
 
   void instance.sendSignal('SIGTERM');
-  await waitUntil(() => instance.logMessages.includes('shutting down'));
+  await instance.waitForLog('shutting down');
   const exitCode = instance.sendSignal('SIGTERM');
   await lock.release();
 

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { isNull } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { shifts } from '@/drizzle/schema/shifts';
-import { acceptShift } from '@/tests/support/requests';
+import { acceptShift, listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createDeployment, waitUntil } from './support/deployment';
 import { getFutureDate, postFutureShift, requestCode } from './support/requests';
@@ -31,6 +32,18 @@ it('gives a shift to one of the candidates who accept it', async () => {
   );
 
   expect([countStatus(responses, 200), countStatus(responses, 409)]).toEqual([1, 19]);
+});
+
+it('creates one shift for a posting that is sent to both', async () => {
+  const createClient = await startTwoInstances();
+  const office = await server.createOffice();
+  const postingId = randomUUID();
+
+  await Promise.all(
+    [0, 1].map((index) => postFutureShift(createClient(index, office), { postingId }).expect(200)),
+  );
+
+  expect(await listItems(office, '/shifts')).toHaveLength(1);
 });
 
 it('shares the daily alert limit', async () => {

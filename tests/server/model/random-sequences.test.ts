@@ -7,7 +7,8 @@ import {
   TIME_ENTRY_STATUSES,
 } from '@/shared/enums';
 import { DAY_MS } from '@/shared/rules/time';
-import { resetServer, setUpTestServer } from '@/tests/support/test-server';
+import { setUpBuiltServer } from '@/tests/support/built-server/set-up-built-server';
+import { resetServer } from '@/tests/support/test-server';
 import { createRandom } from './support/command';
 import {
   hasCredentials,
@@ -21,7 +22,7 @@ import {
 import { advanceToDeadline, pickCommand, startStep } from './support/simulation';
 import { applyScheduledTasks } from './support/transitions';
 
-const server = setUpTestServer();
+const server = setUpBuiltServer();
 const SEEDS = [1, 2, 3, 4];
 const STEP_COUNT = 400;
 const CONCURRENT_STEP_COUNT = 60;

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { ROLES } from '@/shared/enums';
 import { dumpTables } from '@/tests/support/dump-tables';
+import { setUpTestServer } from '@/tests/support/test-server';
 import { sendRequest } from './support/send-request';
 import { setUpFixture } from './support/set-up-fixture';
 import { ROUTE_CASES } from './table';
 
-const { server, fixture } = setUpFixture();
+const server = setUpTestServer();
+const { fixture } = setUpFixture(server);
 const AUTHENTICATED_CASES = ROUTE_CASES.filter(({ role }) => role !== 'anonymous');
 
 describe.each(ROUTE_CASES)('$route as $role', ({ route, createInput, getOwner }) => {

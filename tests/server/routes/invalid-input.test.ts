@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { rateLimits } from '@/drizzle/schema/rate-limits';
+import { setUpBuiltServer } from '@/tests/support/built-server/set-up-built-server';
 import {
   INVALID_CURSORS,
   MALFORMED_BODIES,
@@ -11,7 +12,8 @@ import { sendRequest } from './support/send-request';
 import { setUpFixture } from './support/set-up-fixture';
 import { ROUTE_CASES } from './table';
 
-const { server, fixture, restoreFixture } = setUpFixture();
+const server = setUpBuiltServer();
+const { fixture, restoreFixture } = setUpFixture(server);
 
 /** Sends each mutation of the route's valid input to the unchanged fixture. */
 async function sendMutations({ route, isWrite, createInput, getOwner }, listValues) {

@@ -1,11 +1,13 @@
 import { expect, it } from 'vitest';
 import { CANDIDATE_VALUES, LICENSE_NUMBER } from '@/tests/support/personal-values';
+import { setUpTestServer } from '@/tests/support/test-server';
 import { CLOCK_POSITION } from './support/create-fixture';
 import { sendRequest } from './support/send-request';
 import { setUpFixture } from './support/set-up-fixture';
 import { ROUTE_CASES } from './table';
 
-const { server, fixture, restoreFixture } = setUpFixture();
+const server = setUpTestServer();
+const { fixture, restoreFixture } = setUpFixture(server);
 const { firstName, lastName, email, phone, postalCode, lat, lng } = CANDIDATE_VALUES;
 const HOME_LOCATION = [postalCode, lat, lng];
 const POSITION = Object.values(CLOCK_POSITION);

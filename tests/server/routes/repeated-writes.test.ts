@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '@/shared/rules/time';
 import { dumpTables } from '@/tests/support/dump-tables';
+import { setUpBuiltServer } from '@/tests/support/built-server/set-up-built-server';
 import { sendRequest } from './support/send-request';
 import { setUpFixture } from './support/set-up-fixture';
 import { ROUTE_CASES } from './table';
 
-const { server, fixture, restoreFixture } = setUpFixture();
+const server = setUpBuiltServer();
+const { fixture, restoreFixture } = setUpFixture(server);
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /**

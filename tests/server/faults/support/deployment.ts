@@ -1,49 +1,27 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
+import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { onTestFinished, vi } from 'vitest';
 import { connectClient } from '@/server/core/database';
+import { getBundlePath, startServerProcess } from '@/tests/support/built-server/server-process';
 import type { TestHarness } from '@/tests/support/test-harness';
 import { startSmtpProxy } from './smtp-proxy';
-
-function getBundlePath(name: string) {
-  return path.join(process.env.TEST_RUN_DIRECTORY!, `${name}.mjs`);
-}
 
 export function waitUntil(isDone: () => unknown, timeout = 30_000) {
   return vi.waitUntil(isDone, { timeout, interval: 50 });
 }
 
-async function startInstance(env) {
-  const child = spawn(process.execPath, [getBundlePath('main')], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exitCode = once(child, 'exit').then(([code]) => code);
-  const logMessages: string[] = [];
-
-  /** Resolves to the exit code. */
-  function sendSignal(signal: NodeJS.Signals) {
-    child.kill(signal);
-    return exitCode;
-  }
+async function startInstance(bundleName: string, env) {
+  const { url, logLines, sendSignal } = await startServerProcess(bundleName, env);
   onTestFinished(() => sendSignal('SIGKILL'));
-
-  const port = await new Promise((resolve, reject) => {
-    void exitCode.then((code) => reject(new Error(`the server exited at start-up (code ${code})`)));
-    createInterface(child.stdout).on('line', (line) => {
-      const entry = JSON.parse(line);
-      logMessages.push(entry.msg);
-      if (entry.msg === 'server listening') resolve(entry.port);
-    });
-  });
-  const createClient = (account = { token: '' }) => ({
-    api: supertest.agent(`http://127.0.0.1:${port}`).auth(account.token, { type: 'bearer' }),
-  });
-  return { createClient, sendSignal, logMessages };
+  return {
+    createClient: (account = { token: '' }) => ({
+      api: supertest.agent(url).auth(account.token, { type: 'bearer' }),
+    }),
+    sendSignal,
+    logLines,
+    waitForLog: (message: string) => waitUntil(() => logLines.join().includes(message)),
+  };
 }
 
 /** Blocks writes to `table`, so that a test can stop a server inside a transaction. */
@@ -70,7 +48,9 @@ export async function createDeployment(server: TestHarness) {
 
   return {
     smtp,
-    startInstance: () => startInstance(env),
+    startInstance: () => startInstance('main', env),
+    startInstanceWithGateway: (gatewayUrl: string) =>
+      startInstance('gateway-main', { ...env, PUSH_GATEWAY_URL: gatewayUrl }),
     runBundle: (name: 'main' | 'cli', args: string[], overrides = {}) =>
       promisify(execFile)(process.execPath, [getBundlePath(name), ...args], {
         env: { ...env, ...overrides },

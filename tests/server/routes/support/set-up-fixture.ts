@@ -1,7 +1,7 @@
 import { beforeAll, beforeEach } from 'vitest';
 import { dumpTables } from '@/tests/support/dump-tables';
 import type { TestHarness } from '@/tests/support/test-harness';
-import { resetServer, setUpTestServer } from '@/tests/support/test-server';
+import { resetServer } from '@/tests/support/test-server';
 import { createFixture, type Fixture } from './create-fixture';
 
 /** One statement that inserts the current rows, so that foreign keys are checked at its end. */
@@ -24,8 +24,7 @@ async function buildRestoreStatement(server: TestHarness) {
 }
 
 /** Creates the fixture once, and restores its rows, with the same ids, before each test. */
-export function setUpFixture() {
-  const server = setUpTestServer();
+export function setUpFixture(server: TestHarness) {
   const fixture = {} as Fixture;
   let restoreStatement;
 
@@ -40,5 +39,5 @@ export function setUpFixture() {
   });
   beforeEach(restoreFixture);
 
-  return { server, fixture, restoreFixture };
+  return { fixture, restoreFixture };
 }
