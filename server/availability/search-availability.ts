@@ -86,10 +86,9 @@ export async function countWeekAvailability(
   office: OfficeRow,
   { profession, startDate }: AvailabilityCountsQuery,
 ): Promise<AvailabilityCounts> {
-  const counts: AvailabilityCounts = {};
-  for (const date of listDates(startDate, 7)) {
+  const entries = listDates(startDate, 7).map(async (date) => {
     const period = excludePast(resolveDateRange(date, date, office.timezone), clock.now());
-    counts[date] = await countCandidatesInPeriod(db, { office, profession, period });
-  }
-  return counts;
+    return [date, await countCandidatesInPeriod(db, { office, profession, period })] as const;
+  });
+  return Object.fromEntries(await Promise.all(entries));
 }
