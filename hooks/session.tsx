@@ -6,13 +6,14 @@ import { translateError } from '@/lib/i18n';
 import { useRequiredContext } from '@/lib/use-required-context';
 import type { SignInResult } from '@/shared/schemas/auth';
 import { useFeedback } from './feedback';
+import { useRevokeSessions } from './session-revocation';
 
 interface Session {
   isSignedIn: boolean;
   api: ApiClient;
   startSession: (result: SignInResult) => Promise<void>;
-  /** Deletes the token and the cached data from the phone. */
-  endSession: () => void;
+  /** Signs out and deletes the cached data, without awaiting the server's revocation. */
+  endSession: () => Promise<void>;
 }
 
 interface TokenState {
@@ -30,14 +31,22 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   const queryClient = useQueryClient();
   const isRestoringCache = useIsRestoring();
   const [{ token, hasExpired }, setTokenState] = useState<TokenState>({});
+  const revokeSessions = useRevokeSessions();
 
   useEffect(() => {
-    // Android rejects the read when its keystore has lost the key.
-    tokenStore.readToken().then(
-      (storedToken) => setTokenState({ token: storedToken }),
-      () => setTokenState({ token: null }),
-    );
-  }, [tokenStore]);
+    async function restoreTokens(): Promise<void> {
+      // Android rejects a read when its keystore cannot decrypt the item.
+      const [storedToken, signedOutTokens] = await Promise.all([
+        tokenStore.readToken().catch(() => null),
+        tokenStore.readSignedOutTokens().catch((): string[] => []),
+      ]);
+      // A token is in both items if the app was terminated during its sign-out.
+      const isSignedOut = storedToken === null || signedOutTokens.includes(storedToken);
+      setTokenState({ token: isSignedOut ? null : storedToken });
+      if (signedOutTokens.length > 0) await revokeSessions(signedOutTokens);
+    }
+    void restoreTokens();
+  }, [tokenStore, revokeSessions]);
 
   // An effect runs after the signed-in screens unmount, so none of them refills the cache.
   useEffect(() => {
@@ -67,9 +76,12 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
         queryClient.setQueryData(['/me'], result.user);
         setTokenState({ token: result.token });
       },
-      endSession: () => setTokenState({ token: null }),
+      async endSession() {
+        if (token) await revokeSessions([token]);
+        setTokenState({ token: null });
+      },
     }),
-    [token, apiConfig, queryClient, tokenStore],
+    [token, apiConfig, queryClient, tokenStore, revokeSessions],
   );
 
   // The splash screen stays until both are read, so that the first screen is the right one.

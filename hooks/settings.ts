@@ -1,6 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { getApiError } from '@/lib/api/api-error';
 import type { Language } from '@/shared/enums';
 import type { User } from '@/shared/schemas/auth';
 import { useApiAction, type ApiAction } from './api-action';
@@ -20,15 +18,9 @@ export function useUpdateLanguage(): ApiAction<Language, User> {
 export function useConfirmSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { email } = useUser();
-  const { api, endSession } = useSession();
+  const { endSession } = useSession();
   const { requestConfirmation } = useFeedback();
   const unsentEventCount = useUnsentClockEventCount();
-  // Unlike other writes, the revocation waits for a connection and retries while the app runs.
-  const { mutate: revokeSession } = useMutation({
-    mutationFn: () => api.post('/auth/signout'),
-    networkMode: 'online',
-    retry: (_failureCount, error) => getApiError(error).isRetryable,
-  });
 
   return async () => {
     const hasUnsentEvents = unsentEventCount > 0;
@@ -40,8 +32,6 @@ export function useConfirmSignOut(): () => Promise<void> {
       confirmLabel: t('settings.signOut.label'),
       isDestructive: hasUnsentEvents,
     });
-    if (!isConfirmed) return;
-    revokeSession();
-    endSession();
+    if (isConfirmed) await endSession();
   };
 }

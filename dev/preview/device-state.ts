@@ -6,6 +6,7 @@ import { DEV_PORTS } from '../ports';
 export interface DeviceState {
   apiBaseUrl: string;
   token: string | null;
+  signedOutTokens: string[];
   isOnline: boolean;
   clockOffsetMs: number;
   location: LocationResult;
@@ -20,6 +21,7 @@ const CHANGE_EVENT = 'device-state-change';
 const DEFAULT_STATE: DeviceState = {
   apiBaseUrl: `http://127.0.0.1:${DEV_PORTS.previewApi}`,
   token: null,
+  signedOutTokens: [],
   isOnline: true,
   clockOffsetMs: 0,
   location: { status: 'denied' },

@@ -43,6 +43,11 @@ export function createPersistOptions(
     persister: createAsyncStoragePersister({ storage, key: 'query-cache', throttleTime: 250 }),
     buster: CACHE_VERSION,
     maxAge: 90 * DAY_MS,
-    dehydrateOptions: { shouldDehydrateQuery, serializeData: keepFirstPage },
+    dehydrateOptions: {
+      shouldDehydrateQuery,
+      // The default stores a paused mutation with its input, which for a revocation is a token.
+      shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
+    },
   };
 }

@@ -11,11 +11,18 @@ export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** The tokens of sessions that were signed out on the phone and are not yet revoked. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
 const TOKEN_KEY = 'session-token';
+const SIGNED_OUT_TOKENS_KEY = 'signed-out-tokens';
 /** The iOS keychain outlives an uninstall and AsyncStorage does not, so a token needs this item. */
 const INSTALLATION_KEY = 'has-signed-in';
+
+/** Readable when iOS starts the app on a locked phone, and never restored to another phone. */
+const WRITE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const deviceStorage: KeyValueStorage = AsyncStorage;
 
@@ -26,11 +33,18 @@ export const deviceTokenStore: TokenStore = {
   },
 
   async writeToken(token) {
-    // Readable when iOS starts the app on a locked phone, and never restored to another phone.
-    const keychainAccessible = SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
-    await SecureStore.setItemAsync(TOKEN_KEY, token, { keychainAccessible });
+    await SecureStore.setItemAsync(TOKEN_KEY, token, WRITE_OPTIONS);
     await deviceStorage.setItem(INSTALLATION_KEY, 'true');
   },
 
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+
+  // INSTALLATION_KEY is not checked: these sessions must also be revoked after a reinstall.
+  async readSignedOutTokens() {
+    const json = await SecureStore.getItemAsync(SIGNED_OUT_TOKENS_KEY);
+    return JSON.parse(json ?? '[]') as string[];
+  },
+
+  writeSignedOutTokens: (tokens) =>
+    SecureStore.setItemAsync(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens), WRITE_OPTIONS),
 };

@@ -45,13 +45,29 @@ test('changes the language', async ({ server, openApp }) => {
   await expect(app.getText('Rayon de déplacement')).toBeVisible();
 });
 
+async function signOutOffline(app: AppDriver) {
+  await app.tapButton(/Sign out/);
+  await app.updateDevice({ isOnline: false });
+  await app.tapButton('Sign out');
+  await app.getButton(/I’m a candidate/).waitFor();
+}
+
 test('signs out offline and revokes the session on reconnect', async ({ server, openApp }) => {
   const candidate = await server.createCandidate();
   const app = await openApp(candidate, '/profile');
-  await app.tapButton(/Sign out/);
-  await app.updateDevice({ isOnline: false });
+  await signOutOffline(app);
 
-  await app.tapButton('Sign out');
+  await app.updateDevice({ isOnline: true });
+
+  await expect.poll(async () => (await candidate.api.get('/me')).status).toBe(401);
+});
+
+test('revokes the session of an offline sign-out after a restart', async ({ server, openApp }) => {
+  const candidate = await server.createCandidate();
+  const app = await openApp(candidate, '/profile');
+  await signOutOffline(app);
+
+  await app.restart();
   await app.getButton(/I’m a candidate/).waitFor();
   await app.updateDevice({ isOnline: true });
 

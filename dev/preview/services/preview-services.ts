@@ -29,6 +29,8 @@ export const previewServices: Services = {
     readToken: async () => getDeviceState().token,
     writeToken: async (token) => updateDeviceState({ token }),
     deleteToken: async () => updateDeviceState({ token: null }),
+    readSignedOutTokens: async () => getDeviceState().signedOutTokens,
+    writeSignedOutTokens: async (signedOutTokens) => updateDeviceState({ signedOutTokens }),
   },
   storage: {
     getItem: async (key) => sessionStorage.getItem(key),

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSignInRoutes, pressButton, signIn, signOut } from '../support/actions';
 import { changeAppState } from '../support/device-events';
 import { candidateUser, createPage, feedShift, shift } from '../support/fixtures';
-import { createErrorResponse, renderApp } from '../support/render-app';
+import { createErrorResponse, createMemoryTokenStore, renderApp } from '../support/render-app';
 
 const EXPIRY_MESSAGE = 'Your session has ended. Sign in again.';
 
@@ -20,10 +20,11 @@ async function renderStoredFeed(routes = {}) {
 }
 
 it('keeps the splash screen until the token is read', async () => {
-  const readToken = jest.fn(() => new Promise(() => {}));
-  const { services } = renderApp({ services: { tokenStore: { readToken } } });
+  const tokenStore = createMemoryTokenStore({});
+  tokenStore.readToken.mockReturnValue(new Promise(() => {}));
+  const { services } = renderApp({ services: { tokenStore } });
 
-  await waitFor(() => expect(readToken).toHaveBeenCalled());
+  await waitFor(() => expect(tokenStore.readToken).toHaveBeenCalled());
 
   expect(screen.queryByText('I’m a candidate')).toBeNull();
   expect(services.hideSplashScreen).not.toHaveBeenCalled();

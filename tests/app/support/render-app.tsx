@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
@@ -19,12 +19,39 @@ export function createMemoryStorage() {
   };
 }
 
+export function createMemoryTokenStore({ token = null, signedOutTokens = [] }) {
+  return {
+    readToken: jest.fn(async () => token),
+    writeToken: jest.fn(async (value) => void (token = value)),
+    deleteToken: jest.fn(async () => void (token = null)),
+    readSignedOutTokens: jest.fn(async () => signedOutTokens),
+    writeSignedOutTokens: jest.fn(async (values) => void (signedOutTokens = values)),
+  };
+}
+
+export function createFakeNetwork({ isOnline }) {
+  let notifyListener;
+  return {
+    subscribe(listener) {
+      notifyListener = listener;
+      listener(isOnline);
+      return () => {};
+    },
+    setOnline: (value) => act(async () => notifyListener(value)),
+  };
+}
+
 /** A request without a route stays pending, as on a slow network. */
 function createApiAdapter(routes, requests) {
   return async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { route, body, params: config.params };
+    const request = {
+      route,
+      body,
+      params: config.params,
+      authorization: config.headers.Authorization,
+    };
     requests.push(request);
     if (!(route in routes)) return new Promise(() => {});
 
@@ -53,18 +80,9 @@ export function renderApp({
       adapter: createApiAdapter({ 'GET /me': user, ...routes }, requests),
     },
     clock: { now: () => new Date(NOW) },
-    tokenStore: {
-      readToken: async () => (user ? 'session-token' : null),
-      writeToken: jest.fn(async () => {}),
-      deleteToken: jest.fn(async () => {}),
-    },
+    tokenStore: createMemoryTokenStore({ token: user ? 'session-token' : null }),
     storage: createMemoryStorage(),
-    network: {
-      subscribe(listener) {
-        listener(true);
-        return () => {};
-      },
-    },
+    network: createFakeNetwork({ isOnline: true }),
     haptics: { playSuccess: jest.fn(), playError: jest.fn() },
     location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     documents: {},
