@@ -30,6 +30,7 @@ export function insertShift(
       officeId: office.id,
       profession: 'hygienist',
       ...resolveTimeRange({ date, startTime, endTime }, office.timezone),
+      timezone: office.timezone,
       weekday: getIsoWeekday(date),
       breakMinutes: 30,
       hourlyRateCents: 6000,

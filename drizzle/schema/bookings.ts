@@ -33,6 +33,7 @@ export const bookings = pgTable(
     profession: professionEnum().notNull(),
     startsAt: timestamp(INSTANT).notNull(),
     endsAt: timestamp(INSTANT).notNull(),
+    timezone: text().notNull(),
     breakMinutes: integer().notNull(),
     hourlyRateCents: integer().notNull(),
     notes: text().notNull().default(''),

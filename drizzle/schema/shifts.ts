@@ -29,7 +29,9 @@ export const shifts = pgTable(
     profession: professionEnum().notNull(),
     startsAt: timestamp(INSTANT).notNull(),
     endsAt: timestamp(INSTANT).notNull(),
-    /** ISO weekday of `startsAt` in the office's zone, for the feed's weekday filter. */
+    /** The office's zone. A finished shift keeps it when the office moves. */
+    timezone: text().notNull(),
+    /** ISO weekday of `startsAt` in `timezone`, for the feed's weekday filter. */
     weekday: integer().notNull(),
     breakMinutes: integer().notNull(),
     hourlyRateCents: integer().notNull(),

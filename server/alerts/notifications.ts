@@ -7,12 +7,14 @@ export function getMatchAlertKey(fanOutId: string): string {
   return `match_alert:${fanOutId}`;
 }
 
-/** `record` holds the earliest of the fan-out's `shiftCount` shifts. */
-export function createMatchAlert(record: ShiftWithOffice, shiftCount: number): NotificationContent {
-  const { shift, office } = record;
+/** `shift` is the earliest of the fan-out's `shiftCount` shifts. */
+export function createMatchAlert(
+  { shift, office }: ShiftWithOffice,
+  shiftCount: number,
+): NotificationContent {
   const terms = {
-    en: `${describeShiftTerms(record, 'en')} · ${office.city}`,
-    fr: `${describeShiftTerms(record, 'fr')} · ${office.city}`,
+    en: `${describeShiftTerms(shift, 'en')} · ${office.city}`,
+    fr: `${describeShiftTerms(shift, 'fr')} · ${office.city}`,
   };
   const singleShiftText = {
     en: { title: `New shift at ${office.name}`, body: terms.en },

@@ -49,14 +49,14 @@ function selectBookings(
 }
 
 function serializeBooking(row: JoinedRow, candidate: CandidateRow): Booking {
-  const { booking, shift, office, entry, ticket } = row;
+  const { booking, shift, entry, ticket } = row;
   return {
     id: booking.id,
     shift: serializeCandidateShift(row, candidate),
     endReason: booking.endReason,
-    timeEntry: entry && serializeTimeEntry(entry, row),
+    timeEntry: entry && serializeTimeEntry(entry, shift),
     cancellationTicket: ticket,
-    correctionDeadlineAt: formatTimestamp(getCorrectionDeadline(shift.endsAt), office.timezone),
+    correctionDeadlineAt: formatTimestamp(getCorrectionDeadline(shift.endsAt), shift.timezone),
   };
 }
 

@@ -34,11 +34,11 @@ const DELETED_CANDIDATE_NAMES: Record<Language, string> = {
 
 function getTextParams(locked: LockedBooking, language: Language): TextParams {
   const { shift, office, candidate } = locked;
-  const cancelDeadlineAt = formatTimestamp(getCancelDeadline(shift.startsAt), office.timezone);
+  const cancelDeadlineAt = formatTimestamp(getCancelDeadline(shift.startsAt), shift.timezone);
   return {
     candidateName: candidate ? getFullName(candidate) : DELETED_CANDIDATE_NAMES[language],
     officeName: office.name,
-    shiftTime: describeShiftTime(locked, language),
+    shiftTime: describeShiftTime(shift, language),
     cancelDeadlineTime: FORMATTERS[language].formatTime(cancelDeadlineAt),
   };
 }

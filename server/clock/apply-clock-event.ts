@@ -32,15 +32,15 @@ function assertClockInWindow(locked: LockedBooking, occurredAt: Date): void {
 }
 
 function assertClockOutWindow(
-  { shift, office }: LockedBooking,
+  { shift }: LockedBooking,
   entry: TimeEntryRow,
   occurredAt: Date,
 ): void {
   const autoClosesAt = addMilliseconds(shift.endsAt, AUTO_CLOSE_DELAY_MS);
   if (entry.clockInAt <= occurredAt && occurredAt <= autoClosesAt) return;
 
-  const opensAt = formatTimestamp(entry.clockInAt, office.timezone);
-  const closesAt = formatTimestamp(autoClosesAt, office.timezone);
+  const opensAt = formatTimestamp(entry.clockInAt, shift.timezone);
+  const closesAt = formatTimestamp(autoClosesAt, shift.timezone);
   const message = `occurredAt (${occurredAt.toISOString()}) must be from ${opensAt} to ${closesAt}`;
   throw occurredAt < entry.clockInAt
     ? new ConflictError('clock_out_too_early', message, { limit: opensAt })

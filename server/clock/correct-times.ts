@@ -64,10 +64,10 @@ export function correctTimes(
     await lockCandidate(tx, candidate.userId);
     const locked = await lockOwnBooking(tx, candidate, bookingId);
     const { entry } = locked;
-    const times = resolveWorkedTimes(input, locked);
+    const times = resolveWorkedTimes(input, locked.shift);
     if (entry && hasSameTimes(entry, times)) {
       const isRepeatedRequest = entry.editReason === input.reason;
-      if (isRepeatedRequest) return serializeTimeEntry(entry, locked);
+      if (isRepeatedRequest) return serializeTimeEntry(entry, locked.shift);
       throw new ConflictError('correction_unchanged', 'the times and breakMinutes are unchanged');
     }
 
@@ -75,6 +75,6 @@ export function correctTimes(
     assertCorrectable(locked, now);
     assertValidTimes(times, now);
     const changes = { ...times, flags: getCorrectedFlags(entry, times), editReason: input.reason };
-    return serializeTimeEntry(await saveTimeEntry(tx, locked, changes, now), locked);
+    return serializeTimeEntry(await saveTimeEntry(tx, locked, changes, now), locked.shift);
   });
 }

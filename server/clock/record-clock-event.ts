@@ -86,6 +86,6 @@ export function recordClockEvent(
       .from(timeEntries)
       .where(eq(timeEntries.bookingId, locked.booking.id))
       .then(getSingleRow);
-    return serializeTimeEntry(entry, locked);
+    return serializeTimeEntry(entry, locked.shift);
   });
 }

@@ -10,7 +10,7 @@ export function getShiftRequirement({ shift, office }: ShiftWithOffice): Credent
   return {
     profession: shift.profession,
     region: office.region,
-    date: getDateInZone(shift.startsAt, office.timezone),
+    date: getDateInZone(shift.startsAt, shift.timezone),
   };
 }
 

@@ -1,11 +1,10 @@
 import { and, eq } from 'drizzle-orm';
-import { shifts } from '@/drizzle/schema/shifts';
+import { shifts, type ShiftRow } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
 import type { Transaction } from '@/server/core/database';
 import { HttpError, NotFoundError } from '@/server/core/errors';
 import { notifyUser } from '@/server/notifications/notify-user';
 import { lockCandidate, lockOffice } from '@/server/profiles/lock-profile';
-import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import type { AcceptPostingInput, AcceptResult } from '@/shared/schemas/feed';
 import { bookShift } from './book-shift';
 import { createShiftFilledNotification } from './notifications';
@@ -40,14 +39,14 @@ export function acceptPosting(
     const now = clock.now();
 
     const results: AcceptResult[] = [];
-    const bookedShifts: ShiftWithOffice[] = [];
+    const bookedShifts: ShiftRow[] = [];
     for (const { id, expectedVersion } of input.shifts) {
       try {
         const shift = postingShifts.find((postingShift) => postingShift.id === id);
         if (!shift) throw new NotFoundError('shift', id);
         const lockedShift = { shift, office };
         const { isNewBooking } = await bookShift(tx, candidate, lockedShift, expectedVersion, now);
-        if (isNewBooking) bookedShifts.push(lockedShift);
+        if (isNewBooking) bookedShifts.push(shift);
         results.push({ shiftId: id, error: null });
       } catch (error) {
         if (!(error instanceof HttpError)) throw error;
@@ -60,7 +59,7 @@ export function acceptPosting(
     }
 
     const [firstShift] = bookedShifts.sort(
-      (first, second) => first.shift.startsAt.getTime() - second.shift.startsAt.getTime(),
+      (first, second) => first.startsAt.getTime() - second.startsAt.getTime(),
     );
     if (firstShift) {
       const notification = createShiftFilledNotification(

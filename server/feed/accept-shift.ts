@@ -19,7 +19,7 @@ export function acceptShift(
 
     const { isNewBooking } = await bookShift(tx, candidate, lockedShift, expectedVersion, now);
     if (!isNewBooking) return;
-    const notification = createShiftFilledNotification(lockedShift, candidate);
+    const notification = createShiftFilledNotification(lockedShift.shift, candidate);
     await notifyUser(tx, lockedShift.office.ownerUserId, notification, now);
   });
 }

@@ -1,4 +1,5 @@
 import type { CandidateRow } from '@/drizzle/schema/profiles';
+import type { ShiftRow } from '@/drizzle/schema/shifts';
 import type { NotificationContent } from '@/server/notifications/notify-user';
 import { getFullName } from '@/server/profiles/serialize-candidate';
 import { describeShiftTime } from '@/server/shifts/describe-shift';
@@ -7,7 +8,7 @@ import { createLink } from '@/shared/links';
 
 /** For the office. `firstShift` is the earliest of the `shiftCount` shifts accepted together. */
 export function createShiftFilledNotification(
-  firstShift: ShiftWithOffice,
+  firstShift: ShiftRow,
   candidate: CandidateRow,
   shiftCount = 1,
 ): NotificationContent {
@@ -24,24 +25,26 @@ export function createShiftFilledNotification(
   return {
     type: 'shift_filled',
     text: shiftCount === 1 ? singleShiftText : multipleShiftText,
-    link: createLink('OfficeShift', firstShift.shift.id),
+    link: createLink('OfficeShift', firstShift.id),
     subjectUserId: candidate.userId,
   };
 }
 
 /** For the candidate whose pending offer another candidate accepted. */
-export function createOfferFilledNotification(filledShift: ShiftWithOffice): NotificationContent {
-  const { shift, office } = filledShift;
+export function createOfferFilledNotification({
+  shift,
+  office,
+}: ShiftWithOffice): NotificationContent {
   return {
     type: 'offer_filled',
     text: {
       en: {
         title: 'A shift offered to you was filled',
-        body: `${office.name} · ${describeShiftTime(filledShift, 'en')}`,
+        body: `${office.name} · ${describeShiftTime(shift, 'en')}`,
       },
       fr: {
         title: 'Un quart qui vous était offert a été pourvu',
-        body: `${office.name} · ${describeShiftTime(filledShift, 'fr')}`,
+        body: `${office.name} · ${describeShiftTime(shift, 'fr')}`,
       },
     },
     link: createLink('ShiftDetail', shift.id),

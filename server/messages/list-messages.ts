@@ -29,7 +29,7 @@ export async function listMessages(
   bookingId: string,
   cursor: string | undefined,
 ): Promise<Page<Message>> {
-  const { office } = await loadConversation(context, caller, bookingId);
+  const { shift } = await loadConversation(context, caller, bookingId);
   const keyset = createKeyset([messages.createdAt, messages.id], 'desc', cursor);
   const rows = await context.db
     .select()
@@ -40,6 +40,6 @@ export async function listMessages(
   return createPage(
     rows,
     (row) => [row.createdAt, row.id],
-    (row) => serializeMessage(row, caller, office.timezone),
+    (row) => serializeMessage(row, caller, shift.timezone),
   );
 }

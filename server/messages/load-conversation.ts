@@ -53,7 +53,7 @@ export function serializeConversation(
   return {
     id: bookingId,
     otherPartyName: caller.role === 'candidate' ? office.name : candidate && getFullName(candidate),
-    ...serializeTimeRange(shift, office.timezone),
+    ...serializeTimeRange(shift, shift.timezone),
     isOpen,
   };
 }

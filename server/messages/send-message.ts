@@ -23,7 +23,7 @@ export async function sendMessage(
   bookingId: string,
   { id, text }: SendMessageInput,
 ): Promise<Message> {
-  const { office, candidate, isOpen } = await loadConversation(context, sender, bookingId);
+  const { shift, office, candidate, isOpen } = await loadConversation(context, sender, bookingId);
   const senderUserId = sender.user.id;
   const recipientUserId = sender.role === 'office' ? candidate?.userId : office.ownerUserId;
   // A block gives the same error as the end of the messaging period, so that it stays silent.
@@ -60,6 +60,6 @@ export async function sendMessage(
         ),
       );
     if (!message) throw new NotFoundError('message', id);
-    return serializeMessage(message, sender, office.timezone);
+    return serializeMessage(message, sender, shift.timezone);
   });
 }

@@ -30,7 +30,7 @@ export function declineOffer(
     const { office } = offer;
     const shift = await endOffers(tx, [eq(shifts.id, shiftId)], candidateId).then(getSingleRow);
     await tx.insert(shiftSkips).values({ candidateId, shiftId, at: now }).onConflictDoNothing();
-    await notifyUser(tx, office.ownerUserId, createDeclineNotification(offer, candidate), now);
+    await notifyUser(tx, office.ownerUserId, createDeclineNotification(shift, candidate), now);
     return serializeCandidateShift({ shift, office }, candidate);
   });
 }

@@ -37,7 +37,7 @@ async function exportCandidateRows(db: Queryable, candidate: CandidateRow): Prom
     candidateProfiles: [serializeCandidateProfile(candidate)],
     credentials: await db.select().from(credentials).where(eq(credentials.candidateId, id)),
     shifts: await db
-      .select({ ...shiftColumns, officeName: offices.name, timezone: offices.timezone })
+      .select({ ...shiftColumns, officeName: offices.name })
       .from(bookings)
       .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
       .innerJoin(offices, eq(offices.id, bookings.officeId))

@@ -70,10 +70,10 @@ async function assertNoOpenPostings(tx: Transaction, { id, country }: OfficeRow)
   }
 }
 
-/** The caller holds the office's lock. Finished shifts keep the coordinates where they were worked. */
+/** The caller holds the office's lock. Finished shifts keep their coordinates and zone. */
 export async function relocateOffice(tx: Transaction, relocation: Relocation): Promise<void> {
   const { previous, office } = relocation;
-  const { lat, lng } = office;
+  const { lat, lng, timezone } = office;
   const hasNewAddress = !isSameAddress(previous, office);
   if (!hasNewAddress && previous.lat === lat && previous.lng === lng) return;
 
@@ -96,7 +96,7 @@ export async function relocateOffice(tx: Transaction, relocation: Relocation): P
   const shiftIds = unfinishedShifts.map((shift) => shift.id);
   await tx
     .update(shifts)
-    .set({ lat, lng, version: hasNewAddress ? sql`${shifts.version} + 1` : undefined })
+    .set({ lat, lng, timezone, version: hasNewAddress ? sql`${shifts.version} + 1` : undefined })
     .where(inArray(shifts.id, shiftIds));
   for (const { shift, timeRange } of rescheduledShifts) {
     await tx

@@ -13,7 +13,14 @@ import type { ShiftTermsInput } from '@/shared/schemas/postings';
 
 export type ShiftTerms = Pick<
   ShiftRow,
-  'profession' | 'startsAt' | 'endsAt' | 'weekday' | 'breakMinutes' | 'hourlyRateCents' | 'notes'
+  | 'profession'
+  | 'startsAt'
+  | 'endsAt'
+  | 'timezone'
+  | 'weekday'
+  | 'breakMinutes'
+  | 'hourlyRateCents'
+  | 'notes'
 >;
 
 function assertValidDuration(durationMinutes: number, breakMinutes: number): void {
@@ -48,6 +55,7 @@ export function resolveShiftTerms(
     profession,
     startsAt,
     endsAt,
+    timezone,
     weekday: getIsoWeekday(date),
     breakMinutes,
     hourlyRateCents: hourlyRate,

@@ -45,7 +45,7 @@ async function loadBookingsByShiftId(
         endReason: booking.endReason,
         candidate: candidate && serializeCandidateSummary(candidate, office, 'full'),
         hasCancellationRequest,
-        timeEntry: entry && serializeTimeEntry(entry, { shift, office }),
+        timeEntry: entry && serializeTimeEntry(entry, shift),
       },
     ]),
   );
@@ -79,7 +79,7 @@ export async function serializeOfficeShifts(
     ...serializeShift({ shift, office }),
     offeredTo: recipients.find(({ id }) => id === shift.offeredToId) ?? null,
     declinedBy: recipients.find(({ id }) => id === shift.declinedById) ?? null,
-    privateUntil: shift.privateUntil && formatTimestamp(shift.privateUntil, office.timezone),
+    privateUntil: shift.privateUntil && formatTimestamp(shift.privateUntil, shift.timezone),
     alertedCount: shift.alertedCount,
     isAlertPending: shift.status === 'open' && !shift.alertedAt && !shift.privateUntil,
     booking: bookingsByShiftId.get(shift.id) ?? null,

@@ -19,7 +19,7 @@ export interface ShiftWithOffice {
 
 /** For the shift's office or a coordinator. Candidates receive serializeCandidateShift. */
 export function serializeShift({ shift, office }: ShiftWithOffice): Shift {
-  const { timezone } = office;
+  const { timezone } = shift;
   const paidMinutes = calculateWorkedMinutes(shift.startsAt, shift.endsAt, shift.breakMinutes);
   return {
     id: shift.id,

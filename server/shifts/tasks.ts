@@ -23,7 +23,7 @@ async function cancelUnfilledShifts({ db, clock }: Context): Promise<void> {
       const { shift, office } = await lockShift(tx, id);
       if (shift.status !== 'open' || shift.startsAt > now) return;
       await markShiftCancelled(tx, id, 'unfilled', now);
-      await notifyUser(tx, office.ownerUserId, createUnfilledNotification({ shift, office }), now);
+      await notifyUser(tx, office.ownerUserId, createUnfilledNotification(shift), now);
     });
   }
 }
@@ -49,7 +49,7 @@ async function warnAboutUnfilledShifts({ db, clock }: Context): Promise<void> {
     );
 
   for (const { shift, office, deduplicationKey } of dueWarnings) {
-    const content = { ...createStillOpenNotification({ shift, office }), deduplicationKey };
+    const content = { ...createStillOpenNotification(shift), deduplicationKey };
     await notifyUser(db, office.ownerUserId, content, now);
   }
 }

@@ -58,7 +58,7 @@ export async function declineCancellation(
       ticket,
       reason,
     );
-    const officeNotification = createBookingKeptNotification(bookedShift);
+    const officeNotification = createBookingKeptNotification(bookedShift.shift);
     await notifyUser(tx, ticket.userId, candidateNotification, now);
     await notifyUser(tx, bookedShift.office.ownerUserId, officeNotification, now);
   });

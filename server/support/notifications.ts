@@ -1,3 +1,4 @@
+import type { ShiftRow } from '@/drizzle/schema/shifts';
 import type { SupportTicketRow } from '@/drizzle/schema/support';
 import type { NotificationContent } from '@/server/notifications/notify-user';
 import { describeShiftTime } from '@/server/shifts/describe-shift';
@@ -20,40 +21,40 @@ export function createAnswerNotification(
 }
 
 export function createCancellationDeclinedNotification(
-  bookedShift: ShiftWithOffice,
+  { shift, office }: ShiftWithOffice,
   ticket: SupportTicketRow,
   reason: string,
 ): NotificationContent {
-  const { name } = bookedShift.office;
+  const { name } = office;
   return {
     type: 'cancellation_declined',
     link: createLink('SupportTicket', ticket.id),
     text: {
       en: {
         title: 'Your cancellation was declined',
-        body: `You’re still booked at ${name} on ${describeShiftTime(bookedShift, 'en')}. ${reason}`,
+        body: `You’re still booked at ${name} on ${describeShiftTime(shift, 'en')}. ${reason}`,
       },
       fr: {
         title: 'Votre annulation a été refusée',
-        body: `Votre quart chez ${name} est maintenu le ${describeShiftTime(bookedShift, 'fr')}. ${reason}`,
+        body: `Votre quart chez ${name} est maintenu le ${describeShiftTime(shift, 'fr')}. ${reason}`,
       },
     },
   };
 }
 
 /** For the office, which was warned of the cancellation request. */
-export function createBookingKeptNotification(bookedShift: ShiftWithOffice): NotificationContent {
+export function createBookingKeptNotification(shift: ShiftRow): NotificationContent {
   return {
     type: 'booking_kept',
-    link: createLink('OfficeShift', bookedShift.shift.id),
+    link: createLink('OfficeShift', shift.id),
     text: {
       en: {
         title: 'Your shift is still booked',
-        body: `The coordinator declined the request to cancel ${describeShiftTime(bookedShift, 'en')}.`,
+        body: `The coordinator declined the request to cancel ${describeShiftTime(shift, 'en')}.`,
       },
       fr: {
         title: 'Votre quart reste réservé',
-        body: `La coordination a refusé l’annulation du ${describeShiftTime(bookedShift, 'fr')}.`,
+        body: `La coordination a refusé l’annulation du ${describeShiftTime(shift, 'fr')}.`,
       },
     },
   };

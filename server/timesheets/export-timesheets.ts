@@ -41,6 +41,7 @@ const SHIFT_COLUMNS = {
   profession: bookings.profession,
   startsAt: bookings.startsAt,
   endsAt: bookings.endsAt,
+  timezone: bookings.timezone,
   hourlyRateCents: bookings.hourlyRateCents,
   currency: shifts.currency,
 };
@@ -48,7 +49,7 @@ const SHIFT_COLUMNS = {
 interface ExportRecord {
   entry: Pick<TimeEntryRow, keyof typeof ENTRY_COLUMNS>;
   shift: Pick<ShiftRow, keyof typeof SHIFT_COLUMNS>;
-  office: Pick<OfficeRow, 'name' | 'timezone'>;
+  office: Pick<OfficeRow, 'name'>;
   candidate: TimesheetRecord['candidate'];
 }
 
@@ -61,7 +62,7 @@ function selectRecords(
     .select({
       entry: ENTRY_COLUMNS,
       shift: SHIFT_COLUMNS,
-      office: { name: offices.name, timezone: offices.timezone },
+      office: { name: offices.name },
       candidate: { firstName: candidateProfiles.firstName, lastName: candidateProfiles.lastName },
     })
     .from(timeEntries)
@@ -80,8 +81,8 @@ function createRow(
   const { decimalSeparator, deletedCandidateName, flagNames } = EXPORT_FORMATS[language];
   const formatDecimal = (decimal: string): string => decimal.replace('.', decimalSeparator);
   const formatTime = (instant: Date): string =>
-    getLocalTime(formatTimestamp(instant, office.timezone));
-  const startsAt = formatTimestamp(shift.startsAt, office.timezone);
+    getLocalTime(formatTimestamp(instant, shift.timezone));
+  const startsAt = formatTimestamp(shift.startsAt, shift.timezone);
   const { workedMinutes, payCents } = entry;
   return {
     date: getLocalDate(startsAt),
@@ -104,7 +105,7 @@ function createRow(
   };
 }
 
-/** The viewer's entries as CSV in the viewer's language. Times are in each office's zone. */
+/** The viewer's entries as CSV in the viewer's language. Times are in each shift's zone. */
 export async function exportTimesheets(
   { db }: Context,
   viewer: Account,

@@ -21,7 +21,7 @@ function describeTimesheet(
     ? getFullName(candidate)
     : PROFESSION_NAMES[language][shift.profession];
   const name = recipient === 'candidate' ? office.name : candidateName;
-  const date = getDateInZone(shift.startsAt, office.timezone);
+  const date = getDateInZone(shift.startsAt, shift.timezone);
   return `${name}, ${FORMATTERS[language].formatDate(date, 'short')}`;
 }
 

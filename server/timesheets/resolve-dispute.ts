@@ -71,7 +71,7 @@ export function resolveDispute(
     const record = await lockTimesheet(tx, id);
     const { entry } = record;
     const breakMinutes = input.breakMinutes ?? entry.breakMinutes;
-    const times = resolveWorkedTimes({ ...input, breakMinutes }, record);
+    const times = resolveWorkedTimes({ ...input, breakMinutes }, record.shift);
     const isRepeat =
       entry.status === 'resolved' && entry.resolutionNote === note && hasSameTimes(entry, times);
     if (isRepeat) return record;

@@ -1,16 +1,13 @@
+import type { ShiftRow } from '@/drizzle/schema/shifts';
 import type { TimeEntryRow } from '@/drizzle/schema/time-entries';
 import { formatTimestamp } from '@/server/core/time-zone';
-import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import { getAutoApprovalTime } from '@/shared/rules/deadlines';
 import { convertToDecimal } from '@/shared/rules/money';
 import type { TimeEntry } from '@/shared/schemas/time-entries';
 
 /** Contains no coordinates or distances, so every role may receive it. */
-export function serializeTimeEntry(
-  entry: TimeEntryRow,
-  { shift, office }: ShiftWithOffice,
-): TimeEntry {
-  const formatInZone = (instant: Date): string => formatTimestamp(instant, office.timezone);
+export function serializeTimeEntry(entry: TimeEntryRow, shift: ShiftRow): TimeEntry {
+  const formatInZone = (instant: Date): string => formatTimestamp(instant, shift.timezone);
   const submittedAt = entry.status === 'submitted' ? entry.submittedAt : null;
   return {
     id: entry.id,

@@ -30,18 +30,18 @@ export function serializeTimesheet(
   viewerRole: Role,
 ): Timesheet | CoordinatorTimesheet {
   const timesheet: Timesheet = {
-    ...serializeTimeEntry(entry, { shift, office }),
+    ...serializeTimeEntry(entry, shift),
     candidateName: candidate && getFullName(candidate),
     officeName: office.name,
     shift: {
       profession: shift.profession,
-      ...serializeTimeRange(shift, office.timezone),
+      ...serializeTimeRange(shift, shift.timezone),
       breakMinutes: shift.breakMinutes,
       hourlyRate: convertToDecimal(shift.hourlyRateCents),
     },
     offSiteClockIn: serializeOffSiteDistance(entry.inDistanceMeters, entry.coordinatesConfirmed),
     offSiteClockOut: serializeOffSiteDistance(entry.outDistanceMeters, entry.coordinatesConfirmed),
-    disputedAt: entry.disputedAt && formatTimestamp(entry.disputedAt, office.timezone),
+    disputedAt: entry.disputedAt && formatTimestamp(entry.disputedAt, shift.timezone),
     bookingEndReason,
   };
   if (viewerRole !== 'coordinator') return timesheet;

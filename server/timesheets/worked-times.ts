@@ -1,7 +1,7 @@
+import type { ShiftRow } from '@/drizzle/schema/shifts';
 import type { TimeEntryRow } from '@/drizzle/schema/time-entries';
 import { ValidationError } from '@/server/core/errors';
 import { resolveTimeRange, serializeTimeRange } from '@/server/core/time-zone';
-import type { ShiftWithOffice } from '@/server/shifts/serialize-shift';
 import { calculatePayCents } from '@/shared/rules/money';
 import { calculateWorkedMinutes, countMinutesBetween } from '@/shared/rules/time';
 import { getClockInDate } from '@/shared/rules/worked-times';
@@ -16,11 +16,12 @@ export interface WorkedTimes {
 /** Above any duration that clock events can record. It catches a clock-out of 05:00 for 17:00. */
 const MAX_DURATION_HOURS = 19;
 
-/** Converts typed local times to instants in the office's zone. */
+/** Converts typed local times to instants in the shift's zone. */
 export function resolveWorkedTimes(
   { startTime, endTime, breakMinutes }: WorkedTimesInput,
-  { shift, office: { timezone } }: ShiftWithOffice,
+  shift: ShiftRow,
 ): WorkedTimes {
+  const { timezone } = shift;
   const date = getClockInDate(serializeTimeRange(shift, timezone), startTime);
   const { startsAt, endsAt } = resolveTimeRange({ date, startTime, endTime }, timezone);
 

@@ -1,7 +1,9 @@
 import type { TestHarness } from './test-harness';
 
 /** The rows of every table in PostgreSQL's catalog as JSON text, by qualified table name. */
-export async function dumpTables({ db }: TestHarness): Promise<Record<string, string[]>> {
+export async function dumpTables({
+  db,
+}: Pick<TestHarness, 'db'>): Promise<Record<string, string[]>> {
   const { rows: tables } = await db.$client.query(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
      WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll } from 'vitest';
 import { createApp } from '@/server/app';
 import { closeContext, createContext, type Context } from '@/server/core/context';
 import { TEST_START_TIME, createTestEnvironment, type TestEnvironment } from './test-environment';
@@ -47,6 +47,7 @@ async function serveInProcess(environment: TestEnvironment, context: Context) {
  */
 export function setUpTestServer(serveApi = serveInProcess) {
   const server = {} as TestHarness;
+  let stopServer: () => Promise<void>;
 
   beforeAll(async () => {
     const environment = await createTestEnvironment();
@@ -54,12 +55,15 @@ export function setUpTestServer(serveApi = serveInProcess) {
     const { harness, stop } = await serveApi(environment, context);
     Object.assign(server, harness);
 
-    return async () => {
+    stopServer = async () => {
       await stop();
       await closeContext(context);
       await environment.destroy();
     };
   });
+
+  // Vitest skips a cleanup function returned by beforeAll when a later beforeAll fails.
+  afterAll(() => stopServer());
 
   afterEach(async ({ task }) => {
     if (task.result?.state === 'fail') {

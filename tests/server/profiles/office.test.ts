@@ -4,7 +4,7 @@ import { insertJob } from '@/dev/factories/jobs';
 import { jobs } from '@/drizzle/schema/jobs';
 import { offices } from '@/drizzle/schema/profiles';
 import { shifts } from '@/drizzle/schema/shifts';
-import { acceptShift } from '@/tests/support/requests';
+import { acceptShift, listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 
 const server = setUpTestServer();
@@ -134,6 +134,66 @@ describe('update without an address change', () => {
   });
 });
 
+describe('history after a move to another zone', () => {
+  const WORKED_HOURS = { date: '2027-01-08', startTime: '09:00', endTime: '17:00' };
+
+  async function moveAfterWorkedShift() {
+    const { office, candidate } = await server.createAccounts();
+    const worked = await server.createWorkedShift(office, candidate, WORKED_HOURS);
+    await saveOffice(office, HALIFAX).expect(200);
+    return { ...worked, office, candidate };
+  }
+
+  it('keeps the local times of a worked shift', async () => {
+    const { office, shift } = await moveAfterWorkedShift();
+
+    const { body } = await office.api.get(`/shifts/${shift.id}`).expect(200);
+
+    expect(body.startsAt).toBe('2027-01-08T09:00:00-05:00');
+  });
+
+  it('keeps the local times of a timesheet', async () => {
+    const { candidate } = await moveAfterWorkedShift();
+
+    expect(await listItems(candidate, '/time-entries')).toMatchObject([
+      { clockInAt: '2027-01-08T09:00:00-05:00', shift: { endsAt: '2027-01-08T17:00:00-05:00' } },
+    ]);
+  });
+
+  it('keeps the local times of the payroll export', async () => {
+    const { office } = await moveAfterWorkedShift();
+
+    const { text } = await office.api
+      .get('/time-entries/export?startDate=2027-01-08&endDate=2027-01-08')
+      .expect(200);
+
+    expect(text).toContain('09:00,17:00,09:00,17:00');
+  });
+
+  it('reads a correction in the zone where the shift was worked', async () => {
+    const { candidate, booking } = await moveAfterWorkedShift();
+
+    const { body } = await candidate.api
+      .post(`/bookings/${booking.id}/correction`)
+      .send({ startTime: '09:00', endTime: '17:30', breakMinutes: 30, reason: 'Late patient' })
+      .expect(200);
+
+    expect(body.clockOutAt).toBe('2027-01-08T17:30:00-05:00');
+  });
+
+  it('keeps the local times of a cancelled booking whose shift is open again', async () => {
+    const { office, candidate } = await server.createAccounts();
+    const { shift } = await server.createBookedShift(office, candidate, { date: '2027-01-15' });
+    await candidate.api.post(`/shifts/${shift.id}/cancel`).expect(200);
+
+    await saveOffice(office, HALIFAX).expect(200);
+
+    expect(await listItems(candidate, '/bookings?period=past')).toMatchObject([
+      { shift: { startsAt: '2027-01-15T09:00:00-05:00' } },
+    ]);
+  });
+});
+
 describe('address change', () => {
   it('resets the confirmation of the coordinates', async () => {
     const { body } = await saveOffice(await server.createOffice(), OTTAWA);
@@ -184,6 +244,7 @@ describe('address change', () => {
     expect(await readShift()).toMatchObject({
       startsAt: new Date('2027-01-15T22:00:00-04:00'),
       endsAt: new Date('2027-01-16T06:00:00-04:00'),
+      timezone: 'America/Halifax',
       version: 2,
     });
   });
