@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type TextInputProps as NativeProps } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  View,
+  type TextInputProps as NativeProps,
+  type TextStyle,
+} from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing, typography } from '@/lib/theme/tokens';
@@ -26,11 +32,36 @@ interface TextInputProps extends InputOptions, Pick<NativeProps, 'onFocus' | 'on
   value: string;
   onChangeText: (text: string) => void;
   hasError?: boolean;
+  /** With `multiline`: the box starts at one line, grows to this many, and then scrolls. */
+  maxLineCount?: number;
+}
+
+const MAX_FONT_SCALE = 2;
+const MULTILINE_PADDING = spacing.md;
+
+function getGrowingContentStyle(value: string, maxLineCount: number): TextStyle {
+  const { lineHeight } = typography.input;
+  // iOS measures the previous text when `value` is cleared, so an empty box needs its own limit.
+  const lineCount = value === '' ? 1 : maxLineCount;
+  const scaledLineHeight = lineHeight * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  // Large text gets fewer lines, so that the box still fits above the keyboard.
+  const textHeight = Math.min(lineCount * scaledLineHeight, maxLineCount * lineHeight);
+  return { lineHeight, maxHeight: textHeight + 2 * MULTILINE_PADDING };
 }
 
 /** A text box without a visible label. Forms use TextField. */
-export function TextInput({ label, suffix, hasError, ...props }: TextInputProps): ReactNode {
+export function TextInput({
+  label,
+  suffix,
+  hasError,
+  maxLineCount,
+  ...props
+}: TextInputProps): ReactNode {
   const colors = useColors();
+  const multilineStyle = [
+    styles.multilineContent,
+    maxLineCount ? getGrowingContentStyle(props.value, maxLineCount) : styles.textArea,
+  ];
   return (
     <View>
       <PaperTextInput
@@ -38,10 +69,11 @@ export function TextInput({ label, suffix, hasError, ...props }: TextInputProps)
         mode="outlined"
         aria-label={label}
         error={hasError}
-        maxFontSizeMultiplier={2}
+        dense={Boolean(maxLineCount)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.placeholder}
         outlineStyle={styles.outline}
-        contentStyle={props.multiline ? styles.multilineContent : undefined}
+        contentStyle={props.multiline ? multilineStyle : undefined}
         style={[
           styles.input,
           !props.multiline && styles.singleLine,
@@ -63,12 +95,11 @@ export function TextInput({ label, suffix, hasError, ...props }: TextInputProps)
 const styles = StyleSheet.create({
   input: { fontSize: typography.input.fontSize },
   singleLine: { height: sizes.largeControl },
-  multilineContent: {
+  multilineContent: { paddingTop: MULTILINE_PADDING, paddingBottom: MULTILINE_PADDING },
+  textArea: {
     minHeight: 2 * sizes.largeControl,
     // Longer text scrolls inside the box, which then still fits above the keyboard.
     maxHeight: 3 * sizes.largeControl,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
   },
   suffix: {
     position: 'absolute',

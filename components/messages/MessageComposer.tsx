@@ -10,6 +10,8 @@ import { useSendMessage } from '@/hooks/messages';
 import { useUser } from '@/hooks/user';
 import type { SendMessageInput } from '@/shared/schemas/messages';
 
+const MAX_LINE_COUNT = 5;
+
 /** Each text has its own id, so that sending it again after a failure creates one message. */
 function createDraft(text: string): SendMessageInput {
   return { id: randomUUID(), text };
@@ -42,15 +44,15 @@ export function MessageComposer({ bookingId }: { bookingId: string }): ReactNode
           onChange={(text) => sendDraft(createDraft(text))}
         />
       )}
-      <Row>
+      <Row align="flex-end">
         <Column fill>
           <TextInput
             label={t('messages.inputLabel')}
             placeholder={t('messages.inputLabel')}
             value={draft.text}
-            returnKeyType="send"
+            multiline
+            maxLineCount={MAX_LINE_COUNT}
             onChangeText={(text) => setDraft(createDraft(text))}
-            onSubmitEditing={() => canSend && sendDraft(draft)}
           />
         </Column>
         <IconButton

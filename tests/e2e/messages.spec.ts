@@ -27,3 +27,28 @@ test('keeps an unsent message when the discard is declined', async ({ server, op
 
   await expect(app.getField('Message')).toHaveValue('Is there parking?');
 });
+
+test('grows the composer with its text up to five lines', async ({ server, openApp }) => {
+  const { candidate, booking } = await createBookingScenario(server);
+  const app = await openApp(candidate, `/messages/${booking.id}`);
+
+  const heights = [];
+  for (const lineCount of [1, 2, 5, 8]) {
+    await app.fillField('Message', Array(lineCount).fill('Hello').join('\n'));
+    heights.push((await app.getField('Message').boundingBox()).height);
+  }
+
+  expect(heights).toEqual([48, 72, 144, 144]);
+});
+
+test('sends a line break that the Return key typed', async ({ server, openApp }) => {
+  const { office, candidate, booking } = await createBookingScenario(server);
+  const app = await openApp(candidate, `/messages/${booking.id}`);
+
+  await app.getField('Message').pressSequentially('Hello\nThanks');
+  await app.tapButton('Send');
+
+  await app.getText(/^You · Today/).waitFor();
+  const { body } = await office.api.get(`/conversations/${booking.id}/messages`);
+  expect(body.items).toMatchObject([{ text: 'Hello\nThanks' }]);
+});

@@ -29,6 +29,16 @@ test('conversation', async ({ server, openApp }) => {
   await captureRequestStates(app, 'account/conversation', path);
 });
 
+test('long message draft', async ({ server, openApp }) => {
+  const { candidate, booking } = await createBookingScenario(server);
+  const app = await openApp(candidate, `/messages/${booking.id}`);
+  await app.fillField(
+    'Message',
+    'Hello! The streetcar is on a detour, so I will drive on Friday.\nIs there parking behind the building, and which door should I use?',
+  );
+  await captureContent(app, 'account/conversation-draft');
+});
+
 test('closed conversation', async ({ server, openApp }) => {
   const { office, candidate, booking } = await createBookingScenario(server);
   await candidate.api
