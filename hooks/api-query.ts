@@ -2,6 +2,7 @@
 // write, and on an interval while its screen is visible.
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { getApiError } from '@/lib/api/api-error';
 import type { Page } from '@/shared/schemas/common';
 import { createQueryKey, flattenPages } from './api-cache';
@@ -72,15 +73,28 @@ export function useApiQuery<Data>(
   };
 }
 
-/** Reads a paginated route. `data` holds the items of all loaded pages. */
-export function useApiList<Item>(path: string, options: QueryOptions = {}): ApiList<Item> {
+/**
+ * Reads a paginated route. `data` holds the items of all loaded pages. `shouldLoadAllPages` requests
+ * each page after the previous one, until the last page or an error.
+ */
+export function useApiList<Item>(
+  path: string,
+  options: QueryOptions & { shouldLoadAllPages?: boolean } = {},
+): ApiList<Item> {
   const { api } = useSession();
-  return useInfiniteQuery({
+  const list = useInfiniteQuery({
     ...useCommonOptions(path, options),
     queryFn: ({ pageParam }) =>
       api.get<Page<Item>>(path, { params: { ...options.params, cursor: pageParam } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    select: flattenPages<Item>,
   });
+
+  useEffect(() => {
+    if (!options.shouldLoadAllPages) return;
+    if (list.hasNextPage && list.fetchStatus === 'idle' && !list.error) void list.fetchNextPage();
+  }, [options.shouldLoadAllPages, list]);
+
+  return list;
 }

@@ -20,7 +20,11 @@ const TIME_ENTRIES_PATH = '/time-entries';
 
 /** An entry whose cached status has changed leaves the list at once, before the refetch. */
 export function useTimesheets(statuses: TimeEntryStatus[]): ApiList<Timesheet> {
-  const list = useApiList<Timesheet>(TIME_ENTRIES_PATH, { params: { status: statuses.join(',') } });
+  const list = useApiList<Timesheet>(TIME_ENTRIES_PATH, {
+    params: { status: statuses.join(',') },
+    // Bulk approval needs every submitted entry. Auto-approval limits them to those of 72 hours.
+    shouldLoadAllPages: statuses.includes('submitted'),
+  });
   return { ...list, data: list.data?.filter(({ status }) => statuses.includes(status)) };
 }
 

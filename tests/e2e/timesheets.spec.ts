@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { addDays } from '@/shared/rules/calendar';
 import type { AppDriver } from '@/tests/support/app-driver';
 import { expect, test } from '@/tests/support/browser-test';
 import { createTimesheet } from '@/tests/support/timesheets';
@@ -62,6 +63,20 @@ test('approves all unflagged timesheets and leaves the flagged one', async ({
   await app.tapButton('Approve all');
 
   await expect(app.getButton(/Maya Tremblay/)).toHaveText([/No location/]);
+});
+
+test('approves 45 timesheets from three pages at once', async ({ server, openApp }) => {
+  const { office, candidate } = await createTimesheet(server);
+  for (let dayCount = 1; dayCount < 45; dayCount++) {
+    await server.createWorkedShift(office, candidate, { date: addDays('2027-01-10', -dayCount) });
+  }
+  const app = await openApp(office, '/office/timesheets');
+
+  await app.tapButton('Approve all unflagged (45)');
+  await app.tapButton('Approve all');
+
+  await expect(app.getText('45 timesheets approved')).toBeVisible();
+  expect((await office.api.get('/time-entries?status=submitted')).body.items).toEqual([]);
 });
 
 test('takes a dispute through the reply to the final times', async ({ server, openApp }) => {

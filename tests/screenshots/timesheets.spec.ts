@@ -1,4 +1,5 @@
 import type { TimeEntryRow } from '@/drizzle/schema/time-entries';
+import { addDays } from '@/shared/rules/calendar';
 import { test } from '@/tests/support/browser-test';
 import { captureContent, captureRequestStates, captureState } from '@/tests/support/capture';
 import { DISPUTED_ENTRY, createTimesheet } from '@/tests/support/timesheets';
@@ -49,6 +50,20 @@ test('timesheets', async ({ server, openApp }) => {
   await app.getText('Resolved').waitFor();
   await captureState(app, 'office/timesheets-approved');
   await captureRequestStates(app, 'office/timesheets', '/time-entries');
+});
+
+test('timesheets whose second page fails', async ({ server, openApp, context }) => {
+  const { office, candidate } = await createTimesheet(server);
+  for (let dayCount = 1; dayCount < 25; dayCount++) {
+    await server.createWorkedShift(office, candidate, { date: addDays('2027-01-10', -dayCount) });
+  }
+  await context.route(/\/time-entries\?.*cursor=/, (route) => route.abort());
+  const app = await openApp(office, '/office/timesheets');
+  await app.getText('Couldn’t refresh.').waitFor();
+  await captureContent(app, 'office/timesheets-partial');
+
+  await app.tapButton('Approve the first 20 unflagged');
+  await captureState(app, 'office/timesheets-approve-partial');
 });
 
 test('empty timesheets and export', async ({ server, openApp }) => {

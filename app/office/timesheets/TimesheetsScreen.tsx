@@ -61,7 +61,7 @@ export function TimesheetsScreen(): ReactNode {
               value={segment}
               onChange={setSegment}
             />
-            {segment === 'submitted' && <ApproveAllButton entries={list.data ?? []} />}
+            {segment === 'submitted' && <ApproveAllButton list={list} />}
           </>
         }
         renderItem={(timesheet) => <TimesheetCard timesheet={timesheet} />}

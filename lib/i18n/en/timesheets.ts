@@ -57,10 +57,13 @@ export const timesheets = {
   },
   approve: { action: 'Approve', success: 'Timesheet approved' },
   approveAll: {
-    action: 'Approve all unflagged ({{count}})',
+    complete: { action: 'Approve all unflagged ({{count}})', confirm: 'Approve all' },
+    partial: {
+      action: 'Approve the first {{count}} unflagged',
+      confirm: 'Approve these {{count}}',
+    },
     title: 'Approve {{count}} timesheets?',
     body: 'Together they come to {{duration}} and {{pay}}. Once approved, they can’t be disputed.',
-    confirm: 'Approve all',
     success_one: '{{count}} timesheet approved',
     success_other: '{{count}} timesheets approved',
     skipped_one: '{{approvedCount}} approved. {{count}} changed and needs another look.',

@@ -62,10 +62,13 @@ export const timesheets: typeof en.timesheets = {
   },
   approve: { action: 'Approuver', success: 'Feuille de temps approuvée' },
   approveAll: {
-    action: 'Approuver celles sans anomalie ({{count}})',
+    complete: { action: 'Approuver celles sans anomalie ({{count}})', confirm: 'Tout approuver' },
+    partial: {
+      action: 'Approuver les {{count}} premières sans anomalie',
+      confirm: 'Approuver les {{count}}',
+    },
     title: 'Approuver {{count}} feuilles de temps?',
     body: 'Elles totalisent {{duration}} et {{pay}}. Une fois approuvées, elles ne peuvent plus être contestées.',
-    confirm: 'Tout approuver',
     success_one: '{{count}} feuille de temps approuvée',
     success_other: '{{count}} feuilles de temps approuvées',
     skipped_one: 'Approuvées\u00a0: {{approvedCount}}. {{count}} a changé et reste à vérifier.',

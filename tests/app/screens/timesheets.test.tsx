@@ -3,6 +3,7 @@ import { createLink } from '@/shared/links';
 import { listChartPeriods } from '@/shared/rules/earnings-periods';
 import type { CoordinatorTimesheet, Timesheet } from '@/shared/schemas/time-entries';
 import { pressButton, pressText } from '../support/actions';
+import { changeAppState } from '../support/device-events';
 import {
   NOW,
   candidateUser,
@@ -11,7 +12,7 @@ import {
   officeUser,
   shift,
 } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { createErrorResponse, renderApp } from '../support/render-app';
 
 const timesheet: Timesheet = {
   id: '00000000-0000-4000-8000-000000000010',
@@ -100,6 +101,106 @@ it('approves the version that the timesheet screen shows', async () => {
 
   await screen.findByText('Timesheet approved');
   expect(approve).toHaveBeenCalledWith(expect.objectContaining({ body: { expectedVersion: 2 } }));
+});
+
+describe('bulk approval', () => {
+  const PAGE_SIZE = 20;
+
+  function createUnflaggedEntries(count) {
+    return Array.from({ length: count }, (_, index) => ({
+      ...timesheet,
+      id: `entry-${index}`,
+      version: index + 1,
+      flags: [],
+    }));
+  }
+
+  function getPage(entries, { params }) {
+    const startIndex = Number(params.cursor);
+    const endIndex = startIndex + PAGE_SIZE;
+    const nextCursor = endIndex < entries.length ? String(endIndex) : null;
+    return { items: entries.slice(startIndex, endIndex), nextCursor };
+  }
+
+  /** Returns the mock of the bulk approval route. */
+  function renderTimesheets(listEntries) {
+    const approve = jest.fn(({ body }) => ({
+      approvedIds: body.entries.map(({ id }) => id),
+      skippedIds: [],
+    }));
+    renderApp({
+      user: officeUser,
+      link: createLink('Timesheets'),
+      routes: { 'GET /time-entries': listEntries, 'POST /time-entries/approve': approve },
+    });
+    return approve;
+  }
+
+  async function expectApproval(approve, expectedEntries) {
+    await screen.findByText(`${expectedEntries.length} timesheets approved`);
+    expect(approve.mock.calls[0][0].body.entries).toEqual(
+      expectedEntries.map(({ id, version }) => ({ id, expectedVersion: version })),
+    );
+  }
+
+  it('confirms the totals of every page', async () => {
+    renderTimesheets((request) => getPage(createUnflaggedEntries(45), request));
+
+    await pressButton('Approve all unflagged (45)');
+
+    expect(await screen.findByText('Approve 45 timesheets?')).toBeOnTheScreen();
+    expect(screen.getByText(/\$20,250\.00/)).toBeOnTheScreen();
+  });
+
+  it('approves the entries of every page at their versions', async () => {
+    const entries = createUnflaggedEntries(45);
+    const approve = renderTimesheets((request) => getPage(entries, request));
+
+    await pressButton('Approve all unflagged (45)');
+    await pressButton('Approve all');
+
+    await expectApproval(approve, entries);
+  });
+
+  it('approves the confirmed versions when a refetch changes the list', async () => {
+    const entries = createUnflaggedEntries(2);
+    const listEntries = jest.fn(() => createPage(entries));
+    const approve = renderTimesheets(listEntries);
+    await pressButton('Approve all unflagged (2)');
+    listEntries.mockReturnValue(
+      createPage(createUnflaggedEntries(3).map((entry) => ({ ...entry, version: 9 }))),
+    );
+    await changeAppState('background');
+    await changeAppState('active');
+    await screen.findByText('Approve all unflagged (3)', { includeHiddenElements: true });
+
+    await pressButton('Approve all');
+
+    await expectApproval(approve, entries);
+  });
+
+  it('offers only the loaded entries when a later page fails', async () => {
+    const entries = createUnflaggedEntries(45);
+    const approve = renderTimesheets((request) =>
+      request.params.cursor ? createErrorResponse(503, 'unavailable') : getPage(entries, request),
+    );
+    await screen.findByText(/Couldn’t refresh/);
+
+    await pressButton('Approve the first 20 unflagged');
+    await pressButton('Approve these 20');
+
+    await expectApproval(approve, entries.slice(0, 20));
+  });
+
+  it('offers only the first 200 of 201 entries', async () => {
+    const entries = createUnflaggedEntries(201);
+    const approve = renderTimesheets(createPage(entries));
+
+    await pressButton('Approve the first 200 unflagged');
+    await pressButton('Approve these 200');
+
+    await expectApproval(approve, entries.slice(0, 200));
+  });
 });
 
 it.each([
