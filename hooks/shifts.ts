@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Profession, ShiftStatus } from '@/shared/enums';
+import { getLocalDate } from '@/shared/rules/calendar';
 import type { PostingValues, RateGuidance, ShiftEditValues } from '@/shared/schemas/postings';
 import type {
   OfficeShift,
@@ -13,6 +14,7 @@ import type {
 import { useApiAction, type ApiAction } from './api-action';
 import { updateCachedLists, useCachedListItem } from './api-cache';
 import { useApiList, useApiQuery, type ApiList, type ApiQuery } from './api-query';
+import { useToday } from './time';
 
 const SUMMARY_PATH = '/shifts/summary';
 const ALERT_POLL_INTERVAL_MS = 1500;
@@ -30,8 +32,13 @@ function useAlertPolling(
   }, [isAlertPending, isFocused, refetch, dataUpdatedAt]);
 }
 
+/** A stored summary can be from an earlier day, so shifts that ended before today are omitted. */
 export function useShiftSummary(): ApiQuery<ShiftSummary> {
-  return useApiQuery(SUMMARY_PATH);
+  const today = useToday();
+  const query = useApiQuery<ShiftSummary>(SUMMARY_PATH);
+  if (!query.data) return query;
+  const weekShifts = query.data.weekShifts.filter(({ endsAt }) => getLocalDate(endsAt) >= today);
+  return { ...query, data: { ...query.data, weekShifts } };
 }
 
 export function useOfficeShifts(statuses: ShiftStatus[]): ApiList<OfficeShiftListItem> {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/lib/device/services';
 import { useFormat } from '@/lib/i18n/use-format';
 import { applyOffsetOf, countDaysBetween, getLocalDate } from '@/shared/rules/calendar';
-import { MINUTE_MS } from '@/shared/rules/time';
+import { MINUTE_MS, addMilliseconds } from '@/shared/rules/time';
+import type { ApiQuery } from './api-query';
 import { useUser } from './user';
 
 const POLL_INTERVAL_MS = 500;
@@ -24,6 +25,16 @@ export function useNow(resolutionMs = MINUTE_MS): Date {
     return () => clearInterval(timer);
   }, [clock, resolutionMs]);
   return new Date(timeMs);
+}
+
+/** The query cache sets `dataUpdatedAt` from Date.now(), and not from the app's clock. */
+function getResponseAgeMs({ dataUpdatedAt }: ApiQuery<unknown>): number {
+  return Date.now() - dataUpdatedAt;
+}
+
+/** When the response of `query` arrived. A response cannot show a clock-in after this time. */
+export function useResponseTime(query: ApiQuery<unknown>): Date {
+  return addMilliseconds(useServices().clock.now(), -getResponseAgeMs(query));
 }
 
 /** Today's date in the user's home or office zone, whatever the phone's zone is. */

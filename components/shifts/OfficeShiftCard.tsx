@@ -11,12 +11,16 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useOpenOfferForm } from '@/hooks/offers';
-import { useNow } from '@/hooks/time';
 import { useFormat } from '@/lib/i18n/use-format';
 import { getOfficeShiftState } from '@/shared/rules/attendance';
 import { MAX_AVAILABLE_COUNT } from '@/shared/rules/availability';
 import type { OfficeBooking, OfficeShiftListItem } from '@/shared/schemas/shifts';
 import { SHIFT_STATE_STYLES, ShiftStateBadge } from './ShiftStateBadge';
+
+interface OfficeShiftCardProps {
+  shift: OfficeShiftListItem;
+  responseTime: Date;
+}
 
 function OpenShiftRow({ shift }: { shift: OfficeShiftListItem }): ReactNode {
   const { t } = useTranslation();
@@ -69,12 +73,12 @@ function BookingRow({ booking }: { booking: OfficeBooking }): ReactNode {
   );
 }
 
-export function OfficeShiftCard({ shift }: { shift: OfficeShiftListItem }): ReactNode {
+export function OfficeShiftCard({ shift, responseTime }: OfficeShiftCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatHourlyRate, formatTimeRange } = useFormat();
   const openOfferForm = useOpenOfferForm();
-  const state = getOfficeShiftState(shift, useNow());
+  const state = getOfficeShiftState(shift, responseTime);
   const { booking } = shift;
   const workedBooking = state === 'completed' ? booking : null;
   const pastCandidate = workedBooking?.candidate;

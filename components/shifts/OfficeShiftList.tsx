@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/ui/PagedList';
 import type { ApiList } from '@/hooks/api-query';
-import { useToday } from '@/hooks/time';
+import { useResponseTime, useToday } from '@/hooks/time';
 import { countDaysBetween, getLocalDate } from '@/shared/rules/calendar';
 import type { OfficeShiftListItem } from '@/shared/schemas/shifts';
 import { OfficeShiftCard } from './OfficeShiftCard';
@@ -17,6 +17,7 @@ interface OfficeShiftListProps {
 export function OfficeShiftList(props: OfficeShiftListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const responseTime = useResponseTime(props.list);
 
   function getDayCaption(date: string): string {
     const dayOffset = countDaysBetween(today, date);
@@ -29,7 +30,7 @@ export function OfficeShiftList(props: OfficeShiftListProps): ReactNode {
   return (
     <PagedList
       {...props}
-      renderItem={(shift) => <OfficeShiftCard shift={shift} />}
+      renderItem={(shift) => <OfficeShiftCard shift={shift} responseTime={responseTime} />}
       getDate={(shift) => getLocalDate(shift.startsAt)}
       getDayCaption={getDayCaption}
     />

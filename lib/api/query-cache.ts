@@ -1,12 +1,31 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import {
+  QueryClient,
+  matchQuery,
+  type InfiniteData,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@/lib/device/storage';
 import { DAY_MS } from '@/shared/rules/time';
 import { getApiError } from './api-error';
+import { redactCandidateData } from './redact-candidate-data';
 
-/** The API paths whose responses are stored on the phone, for launch and for offline use. */
-const PERSISTED_PATHS = ['/me', '/shifts/feed', '/bookings', '/credentials'];
+/** The queries that are stored on the phone, for launch and offline use. A key matches as a prefix. */
+const PERSISTED_QUERY_KEYS: QueryKey[] = [
+  ['/me'],
+  ['/me/badges'],
+  ['/conversations/unread'],
+  ['/shifts/feed'],
+  ['/bookings'],
+  ['/credentials'],
+  ['/shifts/summary'],
+  // The completed and cancelled lists are omitted: they are a history of candidates' pay and no-shows.
+  ['/shifts', { status: 'open' }],
+  ['/shifts', { status: 'filled,in_progress' }],
+  ['/jobs', { status: 'open' }],
+];
 
 /** Increment when the response of a persisted path changes shape. Older caches are discarded. */
 const CACHE_VERSION = '1';
@@ -21,13 +40,18 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  for (const path of PERSISTED_PATHS) queryClient.setQueryDefaults([path], { gcTime: Infinity });
+  for (const queryKey of PERSISTED_QUERY_KEYS) {
+    queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
+  }
   return queryClient;
 }
 
 /** A query keeps its data after a failed refetch, so the test is on data and not on status. */
-function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
-  return state.data !== undefined && PERSISTED_PATHS.includes(String(queryKey[0]));
+function shouldDehydrateQuery(query: Query): boolean {
+  return (
+    query.state.data !== undefined &&
+    PERSISTED_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query))
+  );
 }
 
 /** Android cannot read a stored item over 2 MB, and a launch refetches every stored page in turn. */
@@ -40,7 +64,12 @@ export function createPersistOptions(
   storage: KeyValueStorage,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'query-cache', throttleTime: 250 }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'query-cache',
+      throttleTime: 250,
+      serialize: (cache) => JSON.stringify(cache, redactCandidateData),
+    }),
     buster: CACHE_VERSION,
     maxAge: 90 * DAY_MS,
     dehydrateOptions: {

@@ -1,4 +1,5 @@
 import { shifts } from '@/drizzle/schema/shifts';
+import { createBookingScenario } from '@/tests/support/booking-scenario';
 import { expect, test } from '@/tests/support/browser-test';
 import { tapDate } from '@/tests/support/shift-form';
 
@@ -200,4 +201,27 @@ test('reposts the remaining hours after a no-show', async ({ server, openApp }) 
 
   await expect(app.getButton('Edit shift')).toBeVisible();
   await expect(app.getText(/10:30\sAM – 5\sPM/)).toBeVisible();
+});
+
+test('shows the stored dashboard after an offline restart', async ({ server, openApp }) => {
+  const { office } = await createBookingScenario(server, { date: '2027-01-11' });
+  await server.createShift(office, { alertedCount: 38 });
+  const app = await openApp(office);
+  await app.getText('38 alerted').waitFor();
+  await app.getText('Maya Tremblay').waitFor();
+  await app.updateDevice({ isOnline: false });
+
+  await app.restart();
+
+  await expect(app.getText('38 alerted')).toBeVisible();
+  await expect(app.getText('Maya Tremblay')).toBeVisible();
+  await expect(app.getText('You’re offline.')).toBeVisible();
+});
+
+test('does not report a candidate as late before the start', async ({ server, openApp }) => {
+  const { office } = await createBookingScenario(server, { date: '2027-01-11' });
+
+  const app = await openApp(office);
+
+  await expect(app.getButton(/Maya Tremblay/)).toContainText('Filled');
 });

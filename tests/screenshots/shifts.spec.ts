@@ -68,6 +68,17 @@ test('dashboard', async ({ server, openApp }) => {
   await captureRequestStates(app, 'office/dashboard', '/shifts');
 });
 
+test('dashboard after an offline restart', async ({ server, openApp }) => {
+  const { office } = await createOfficeWeek(server);
+  const app = await openApp(office);
+  await app.getText('38 alerted').waitFor();
+  await app.getText('Daniel Osei').first().waitFor();
+  await app.updateDevice({ isOnline: false });
+  await app.restart();
+  await app.getText('38 alerted').waitFor();
+  await captureContent(app, 'office/dashboard-stored');
+});
+
 test('dashboard segments and day sheet', async ({ server, openApp }) => {
   const { office } = await createOfficeWeek(server);
   const app = await openApp(office);

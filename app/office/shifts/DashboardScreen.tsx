@@ -17,6 +17,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useOfficeShifts, useShiftSummary } from '@/hooks/shifts';
+import { useResponseTime } from '@/hooks/time';
 import { useOffice } from '@/hooks/user';
 import type { ShiftStatus } from '@/shared/enums';
 
@@ -37,7 +38,9 @@ export function DashboardScreen({
   const navigation = useNavigation();
   const office = useOffice();
   const segment = SEGMENT_NAMES.find((name) => name === route.params?.segment) ?? 'open';
-  const { data: summary, refetch: refetchSummary } = useShiftSummary();
+  const summaryQuery = useShiftSummary();
+  const summary = summaryQuery.data;
+  const responseTime = useResponseTime(summaryQuery);
   const list = useOfficeShifts(SEGMENTS[segment].statuses);
 
   function createOption(value: Segment, count = 0): { value: Segment; label: string } {
@@ -48,7 +51,7 @@ export function DashboardScreen({
   const header = (
     <>
       <DeletionBanner />
-      <PendingActionCard weekShifts={summary?.weekShifts} />
+      <PendingActionCard weekShifts={summary?.weekShifts} responseTime={responseTime} />
       <UnreadMessageBanners />
       {!office.coordinatesConfirmed && (
         <Banner
@@ -59,7 +62,7 @@ export function DashboardScreen({
         />
       )}
       <PushPermissionBanner />
-      <WeekOverview weekShifts={summary?.weekShifts} />
+      <WeekOverview weekShifts={summary?.weekShifts} responseTime={responseTime} />
       <SegmentedControl
         options={[
           createOption('open', summary?.openCount),
@@ -97,7 +100,7 @@ export function DashboardScreen({
       }
     >
       <OfficeShiftList
-        list={{ ...list, refetch: () => Promise.all([list.refetch(), refetchSummary()]) }}
+        list={{ ...list, refetch: () => Promise.all([list.refetch(), summaryQuery.refetch()]) }}
         header={header}
         footer={<DashboardJobs />}
         emptyState={

@@ -14,13 +14,18 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useOfficeShift } from '@/hooks/shifts';
-import { useNow } from '@/hooks/time';
+import { useResponseTime } from '@/hooks/time';
 import { getOfficeShiftState } from '@/shared/rules/attendance';
 import type { OfficeShiftDetail } from '@/shared/schemas/shifts';
 
-function OfficeShiftContent({ shift }: { shift: OfficeShiftDetail }): ReactNode {
+interface OfficeShiftContentProps {
+  shift: OfficeShiftDetail;
+  responseTime: Date;
+}
+
+function OfficeShiftContent({ shift, responseTime }: OfficeShiftContentProps): ReactNode {
   const { t } = useTranslation();
-  const state = getOfficeShiftState(shift, useNow());
+  const state = getOfficeShiftState(shift, responseTime);
   return (
     <>
       <Row wrap justify="space-between">
@@ -48,14 +53,17 @@ function OfficeShiftContent({ shift }: { shift: OfficeShiftDetail }): ReactNode 
 export function OfficeShiftScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useOfficeShift(route.params.id);
+  const responseTime = useResponseTime(query);
   return (
     <Screen
       title={t('shifts.detail.title')}
       actions={query.data && <OfficeShiftMenu shift={query.data} />}
-      footer={query.data && <ShiftActions shift={query.data} />}
+      footer={query.data && <ShiftActions shift={query.data} responseTime={responseTime} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{(shift) => <OfficeShiftContent shift={shift} />}</QueryView>
+      <QueryView query={query}>
+        {(shift) => <OfficeShiftContent shift={shift} responseTime={responseTime} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -2,17 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { useNow } from '@/hooks/time';
 import { useFormat } from '@/lib/i18n/use-format';
 import { getOfficeShiftState } from '@/shared/rules/attendance';
 import type { OfficeShift } from '@/shared/schemas/shifts';
 import { SHIFT_STATE_STYLES } from '../ShiftStateBadge';
 
-function ShiftRow({ shift }: { shift: OfficeShift }): ReactNode {
+interface DayShiftListProps {
+  shifts: OfficeShift[];
+  responseTime: Date;
+}
+
+function ShiftRow({ shift, responseTime }: { shift: OfficeShift; responseTime: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatShortTimeRange } = useFormat();
-  const state = getOfficeShiftState(shift, useNow());
+  const state = getOfficeShiftState(shift, responseTime);
 
   function describeAttendance(): string {
     const entry = shift.booking?.timeEntry;
@@ -33,11 +37,11 @@ function ShiftRow({ shift }: { shift: OfficeShift }): ReactNode {
 }
 
 /** One day's shifts as compact rows, with who has clocked in. */
-export function DayShiftList({ shifts }: { shifts: OfficeShift[] }): ReactNode {
+export function DayShiftList({ shifts, responseTime }: DayShiftListProps): ReactNode {
   return (
     <ListGroup>
       {shifts.map((shift) => (
-        <ShiftRow key={shift.id} shift={shift} />
+        <ShiftRow key={shift.id} shift={shift} responseTime={responseTime} />
       ))}
     </ListGroup>
   );

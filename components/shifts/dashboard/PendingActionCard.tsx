@@ -18,7 +18,15 @@ interface PendingAction {
   onPress: () => void;
 }
 
-function useMostUrgentAction(weekShifts: OfficeShift[]): PendingAction | undefined {
+interface PendingActionCardProps {
+  weekShifts?: OfficeShift[];
+  responseTime: Date;
+}
+
+function useMostUrgentAction(
+  weekShifts: OfficeShift[],
+  responseTime: Date,
+): PendingAction | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormat();
@@ -46,7 +54,7 @@ function useMostUrgentAction(weekShifts: OfficeShift[]): PendingAction | undefin
     };
   }
 
-  const lateShift = weekShifts.find((shift) => getOfficeShiftState(shift, now) === 'late');
+  const lateShift = weekShifts.find((shift) => getOfficeShiftState(shift, responseTime) === 'late');
   if (lateShift) return createShiftAction(lateShift, 'late');
 
   const requestedShift = weekShifts.find((shift) => shift.booking?.hasCancellationRequest);
@@ -71,9 +79,12 @@ function useMostUrgentAction(weekShifts: OfficeShift[]): PendingAction | undefin
 }
 
 /** The "Needs you" card. Renders nothing when nothing waits for the office. */
-export function PendingActionCard({ weekShifts = [] }: { weekShifts?: OfficeShift[] }): ReactNode {
+export function PendingActionCard({
+  weekShifts = [],
+  responseTime,
+}: PendingActionCardProps): ReactNode {
   const { t } = useTranslation();
-  const action = useMostUrgentAction(weekShifts);
+  const action = useMostUrgentAction(weekShifts, responseTime);
   if (!action) return null;
 
   return (

@@ -15,10 +15,16 @@ interface DaySheetProps {
   date: string;
   /** Undefined until the week is loaded. */
   shifts: OfficeShift[] | undefined;
+  responseTime: Date;
   onClose: () => void;
 }
 
-function DaySheet({ date, shifts, onClose }: DaySheetProps): ReactNode {
+interface WeekOverviewProps {
+  weekShifts: OfficeShift[] | undefined;
+  responseTime: Date;
+}
+
+function DaySheet({ date, shifts, responseTime, onClose }: DaySheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
@@ -42,13 +48,13 @@ function DaySheet({ date, shifts, onClose }: DaySheetProps): ReactNode {
         />
       }
     >
-      {shifts && shifts.length > 0 && <DayShiftList shifts={shifts} />}
+      {shifts && shifts.length > 0 && <DayShiftList shifts={shifts} responseTime={responseTime} />}
     </Sheet>
   );
 }
 
 /** The next seven days with a mark each, and the people who are booked today. */
-export function WeekOverview({ weekShifts }: { weekShifts: OfficeShift[] | undefined }): ReactNode {
+export function WeekOverview({ weekShifts, responseTime }: WeekOverviewProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [openDate, setOpenDate] = useState<string>();
@@ -78,13 +84,14 @@ export function WeekOverview({ weekShifts }: { weekShifts: OfficeShift[] | undef
       />
       {bookedToday.length > 0 && (
         <Section title={t('shifts.dashboard.workingToday')}>
-          <DayShiftList shifts={bookedToday} />
+          <DayShiftList shifts={bookedToday} responseTime={responseTime} />
         </Section>
       )}
       {openDate && (
         <DaySheet
           date={openDate}
           shifts={listShiftsOn(openDate)}
+          responseTime={responseTime}
           onClose={() => setOpenDate(undefined)}
         />
       )}

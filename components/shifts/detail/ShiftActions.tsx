@@ -74,7 +74,10 @@ function NoShowButton({ shift }: ShiftProps): ReactNode {
 }
 
 /** The footer buttons for the shift's state. */
-export function ShiftActions({ shift }: ShiftProps): ReactNode {
+export function ShiftActions({
+  shift,
+  responseTime,
+}: ShiftProps & { responseTime: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openOfferForm = useOpenOfferForm();
@@ -93,7 +96,7 @@ export function ShiftActions({ shift }: ShiftProps): ReactNode {
             onPress={() => navigation.navigate('EditShift', { id: shift.id })}
           />
         )}
-        {getOfficeShiftState(shift, now) === 'late' && <NoShowButton shift={shift} />}
+        {getOfficeShiftState(shift, responseTime) === 'late' && <NoShowButton shift={shift} />}
       </Row>
     );
   }

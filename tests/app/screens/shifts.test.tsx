@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { systemClock } from '@/shared/clock';
 import { createLink } from '@/shared/links';
-import { fillField, pressButton, pressText } from '../support/actions';
-import { candidateSummary, createPage, office, officeUser, shift } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { fillField, pressButton, pressText, signOut } from '../support/actions';
+import { NOW, candidateSummary, createPage, office, officeUser, shift } from '../support/fixtures';
+import { createFakeNetwork, renderApp } from '../support/render-app';
 
 const openShift = {
   ...shift,
@@ -158,4 +159,111 @@ it('shows an empty state for an office without cancelled shifts', async () => {
   await pressText('Cancelled shifts');
 
   expect(await screen.findByText('No cancelled shifts')).toBeOnTheScreen();
+});
+
+describe('stored dashboard', () => {
+  async function readStoredCache(storage) {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    return storage.getItem('query-cache');
+  }
+
+  /** Loads the Open and Filled segments at NOW, and returns the storage. */
+  async function storeDashboard(storedShift = filledShift) {
+    jest.setSystemTime(new Date(NOW));
+    const { services } = renderOfficeApp({
+      routes: {
+        'GET /shifts': ({ params }) =>
+          createPage([params.status === 'open' ? openShift : storedShift]),
+        'GET /shifts/summary': { ...summary, weekShifts: [storedShift] },
+        [`GET /shifts/${shift.id}`]: filledShift,
+        'GET /me/badges': { submittedTimeEntries: 3 },
+        'GET /jobs': createPage([{ id: 'job-id', title: 'Lead hygienist', applicantCount: 2 }]),
+        'GET /conversations/unread': createPage([
+          { id: 'other-booking-id', otherPartyName: 'Daniel Osei', unreadCount: 1 },
+        ]),
+      },
+    });
+    await screen.findByText('38 alerted · 4 available');
+    await pressText('Filled');
+    await screen.findByText('Maya Tremblay');
+    await readStoredCache(services.storage);
+    return services.storage;
+  }
+
+  async function restartOffline(storage, time = NOW) {
+    screen.unmount();
+    jest.setSystemTime(new Date(time));
+    const network = createFakeNetwork({ isOnline: false });
+    renderApp({ user: officeUser, services: { storage, network, clock: systemClock } });
+    await screen.findByText(/You’re offline/);
+  }
+
+  it.each([/38 alerted/, /Open · 1/, /3 timesheets/, /Lead hygienist/, /Daniel Osei/])(
+    'shows %s after an offline restart',
+    async (text) => {
+      await restartOffline(await storeDashboard());
+
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
+
+  it('does not report a late clock-in from a response before the start', async () => {
+    await restartOffline(await storeDashboard(), '2027-01-15T10:00:00-05:00');
+
+    await pressText(/^Filled$/);
+
+    expect(await screen.findAllByText('Maya Tremblay')).toHaveLength(2);
+    expect(screen.queryAllByText(/hasn’t clocked in|Late/)).toEqual([]);
+  });
+
+  it('does not offer a no-show report from a stored shift', async () => {
+    await restartOffline(await storeDashboard(), '2027-01-15T10:00:00-05:00');
+
+    await pressText('Maya Tremblay');
+
+    await screen.findByText('Cancel shift');
+    expect(screen.queryByText('Report no-show')).toBeNull();
+  });
+
+  it('does not list a shift of an earlier day as today’s', async () => {
+    await restartOffline(await storeDashboard(), '2027-01-16T08:00:00-05:00');
+
+    expect(screen.queryByText('Maya Tremblay')).toBeNull();
+  });
+
+  it('stores no free text by or about a candidate', async () => {
+    const text = 'Private text';
+    const candidate = { ...candidateSummary, introduction: text };
+    const timeEntry = {
+      id: 'entry-id',
+      reason: text,
+      clockOutReason: text,
+      editReason: text,
+      disputeReason: text,
+      disputeReply: text,
+      resolutionNote: text,
+    };
+    const booking = { ...filledShift.booking, candidate, timeEntry };
+
+    const cache = await readStoredCache(await storeDashboard({ ...filledShift, booking }));
+
+    expect(cache).toContain('entry-id');
+    expect(cache).not.toContain(text);
+  });
+
+  it('stores no contact details of a candidate', async () => {
+    const storage = await storeDashboard();
+    await pressText('Maya Tremblay');
+    await screen.findByText('maya@example.com');
+
+    expect(await readStoredCache(storage)).not.toContain('maya@example.com');
+  });
+
+  it('is deleted at sign-out', async () => {
+    const storage = await storeDashboard();
+
+    await signOut('Office');
+
+    expect(await readStoredCache(storage)).toContain('"queries":[]');
+  });
 });

@@ -30,9 +30,9 @@ export async function signIn() {
   await fillField('6-digit code', '042917');
 }
 
-/** Starts on a candidate's tabs. */
-export async function signOut() {
-  fireEvent.press(await screen.findByLabelText('Profile'));
+/** Starts on the tabs. The default `tabLabel` is a candidate's. */
+export async function signOut(tabLabel = 'Profile') {
+  fireEvent.press(await screen.findByLabelText(tabLabel));
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
   await pressButton('Sign out');
