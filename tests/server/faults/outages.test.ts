@@ -24,18 +24,21 @@ function dropDatabaseConnections() {
   );
 }
 
-function setConnectionsAllowed(isAllowed: boolean) {
-  return administerDatabase((name) => `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);
+async function runWithoutDatabase(runAction) {
+  await administerDatabase((name) => `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await dropDatabaseConnections();
+  return runAction().finally(() =>
+    administerDatabase((name) => `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`),
+  );
 }
 
 it('returns 503 while the database refuses connections, and recovers with it', async () => {
   const instance = await (await createDeployment(server)).startInstance();
   const { api } = instance.createClient(await server.createOffice());
 
-  await setConnectionsAllowed(false);
-  await dropDatabaseConnections();
-  const failedResponses = [await api.get('/health'), await api.get('/me')];
-  await setConnectionsAllowed(true);
+  const failedResponses = await runWithoutDatabase(() =>
+    Promise.all([api.get('/health'), api.get('/me')]),
+  );
 
   expect(failedResponses.map(({ status }) => status)).toEqual([503, 503]);
   await api.get('/me').expect(200);
@@ -49,6 +52,26 @@ it('serves requests and runs tasks after every database connection is dropped', 
 
   await dropDatabaseConnections();
   await waitUntil(async () => (await client.api.get('/health')).ok);
+  await postFutureShift(client).expect(200);
+  await waitUntil(() => server.emails.length > 0);
+
+  expect(server.emails).toMatchObject([{ to: user.email }]);
+});
+
+it('keeps running tasks after one ends while the database is down', async () => {
+  const deployment = await createDeployment(server);
+  const instance = await deployment.startInstance();
+  const { user } = await server.createCandidate();
+  const client = instance.createClient(await server.createOffice());
+  deployment.smtp.mode = 'stall';
+  await postFutureShift(client).expect(200);
+  await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
+  deployment.smtp.mode = 'forward';
+
+  await runWithoutDatabase(() => {
+    for (const socket of deployment.smtp.stalledSockets) socket.destroy();
+    return instance.waitForLog('unhandled promise rejection');
+  });
   await postFutureShift(client).expect(200);
   await waitUntil(() => server.emails.length > 0);
 
