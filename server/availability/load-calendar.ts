@@ -2,7 +2,6 @@ import { and, asc, eq, gt, gte, isNull, lt } from 'drizzle-orm';
 import { availabilityBlocks } from '@/drizzle/schema/availability';
 import { bookings } from '@/drizzle/schema/bookings';
 import { offices, type CandidateRow } from '@/drizzle/schema/profiles';
-import { shifts } from '@/drizzle/schema/shifts';
 import type { Context } from '@/server/core/context';
 import { getDateInZone, resolveDateRange, serializeTimeRange } from '@/server/core/time-zone';
 import { getLastAvailabilityDate } from '@/shared/rules/availability';
@@ -29,12 +28,11 @@ export async function loadCalendar(
     .select({
       id: bookings.id,
       officeName: offices.name,
-      officeTimezone: offices.timezone,
-      startsAt: shifts.startsAt,
-      endsAt: shifts.endsAt,
+      startsAt: bookings.startsAt,
+      endsAt: bookings.endsAt,
+      shiftTimezone: bookings.timezone,
     })
     .from(bookings)
-    .innerJoin(shifts, eq(shifts.id, bookings.shiftId))
     .innerJoin(offices, eq(offices.id, bookings.officeId))
     .where(
       and(
@@ -52,7 +50,7 @@ export async function loadCalendar(
       id: row.id,
       officeName: row.officeName,
       ...serializeTimeRange(row, timezone),
-      officeInterval: serializeTimeRange(row, row.officeTimezone),
+      officeInterval: serializeTimeRange(row, row.shiftTimezone),
     })),
   };
 }

@@ -26,7 +26,7 @@ export interface CredentialRequirement {
   profession: Profession;
   /** The office's province or state. Null accepts a license from any region. */
   region: string | null;
-  /** The shift's start date in the office's zone. */
+  /** The shift's local start date. */
   date: string;
 }
 

@@ -77,7 +77,7 @@ export interface AvailabilityBlock extends Interval {
 interface CalendarBooking extends Interval {
   id: string;
   officeName: string;
-  /** The same interval with the office's offset, for display. */
+  /** The same interval with the shift's offset, for display. */
   officeInterval: Interval;
 }
 

@@ -10,7 +10,7 @@ export const bookingListQuerySchema = pageQuerySchema.extend({
 });
 export type BookingListQuery = z.output<typeof bookingListQuerySchema>;
 
-/** A booking as its candidate sees it. Timestamps carry the office's offset. */
+/** A booking as its candidate sees it. Timestamps carry the shift's offset. */
 export interface Booking {
   id: string;
   /** Has the accepted terms. After `endReason` is set, its status no longer describes this booking. */

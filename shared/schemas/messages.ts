@@ -10,7 +10,7 @@ export interface Message {
   bookingId: string;
   text: string;
   isOwn: boolean;
-  /** With the office's offset. */
+  /** With the shift's offset. */
   createdAt: string;
 }
 

@@ -11,7 +11,7 @@ import type { CandidateSummary, Office } from './profiles';
 import type { CandidateReliability } from './reliability';
 import type { TimeEntry } from './time-entries';
 
-/** The fields that every response about a shift has. Timestamps carry the office's offset. */
+/** The fields that every response about a shift has. Timestamps carry the shift's offset. */
 export interface Shift {
   id: string;
   postingId: string;

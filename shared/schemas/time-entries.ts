@@ -62,7 +62,7 @@ export type DisputeReplyInput = z.output<typeof disputeReplySchema>;
 export type ResolutionInput = z.output<typeof resolutionSchema>;
 export type ResolutionValues = z.input<typeof resolutionSchema>;
 
-/** The fields of a time entry that all roles may see. Timestamps carry the office's offset. */
+/** The fields of a time entry that all roles may see. Timestamps carry the shift's offset. */
 export interface TimeEntry {
   id: string;
   shiftId: string;

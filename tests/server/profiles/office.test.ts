@@ -137,9 +137,12 @@ describe('update without an address change', () => {
 describe('history after a move to another zone', () => {
   const WORKED_HOURS = { date: '2027-01-08', startTime: '09:00', endTime: '17:00' };
 
-  async function moveAfterWorkedShift() {
+  async function moveAfterWorkedShift(overrides = {}) {
     const { office, candidate } = await server.createAccounts();
-    const worked = await server.createWorkedShift(office, candidate, WORKED_HOURS);
+    const worked = await server.createWorkedShift(office, candidate, {
+      ...WORKED_HOURS,
+      ...overrides,
+    });
     await saveOffice(office, HALIFAX).expect(200);
     return { ...worked, office, candidate };
   }
@@ -157,6 +160,16 @@ describe('history after a move to another zone', () => {
 
     expect(await listItems(candidate, '/time-entries')).toMatchObject([
       { clockInAt: '2027-01-08T09:00:00-05:00', shift: { endsAt: '2027-01-08T17:00:00-05:00' } },
+    ]);
+  });
+
+  it('keeps the local times of a worked shift in the candidate’s calendar', async () => {
+    const { candidate } = await moveAfterWorkedShift({ date: '2027-01-10' });
+
+    const { body } = await candidate.api.get('/availability/calendar').expect(200);
+
+    expect(body.bookings).toMatchObject([
+      { officeInterval: { startsAt: '2027-01-10T09:00:00-05:00' } },
     ]);
   });
 
