@@ -29,6 +29,19 @@ it('exits and names DATABASE_URL when the database does not exist', async () => 
   });
 });
 
+it('exits with PostgreSQL’s reason when a migration fails', async () => {
+  const deployment = await createDeployment(server);
+  const readOnlyUrl = new URL(server.context.settings.DATABASE_URL);
+  readOnlyUrl.searchParams.set('options', '--default_transaction_read_only=on');
+
+  const result = deployment.runBundle('cli', ['migrate'], { DATABASE_URL: readOnlyUrl.href });
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('read-only transaction'),
+  });
+});
+
 it('logs at start-up that it has no push gateway', async () => {
   const deployment = await createDeployment(server);
 

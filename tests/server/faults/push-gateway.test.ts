@@ -8,10 +8,10 @@ import { postFutureShift } from './support/requests';
 const server = setUpTestServer();
 
 describe.each([
-  ['returns 500', 'error'],
-  ['drops the connection', 'disconnect'],
-  ['never responds', 'stall'],
-] as const)('when the gateway %s', (_description, mode) => {
+  ['returns 500', 'error', 'ERR_BAD_RESPONSE'],
+  ['drops the connection', 'disconnect', 'ECONNRESET'],
+  ['never responds', 'stall', 'GatewayTimeoutError'],
+] as const)('when the gateway %s', (_description, mode, expectedCause) => {
   /** Posts a shift, and waits until its alert has reached the faulty gateway. */
   async function postDuringFault() {
     const pushService = await startPushService();
@@ -25,6 +25,14 @@ describe.each([
     await waitUntil(() => pushService.requestCount > 0);
     return { pushService, instance, office, candidate };
   }
+
+  it('logs the cause', async () => {
+    const { instance } = await postDuringFault();
+
+    await instance.waitForLog('notification not delivered');
+
+    expect(instance.logLines.join()).toContain(expectedCause);
+  });
 
   it('keeps adding alerts to the inbox', async () => {
     const { office, candidate } = await postDuringFault();
