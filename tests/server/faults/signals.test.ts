@@ -24,6 +24,21 @@ async function startBlockedAccept() {
   return { instance, lock, response };
 }
 
+/** Posts a shift with several batches of alerts, and stalls the first batch at the SMTP server. */
+async function startStalledDelivery() {
+  const deployment = await createDeployment(server);
+  const instance = await deployment.startInstance();
+  await Promise.all(Array.from({ length: 40 }, () => server.createCandidate()));
+  deployment.smtp.mode = 'stall';
+  await postFutureShift(instance.createClient(await server.createOffice())).expect(200);
+  await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
+  return { deployment, instance };
+}
+
+function countUnattemptedNotifications() {
+  return server.db.$count(notifications, isNull(notifications.attemptedAt));
+}
+
 it('leaves the shift open and unbooked after SIGKILL during an accept', async () => {
   const { instance, lock } = await startBlockedAccept();
 
@@ -119,18 +134,24 @@ it('sends each alert once after SIGKILL during a fan-out', { timeout: 3 * MINUTE
   );
 });
 
+it('resumes a backlog of e-mails after SIGKILL', { timeout: 3 * MINUTE_MS }, async () => {
+  const { deployment, instance } = await startStalledDelivery();
+
+  await instance.sendSignal('SIGKILL');
+  const backlogCount = await countUnattemptedNotifications();
+  deployment.smtp.mode = 'forward';
+  await deployment.startInstance();
+  await waitUntil(() => server.emails.length >= backlogCount, 2 * MINUTE_MS);
+
+  expect(backlogCount).toBeGreaterThan(0);
+  expect(server.emails).toHaveLength(backlogCount);
+});
+
 it('leaves a backlog of e-mails to the next instance on SIGTERM', async () => {
-  const deployment = await createDeployment(server);
-  const instance = await deployment.startInstance();
-  await Promise.all(Array.from({ length: 40 }, () => server.createCandidate()));
-  deployment.smtp.mode = 'stall';
-  await postFutureShift(instance.createClient(await server.createOffice()));
-  await waitUntil(() => deployment.smtp.stalledSockets.size > 0);
+  const { instance } = await startStalledDelivery();
 
   const exitCode = await instance.sendSignal('SIGTERM');
 
   expect(exitCode).toBe(0);
-  expect(await server.db.$count(notifications, isNull(notifications.attemptedAt))).toBeGreaterThan(
-    0,
-  );
+  expect(await countUnattemptedNotifications()).toBeGreaterThan(0);
 });

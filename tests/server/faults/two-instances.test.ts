@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { isNull } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { shifts } from '@/drizzle/schema/shifts';
+import { HOUR_MS, addMilliseconds } from '@/shared/rules/time';
 import { acceptShift, listItems } from '@/tests/support/requests';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createDeployment, waitUntil } from './support/deployment';
-import { getFutureDate, postFutureShift, requestCode } from './support/requests';
+import {
+  getFutureDate,
+  postFutureShift,
+  requestCode,
+  uploadUnexpiredCredential,
+} from './support/requests';
 
 const server = setUpTestServer();
 
@@ -46,6 +52,15 @@ it('creates one shift for a posting that is sent to both', async () => {
   expect(await listItems(office, '/shifts')).toHaveLength(1);
 });
 
+it('serves a file from the instance that did not receive its upload', async () => {
+  const createClient = await startTwoInstances();
+  const { candidate, coordinator } = await server.createAccounts();
+
+  const { body } = await uploadUnexpiredCredential(createClient(0, candidate));
+
+  await createClient(1, coordinator).api.get(`/credentials/${body.id}/file`).expect(200);
+});
+
 it('shares the daily alert limit', async () => {
   const createClient = await startTwoInstances();
   const candidate = await server.createCandidate();
@@ -69,15 +84,40 @@ it('shares the rate limit of sign-in codes', async () => {
   expect([countStatus(responses, 200), countStatus(responses, 429)]).toEqual([5, 3]);
 });
 
-it('sends one reminder when two processes run the tasks at once', async () => {
-  const deployment = await createDeployment(server);
-  const expiresOn = getFutureDate(20);
-  await server.createCredential(await server.createCandidate(), { expiresOn });
+describe('when two processes run the tasks at once', () => {
+  /** Holds each run at its first write of a notification, or behind the other, so that they overlap. */
+  async function runTasksInTwoProcesses(deployment) {
+    const lock = await deployment.lockTable('notifications');
+    const runs = [1, 2].map(() => deployment.runBundle('cli', ['run-tasks']));
+    await waitUntil(async () => {
+      const { rowCount } = await server.db.execute(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      );
+      return rowCount === runs.length;
+    });
+    await lock.release();
+    await Promise.all(runs);
+  }
 
-  await Promise.all([
-    deployment.runBundle('cli', ['run-tasks']),
-    deployment.runBundle('cli', ['run-tasks']),
-  ]);
+  it('sends one reminder of an expiring credential', async () => {
+    const deployment = await createDeployment(server);
+    await server.createCredential(await server.createCandidate(), { expiresOn: getFutureDate(20) });
 
-  expect(server.emails).toHaveLength(1);
+    await runTasksInTwoProcesses(deployment);
+
+    expect(server.emails).toHaveLength(1);
+  });
+
+  it('sends one reminder of a booked shift', async () => {
+    const deployment = await createDeployment(server);
+    const startsAt = addMilliseconds(new Date(), 25 * HOUR_MS);
+    await server.createBookedShift(await server.createOffice(), await server.createCandidate(), {
+      startsAt,
+      endsAt: addMilliseconds(startsAt, 8 * HOUR_MS),
+    });
+
+    await runTasksInTwoProcesses(deployment);
+
+    expect(server.emails).toMatchObject([{ subject: expect.stringContaining('Coming up') }]);
+  });
 });

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { rateLimits } from '@/drizzle/schema/rate-limits';
+import { MAX_FILE_BYTES } from '@/shared/rules/documents';
 import { setUpBuiltServer } from '@/tests/support/built-server/set-up-built-server';
+import { uploadCredential } from '@/tests/support/requests';
 import {
   INVALID_CURSORS,
   MALFORMED_BODIES,
@@ -90,3 +92,11 @@ describe.each(ROUTE_CASES.filter(({ isWrite, role, roles }) => isWrite && role =
     });
   },
 );
+
+it('returns 413 for an oversized upload', async () => {
+  const content = Buffer.alloc(MAX_FILE_BYTES + 1);
+
+  const { status } = await uploadCredential(fixture.candidate, { content });
+
+  expect(status).toBe(413);
+});

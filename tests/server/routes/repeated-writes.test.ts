@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '@/shared/rules/time';
-import { dumpTables } from '@/tests/support/dump-tables';
 import { setUpBuiltServer } from '@/tests/support/built-server/set-up-built-server';
+import { dumpTables } from '@/tests/support/dump-tables';
 import { sendRequest } from './support/send-request';
 import { setUpFixture } from './support/set-up-fixture';
 import { ROUTE_CASES } from './table';

@@ -5,8 +5,8 @@ import type { AddressInfo } from 'node:net';
 import { createFakePush } from '@/dev/fakePush';
 import { createApp } from '@/server/app';
 import { createContext } from '@/server/core/context';
-import { createProductionDependencies } from '@/server/production-dependencies';
 import { runTasks } from '@/server/core/task-queue';
+import { createProductionDependencies } from '@/server/production-dependencies';
 import { ALL_TASKS } from '@/server/tasks';
 import { createFileClock } from './file-clock';
 
