@@ -43,7 +43,7 @@ async function findLastPostedShift({ db }: Context, office: OfficeRow): Promise<
     .select()
     .from(shifts)
     .where(eq(shifts.officeId, office.id))
-    .orderBy(desc(shifts.createdAt))
+    .orderBy(desc(shifts.createdAt), shifts.startsAt)
     .limit(1);
   return shift ? serializeShift({ shift, office }) : null;
 }

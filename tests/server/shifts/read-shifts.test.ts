@@ -195,4 +195,15 @@ describe('GET /shifts/summary', () => {
 
     expect(body.lastPostedShift.id).toBe(lastPosted.id);
   });
+
+  it('takes the last posted shift from the first date of its posting', async () => {
+    const office = await server.createOffice();
+    await server.createShift(office, { date: '2027-01-14' });
+    const firstShift = await server.createShift(office, { date: '2027-01-13' });
+    await server.createShift(office, { date: '2027-01-15' });
+
+    const { body } = await office.api.get('/shifts/summary');
+
+    expect(body.lastPostedShift.id).toBe(firstShift.id);
+  });
 });
