@@ -1,9 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors.
+// Socket errors, and the SQLSTATEs for connection, resource, lock timeout and shutdown errors.
 const CONNECTION_ERROR_CODE_PATTERN =
-  /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|53|57P)/;
+  /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|53|55P03|57P)/;
 const DEADLOCK_DETECTED = '40P01';
 const FOREIGN_KEY_VIOLATION = '23503';
 

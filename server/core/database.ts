@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -9,16 +10,34 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The database or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+interface PoolOptions {
+  maxSize: number;
+  /** Applies to the client and to PostgreSQL, because a failed host does not close its sockets. */
+  inactivityTimeoutMs: number;
+}
+
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-const REQUEST_POOL_SIZE = 10;
+const REQUEST_POOL_OPTIONS = { maxSize: 10, inactivityTimeoutMs: 30_000 };
 const CONNECTION_TIMEOUT_MS = 15_000;
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 
-export function createPool(databaseUrl: string, logger: Logger, maxSize: number): pg.Pool {
+function createSocket(inactivityTimeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(inactivityTimeoutMs, () => socket.destroy());
+}
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  { maxSize, inactivityTimeoutMs }: PoolOptions,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    stream: () => createSocket(inactivityTimeoutMs),
+    idle_in_transaction_session_timeout: inactivityTimeoutMs,
+    lock_timeout: inactivityTimeoutMs,
   });
   // Without both listeners, a dropped connection is an uncaught exception.
   const logError = (err: Error): void => logger.warn({ err }, 'database connection lost');
@@ -28,7 +47,7 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize: number)
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = createPool(databaseUrl, logger, REQUEST_POOL_SIZE);
+  const pool = createPool(databaseUrl, logger, REQUEST_POOL_OPTIONS);
   const db = drizzle(pool, DRIZZLE_OPTIONS);
   // Drizzle never releases a pooled connection whose BEGIN fails, so outages would drain the pool.
   db.transaction = async (runStatements, config) => {

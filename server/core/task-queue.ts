@@ -17,6 +17,8 @@ export interface TaskRunner {
 }
 
 const RUNNER_CONCURRENCY = 3;
+// The connection that listens for jobs can be silent for the minute between scheduled runs.
+const RUNNER_POOL_OPTIONS = { maxSize: RUNNER_CONCURRENCY, inactivityTimeoutMs: 90_000 };
 
 /** Starts a task when the caller's transaction commits, ahead of its per-minute run. */
 export async function enqueueTask(
@@ -50,7 +52,7 @@ export async function startTaskRunner(
   tasks: TaskMap,
   crontab?: string,
 ): Promise<TaskRunner> {
-  const pgPool = createPool(context.settings.DATABASE_URL, context.logger, RUNNER_CONCURRENCY);
+  const pgPool = createPool(context.settings.DATABASE_URL, context.logger, RUNNER_POOL_OPTIONS);
   const runner = await run({
     pgPool,
     concurrency: RUNNER_CONCURRENCY,

@@ -11,3 +11,12 @@ it('releases a connection that is lost before BEGIN', async () => {
 
   expect(pool.totalCount - pool.idleCount).toBe(0);
 });
+
+it.each(['idle_in_transaction_session_timeout', 'lock_timeout'])(
+  'sets %s, so that a failed client holds no lock or connection',
+  async (parameter) => {
+    const { rows } = await server.db.execute(`SHOW ${parameter}`);
+
+    expect(rows).toEqual([{ [parameter]: '30s' }]);
+  },
+);

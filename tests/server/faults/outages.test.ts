@@ -96,6 +96,21 @@ it('returns 503 for a connection dropped inside a transaction, and accepts the r
   expect([failedResponse.body.error.code, retryResponse.status]).toEqual(['unavailable', 200]);
 });
 
+it('returns 503 for a statement that is never answered, and accepts the retry', async () => {
+  const deployment = await createDeployment(server);
+  const client = (await deployment.startInstance()).createClient(
+    await server.createVerifiedCandidate(),
+  );
+  const shift = await server.createShift(await server.createOffice());
+  const lock = await deployment.lockTable('bookings');
+
+  const failedResponse = await acceptShift(client, shift);
+  await lock.release();
+  const retryResponse = await acceptShift(client, shift);
+
+  expect([failedResponse.body.error.code, retryResponse.status]).toEqual(['unavailable', 200]);
+});
+
 it.each(['refuse', 'stall'] as const)(
   'reports an SMTP server in mode %s, and recovers with it',
   async (mode) => {
