@@ -42,7 +42,7 @@ const en: LegalDocument = {
         'Sign-in codes are stored only as a hash and expire after 10 minutes. A session ends after 90 days, or when you sign out.',
         'Photos are stored without their metadata, and PDFs as you sent them.',
         'Our logs hold no codes, e-mail addresses, IP addresses, license numbers or positions. To limit sign-in attempts, we keep a hash of your IP address for about 10 minutes.',
-        'So that it works offline, the app keeps your profile, shifts and card details on your phone until you sign out. A clock time stays there until it is sent.',
+        'So that it works offline, the app keeps your profile, shifts and card details on your phone until you sign out. A clock time stays there until it is sent. An office’s phone also keeps the name, profile summary, hours and pay of the candidates on its current shifts.',
       ],
     },
     {
@@ -103,7 +103,7 @@ const fr: LegalDocument = {
         'Les codes de connexion sont conservés uniquement sous forme hachée et expirent après 10 minutes. Une session prend fin après 90 jours ou à la déconnexion.',
         'Les photos sont conservées sans leurs métadonnées, et les PDF tels que vous les avez envoyés.',
         'Nos journaux ne contiennent ni codes, ni courriels, ni adresses IP, ni numéros de permis, ni positions. Pour limiter les tentatives de connexion, nous gardons votre adresse IP sous forme hachée pendant environ 10 minutes.',
-        'Pour fonctionner hors ligne, l’application garde votre profil, vos quarts et les détails de vos documents sur votre téléphone jusqu’à la déconnexion. Un pointage y reste jusqu’à son envoi.',
+        'Pour fonctionner hors ligne, l’application garde votre profil, vos quarts et les détails de vos documents sur votre téléphone jusqu’à la déconnexion. Un pointage y reste jusqu’à son envoi. Le téléphone d’une clinique garde aussi le nom, le résumé du profil, les heures et la paie des candidats de ses quarts actuels.',
       ],
     },
     {
